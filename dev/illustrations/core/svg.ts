@@ -1,0 +1,129 @@
+import { fadeColor } from "./color";
+
+/** SVG markup. An array is painted in order, back to front. */
+export type Svg = string | Svg[];
+export type Point = [x: number, y: number];
+/** A colour, or a function that defines a gradient under the given element id. */
+export type Paint = string | ((id: string) => string);
+
+let definitionCount = 0;
+
+function createId(): string {
+  return `id${definitionCount++}`;
+}
+
+function joinSvg(content: Svg): string {
+  return typeof content === "string" ? content : content.map(joinSvg).join("");
+}
+
+function formatStops(colors: string[]): string {
+  return colors.map((color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`).join("");
+}
+
+export function blendDown(...colors: string[]): Paint {
+  return (id) => `<linearGradient id="${id}" x2="0" y2="1">${formatStops(colors)}</linearGradient>`;
+}
+
+export function blendRight(...colors: string[]): Paint {
+  return (id) => `<linearGradient id="${id}">${formatStops(colors)}</linearGradient>`;
+}
+
+export function blendOutward(...colors: string[]): Paint {
+  return (id) => `<radialGradient id="${id}">${formatStops(colors)}</radialGradient>`;
+}
+
+function fillElement(element: string, paint: Paint): Svg {
+  if (typeof paint === "string") return `<${element} fill="${paint}"/>`;
+  const id = createId();
+  return `${paint(id)}<${element} fill="url(#${id})"/>`;
+}
+
+export function drawRect(x: number, y: number, width: number, height: number, paint: Paint, radius = 0): Svg {
+  return fillElement(`rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}"`, paint);
+}
+
+export function drawEllipse(x: number, y: number, radiusX: number, radiusY: number, paint: Paint): Svg {
+  return fillElement(`ellipse cx="${x}" cy="${y}" rx="${radiusX}" ry="${radiusY}"`, paint);
+}
+
+export function drawCircle(x: number, y: number, radius: number, paint: Paint): Svg {
+  return drawEllipse(x, y, radius, radius, paint);
+}
+
+export function drawRing(x: number, y: number, radius: number, color: string, width: number): Svg {
+  return `<circle cx="${x}" cy="${y}" r="${radius}" fill="none" stroke="${color}" stroke-width="${width}"/>`;
+}
+
+export function fillPath(path: string, paint: Paint): Svg {
+  return fillElement(`path d="${path}"`, paint);
+}
+
+export function strokePath(path: string, color: string, width: number, dashes?: string): Svg {
+  const pattern = dashes ? `stroke-dasharray="${dashes}"` : `stroke-linecap="round"`;
+  return `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linejoin="round" ${pattern}/>`;
+}
+
+export function formatPath(points: Point[]): string {
+  return `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
+}
+
+export function drawPolygon(points: Point[], paint: Paint): Svg {
+  return fillPath(`${formatPath(points)}Z`, paint);
+}
+
+export function drawGlow(x: number, y: number, radius: number, color: string, opacity: number, radiusY = radius): Svg {
+  const falloff = [1, 0.55, 0.24, 0.07, 0].map((ratio) => fadeColor(color, opacity * ratio));
+  return drawEllipse(x, y, radius, radiusY, blendOutward(...falloff));
+}
+
+export function transformSvg(transform: string, content: Svg): Svg {
+  return [`<g transform="${transform}">`, content, "</g>"];
+}
+
+export function moveSvg(x: number, y: number, scale: number, content: Svg): Svg {
+  return transformSvg(`translate(${x} ${y}) scale(${scale})`, content);
+}
+
+/** Paints `content` and its reflection about x = `axisX`. */
+export function mirrorSvg(axisX: number, content: Svg): Svg {
+  return [content, transformSvg(`matrix(-1 0 0 1 ${axisX * 2} 0)`, content)];
+}
+
+export function fadeSvg(opacity: number, content: Svg): Svg {
+  return [`<g opacity="${opacity}">`, content, "</g>"];
+}
+
+export function blurSvg(deviation: number, content: Svg): Svg {
+  const id = createId();
+  const region = `filterUnits="userSpaceOnUse" x="-1500" y="-1500" width="4000" height="4000"`;
+  const filter = `<filter id="${id}" ${region} color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${deviation}"/></filter>`;
+  return [filter, `<g filter="url(#${id})">`, content, "</g>"];
+}
+
+/** Shows `content` where `mask` is white. */
+export function maskSvg(mask: Svg, content: Svg): Svg {
+  const id = createId();
+  return [`<mask id="${id}">`, mask, `</mask><g mask="url(#${id})">`, content, "</g>"];
+}
+
+export function clipSvg(path: string, content: Svg): Svg {
+  const id = createId();
+  return [`<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">`, content, "</g>"];
+}
+
+export function formatRoundedRect(x: number, y: number, width: number, height: number, radius: number): string {
+  const arc = `a${radius} ${radius} 0 0 1`;
+  const [innerWidth, innerHeight] = [width - 2 * radius, height - 2 * radius];
+  const upperRight = `h${innerWidth}${arc} ${radius} ${radius}v${innerHeight}${arc} ${-radius} ${radius}`;
+  const lowerLeft = `h${-innerWidth}${arc} ${-radius} ${-radius}v${-innerHeight}${arc} ${radius} ${-radius}`;
+  return `M${x + radius} ${y}${upperRight}${lowerLeft}Z`;
+}
+
+/** Maps every `#rrggbb` colour. Light sources use the `rgb()` notation to stay unchanged. */
+export function recolorSvg(content: Svg, mapColor: (color: string) => string): Svg {
+  return joinSvg(content).replace(/#[0-9a-f]{6}/g, (color) => mapColor(color));
+}
+
+export function createDocument(width: number, height: number, content: Svg): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${joinSvg(content)}</svg>`;
+}
