@@ -1,0 +1,27 @@
+// Package api holds the HTTP contract and the types generated from it.
+package api
+
+import (
+	_ "embed"
+	"fmt"
+	"sync"
+
+	"github.com/getkin/kin-openapi/openapi3"
+)
+
+//go:generate go tool oapi-codegen -config oapi-codegen.yaml openapi.yaml
+
+//go:embed openapi.yaml
+var documentYAML []byte
+
+// GetDocument returns the parsed contract. Callers must not modify it.
+var GetDocument = sync.OnceValue(func() *openapi3.T {
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(uuidPattern))
+	document, err := openapi3.NewLoader().LoadFromData(documentYAML)
+	if err != nil {
+		panic(fmt.Errorf("parse embedded openapi.yaml: %w", err))
+	}
+	return document
+})
+
+const uuidPattern = `^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$`
