@@ -1,4 +1,5 @@
-import { blendDown, blurSvg, drawCircle, drawGlow, drawRect, fadeSvg, fillPath, maskSvg, moveSvg, type Paint, strokePath, type Svg } from "../core/svg";
+import { blurSvg, fadeSvg, maskSvg, moveSvg } from "../core/effects";
+import { blendDown, drawCircle, drawGlow, drawRect, fillPath, type Paint, strokePath, type Svg } from "../core/svg";
 
 export const ICON_SIZE = 1024;
 

@@ -1,7 +1,8 @@
 import { fadeColor } from "../core/color";
+import { moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, LIGHTINGS, type Scene, shadeLayer, shadeSubject } from "../core/lighting";
 import { createRandom } from "../core/random";
-import { blendDown, drawGlow, drawRect, moveSvg, type Point, type Svg } from "../core/svg";
+import { blendDown, drawGlow, drawRect, type Point, type Svg } from "../core/svg";
 import { drawCampChair, drawCampfire, drawStringLights } from "../landscape/camp";
 import { drawSky } from "../landscape/sky";
 import { createContour, drawGround, drawMountainRange, drawWater } from "../landscape/terrain";

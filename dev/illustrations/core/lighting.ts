@@ -1,6 +1,7 @@
 import { mixColors, multiplyColors } from "./color";
+import { recolorSvg } from "./effects";
 import type { Random } from "./random";
-import { recolorSvg, type Svg } from "./svg";
+import type { Svg } from "./svg";
 
 export interface Lighting {
   /** Gradient stops from the zenith to the horizon. */

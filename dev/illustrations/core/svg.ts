@@ -8,11 +8,11 @@ export type Paint = string | ((id: string) => string);
 
 let definitionCount = 0;
 
-function createId(): string {
+export function createId(): string {
   return `id${definitionCount++}`;
 }
 
-function joinSvg(content: Svg): string {
+export function joinSvg(content: Svg): string {
   return typeof content === "string" ? content : content.map(joinSvg).join("");
 }
 
@@ -76,52 +76,12 @@ export function drawGlow(x: number, y: number, radius: number, color: string, op
   return drawEllipse(x, y, radius, radiusY, blendOutward(...falloff));
 }
 
-export function transformSvg(transform: string, content: Svg): Svg {
-  return [`<g transform="${transform}">`, content, "</g>"];
-}
-
-export function moveSvg(x: number, y: number, scale: number, content: Svg): Svg {
-  return transformSvg(`translate(${x} ${y}) scale(${scale})`, content);
-}
-
-/** Paints `content` and its reflection about x = `axisX`. */
-export function mirrorSvg(axisX: number, content: Svg): Svg {
-  return [content, transformSvg(`matrix(-1 0 0 1 ${axisX * 2} 0)`, content)];
-}
-
-export function fadeSvg(opacity: number, content: Svg): Svg {
-  return [`<g opacity="${opacity}">`, content, "</g>"];
-}
-
-export function blurSvg(deviation: number, content: Svg): Svg {
-  const id = createId();
-  const region = `filterUnits="userSpaceOnUse" x="-1500" y="-1500" width="4000" height="4000"`;
-  const filter = `<filter id="${id}" ${region} color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${deviation}"/></filter>`;
-  return [filter, `<g filter="url(#${id})">`, content, "</g>"];
-}
-
-/** Shows `content` where `mask` is white. */
-export function maskSvg(mask: Svg, content: Svg): Svg {
-  const id = createId();
-  return [`<mask id="${id}">`, mask, `</mask><g mask="url(#${id})">`, content, "</g>"];
-}
-
-export function clipSvg(path: string, content: Svg): Svg {
-  const id = createId();
-  return [`<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">`, content, "</g>"];
-}
-
 export function formatRoundedRect(x: number, y: number, width: number, height: number, radius: number): string {
   const arc = `a${radius} ${radius} 0 0 1`;
   const [innerWidth, innerHeight] = [width - 2 * radius, height - 2 * radius];
   const upperRight = `h${innerWidth}${arc} ${radius} ${radius}v${innerHeight}${arc} ${-radius} ${radius}`;
   const lowerLeft = `h${-innerWidth}${arc} ${-radius} ${-radius}v${-innerHeight}${arc} ${radius} ${-radius}`;
   return `M${x + radius} ${y}${upperRight}${lowerLeft}Z`;
-}
-
-/** Maps every `#rrggbb` colour. Light sources use the `rgb()` notation to stay unchanged. */
-export function recolorSvg(content: Svg, mapColor: (color: string) => string): Svg {
-  return joinSvg(content).replace(/#[0-9a-f]{6}/g, (color) => mapColor(color));
 }
 
 export function createDocument(width: number, height: number, content: Svg): string {

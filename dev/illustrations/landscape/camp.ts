@@ -1,6 +1,7 @@
 import { darkenColor } from "../core/color";
+import { moveSvg } from "../core/effects";
 import { mapRange } from "../core/random";
-import { blendDown, blendRight, drawCircle, drawEllipse, drawGlow, fillPath, formatPath, moveSvg, type Point, strokePath, type Svg } from "../core/svg";
+import { blendDown, blendRight, drawCircle, drawEllipse, drawGlow, fillPath, formatPath, type Point, strokePath, type Svg } from "../core/svg";
 
 export function drawCampfire(x: number, y: number, scale: number): Svg {
   return moveSvg(x, y, scale, [

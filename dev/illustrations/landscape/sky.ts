@@ -1,7 +1,8 @@
 import { fadeColor, lightenColor, mixColors } from "../core/color";
+import { blurSvg, fadeSvg, moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, LIGHTINGS, type Scene } from "../core/lighting";
 import { mapRange } from "../core/random";
-import { blendDown, blurSvg, drawCircle, drawEllipse, drawGlow, drawRect, fadeSvg, fillPath, moveSvg, type Svg } from "../core/svg";
+import { blendDown, drawCircle, drawEllipse, drawGlow, drawRect, fillPath, type Svg } from "../core/svg";
 
 function drawCloud({ lighting, random }: Scene, x: number, y: number, width: number): Svg {
   const puffs = mapRange(9, (index) => {

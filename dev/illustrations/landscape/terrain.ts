@@ -1,7 +1,8 @@
 import { darkenColor, fadeColor, lightenColor, mixColors } from "../core/color";
+import { clipSvg, fadeSvg, moveSvg, transformSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH, type Scene, shadeTerrain } from "../core/lighting";
 import { getCyclicItem, mapRange, type Random } from "../core/random";
-import { blendDown, clipSvg, drawEllipse, drawPolygon, drawRect, fadeSvg, fillPath, formatPath, moveSvg, type Point, type Svg, transformSvg } from "../core/svg";
+import { blendDown, drawEllipse, drawPolygon, drawRect, fillPath, formatPath, type Point, type Svg } from "../core/svg";
 
 /** Subdivides the segment from `start` to `end` by random midpoint displacement. */
 export function roughenEdge(random: Random, start: Point, end: Point, roughness: number, depth = 4): Point[] {

@@ -1,7 +1,8 @@
-import { darkenColor, lightenColor } from "../core/color";
+import { darkenColor, lightenColor, mixColors } from "../core/color";
+import { mirrorSvg, moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, type Scene, shadeLayer, shadeSubject, shadeTerrain } from "../core/lighting";
 import { mapRange } from "../core/random";
-import { blendDown, drawEllipse, drawRect, fillPath, formatPath, mirrorSvg, moveSvg, type Point, strokePath, type Svg } from "../core/svg";
+import { blendDown, drawEllipse, drawRect, fillPath, formatPath, type Point, strokePath, type Svg } from "../core/svg";
 import { type Contour, drawRock, formatHill } from "./terrain";
 
 export function drawPine({ random }: Scene, x: number, y: number, height: number, highlight = "#3d7d5c"): Svg {
@@ -39,10 +40,10 @@ export function drawCypress(x: number, y: number, height: number): Svg {
 
 /** A broadleaf crown centred on (x, y). `flatness` below 1 gives the crown of a stone pine. */
 export function drawFoliage({ random }: Scene, x: number, y: number, radius: number, color: string, flatness = 0.8): Svg {
-  return [darkenColor(color, 0.38), darkenColor(color, 0.16), color, lightenColor(color, 0.16)].map((tone, layerIndex) =>
-    mapRange(26 - layerIndex * 5, () => {
-      const [angle, offset] = [random(0, 7), Math.sqrt(random(0, 1)) * radius * (0.85 - layerIndex * 0.12)];
-      const size = radius * random(0.2, 0.34) * (1 - layerIndex * 0.17);
+  return [darkenColor(color, 0.38), darkenColor(color, 0.16), color, mixColors(color, "#ffe98a", 0.3)].map((tone, layerIndex) =>
+    mapRange(150 - layerIndex * 34, () => {
+      const [angle, offset] = [random(0, 7), Math.sqrt(random(0, 1)) * radius * (0.98 - layerIndex * 0.14)];
+      const size = radius * random(0.08, 0.19) * (1 - layerIndex * 0.17);
       const shift = layerIndex * radius * 0.1;
       return drawEllipse(x + Math.cos(angle) * offset + shift, y + (Math.sin(angle) * offset - shift) * flatness, size, size * Math.sqrt(flatness), tone);
     }),

@@ -1,7 +1,9 @@
 import { darkenColor, fadeColor } from "../core/color";
+import { blurSvg, moveSvg } from "../core/effects";
 import { LIGHTINGS, type Scene, shadeSubject } from "../core/lighting";
-import { blendDown, blurSvg, drawEllipse, drawGlow, fillPath, moveSvg, type Svg } from "../core/svg";
+import { blendDown, drawEllipse, drawGlow, fillPath, type Svg } from "../core/svg";
 import { drawCaravan, drawMotorhome } from "./coachbuilts";
+import { ROOF_LOADS } from "./roof-loads";
 import { drawOffroadRig, drawPanelVan, drawPopTop } from "./vans";
 
 /** `scale` makes each type about 660 pixels long, which survives a portrait crop. */
@@ -13,10 +15,10 @@ const VEHICLE_TYPES = {
   caravan: { draw: drawCaravan, length: 500, scale: 1.2 },
 };
 
-export type Vehicle = [type: keyof typeof VEHICLE_TYPES, body: string, accent: string];
+export type Vehicle = [type: keyof typeof VEHICLE_TYPES, body: string, accent: string, roofLoad?: keyof typeof ROOF_LOADS];
 
 /** Draws the vehicle and its shadow, centred on x = 0 with the ground at y = 0. */
-export function drawVehicle(scene: Scene, [type, body, accent]: Vehicle): Svg {
+export function drawVehicle(scene: Scene, [type, body, accent, roofLoad]: Vehicle): Svg {
   const { draw, length, scale } = VEHICLE_TYPES[type];
   const { shadow, isDark } = scene.lighting;
   return moveSvg((-length * scale) / 2, 0, scale, [
@@ -24,5 +26,6 @@ export function drawVehicle(scene: Scene, [type, body, accent]: Vehicle): Svg {
     isDark ? drawGlow(length * 0.45, 34, 300, "#ffb066", 0.45, 46) : "",
     blurSvg(4, drawEllipse(length / 2, -3, length * 0.5, 11, fadeColor(darkenColor(shadow, 0.6), 0.8))),
     shadeSubject(scene, draw({ body, accent, hasLightsOn: isDark || scene.lighting === LIGHTINGS.sunset })),
+    roofLoad ? shadeSubject(scene, ROOF_LOADS[roofLoad](accent)) : "",
   ]);
 }

@@ -1,5 +1,6 @@
+import { clipSvg, mirrorSvg, moveSvg, transformSvg } from "../core/effects";
 import { mapRange } from "../core/random";
-import { blendDown, clipSvg, drawCircle, drawRect, drawRing, fillPath, formatRoundedRect, mirrorSvg, moveSvg, strokePath, type Svg, transformSvg } from "../core/svg";
+import { blendDown, drawCircle, drawRect, drawRing, fillPath, formatRoundedRect, strokePath, type Svg } from "../core/svg";
 
 /** Vehicles face right and are measured in centimetres from the rear bumper, with the ground at y = 0. */
 export interface Livery {
@@ -66,8 +67,4 @@ export function drawLadder(x: number, topY: number, rungCount: number, color = T
 
 export function drawRoofRack(x: number, roofY: number, width: number): Svg {
   return [mapRange(5, (index) => drawRect(x + 12 + (index * (width - 30)) / 4, roofY - 14, 6, 16, TRIM)), drawRect(x, roofY - 19, width, 8, TRIM, 4)];
-}
-
-export function drawSurfboard(x: number, y: number, color: string): Svg {
-  return moveSvg(x, y, 1, [fillPath("M22-10q-4-18-16-24q24 2 36 24Z", TRIM), fillPath("M0-8Q130-24 270-16Q230 2 120 0Q40 0 0-8Z", blendDown("#fff6e4", color, color)), strokePath("M14-8Q130-12 252-14", "#fff6e4", 1.6)]);
 }

@@ -1,13 +1,12 @@
 import { darkenColor, lightenColor } from "../core/color";
 import { mapRange } from "../core/random";
 import { blendDown, blendRight, drawEllipse, drawRect, fillPath, formatRoundedRect, strokePath, type Svg } from "../core/svg";
-import { CHROME, drawBodywork, drawCabInterior, drawCabinWindow, drawGlass, drawLadder, drawRoofRack, drawSeams, drawSurfboard, drawWheel, drawWheelArch, type Livery, TRIM } from "./parts";
+import { CHROME, drawBodywork, drawCabInterior, drawCabinWindow, drawGlass, drawLadder, drawRoofRack, drawSeams, drawWheel, drawWheelArch, type Livery, TRIM } from "./parts";
 
 export function drawPanelVan({ body, accent, hasLightsOn }: Livery): Svg {
   const outline = "M8-36L4-150Q6-232 18-250Q26-262 48-262H384Q422-261 442-232L506-152Q556-140 582-120Q598-106 598-80V-48Q598-36 584-36Z";
   return [
     drawRoofRack(30, -262, 360),
-    drawSurfboard(70, -280, accent),
     drawBodywork(outline, body, [
       drawRect(26, -220, 178, 72, "#17132e14", 10),
       fillPath("M0-134L520-126l-4 7L0-122Z", "#ffffff30"),
