@@ -1,0 +1,2 @@
+// Package models holds the GORM entities. The SQL migrations define their tables.
+package models
