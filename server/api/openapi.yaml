@@ -1373,7 +1373,8 @@ components:
   parameters:
     ResourceId: { name: id, in: path, required: true, schema: { $ref: "#/components/schemas/Id" } }
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 300 } }
-    Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
+    Limit:
+      { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
     Query:
       name: q
       in: query
@@ -1406,7 +1407,8 @@ components:
     Currency: { type: string, enum: [EUR, GBP, CHF, SEK, NOK, DKK, PLN, CZK] }
     ContentStatus: { type: string, enum: [visible, hidden] }
     SubmissionStatus: { type: string, enum: [pending, approved, rejected, hidden] }
-    HiddenReason: { type: string, description: "The moderator's reason. Absent if reports hid the item." }
+    HiddenReason:
+      { type: string, description: "The moderator's reason. Absent if reports hid the item." }
     TargetType: { type: string, enum: [post, answer, event, place, review, listing, user] }
 
     # Errors
@@ -1419,10 +1421,40 @@ components:
         detail: { type: string }
         errors: { type: array, items: { $ref: "#/components/schemas/FieldError" } }
         reason: { type: string, description: "With account_suspended, the moderator's reason." }
-        retryAfterS: { type: integer, description: "With status 429, seconds until a retry can succeed." }
+        retryAfterS:
+          { type: integer, description: "With status 429, seconds until a retry can succeed." }
     ProblemCode:
       type: string
-      enum: [validation_failed, malformed_request, body_too_large, unauthenticated, invalid_sign_in_code, invalid_identity_token, provider_disabled, forbidden, account_suspended, profile_incomplete, member_blocked, member_deleted, not_found, id_conflict, version_conflict, already_moderated, rate_limited, daily_listing_limit, new_account_price_cap, conversation_limit, photo_too_large, photo_unsupported, photo_expired, route_unavailable, no_route_for_vehicle, service_unavailable, internal_error]
+      enum:
+        [
+          validation_failed,
+          malformed_request,
+          body_too_large,
+          unauthenticated,
+          invalid_sign_in_code,
+          invalid_identity_token,
+          provider_disabled,
+          forbidden,
+          account_suspended,
+          profile_incomplete,
+          member_blocked,
+          member_deleted,
+          not_found,
+          id_conflict,
+          version_conflict,
+          already_moderated,
+          rate_limited,
+          daily_listing_limit,
+          new_account_price_cap,
+          conversation_limit,
+          photo_too_large,
+          photo_unsupported,
+          photo_expired,
+          route_unavailable,
+          no_route_for_vehicle,
+          service_unavailable,
+          internal_error,
+        ]
     FieldError:
       type: object
       required: [field, code]
@@ -1431,14 +1463,29 @@ components:
         code: { $ref: "#/components/schemas/FieldErrorCode" }
     FieldErrorCode:
       type: string
-      enum: [required, invalid, too_short, too_long, too_small, too_large, too_few, too_many, before_start]
+      enum:
+        [
+          required,
+          invalid,
+          too_short,
+          too_long,
+          too_small,
+          too_large,
+          too_few,
+          too_many,
+          before_start,
+        ]
 
     # System
     Health:
       type: object
       required: [service]
       properties:
-        service: { type: string, description: "Always vanfolk, which distinguishes the API from a captive portal." }
+        service:
+          {
+            type: string,
+            description: "Always vanfolk, which distinguishes the API from a captive portal.",
+          }
     ServerConfig:
       type: object
       required: [signInProviders, contactEmail]
@@ -1467,13 +1514,25 @@ components:
       required: [email, code]
       properties:
         email: { $ref: "#/components/schemas/Email" }
-        code: { type: string, minLength: 1, maxLength: 40, description: "Case, spaces and hyphens are ignored." }
+        code:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 40,
+            description: "Case, spaces and hyphens are ignored.",
+          }
     AppleSignIn:
       type: object
       required: [identityToken, nonce]
       properties:
         identityToken: { type: string, minLength: 1, maxLength: 8192 }
-        nonce: { type: string, minLength: 1, maxLength: 200, description: "The token's nonce claim is its hex SHA-256." }
+        nonce:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 200,
+            description: "The token's nonce claim is its hex SHA-256.",
+          }
     GoogleSignIn:
       type: object
       required: [identityToken]
@@ -1497,7 +1556,20 @@ components:
         weightT: { type: number, format: double, nullable: true, minimum: 0.5, maximum: 40 }
     Account:
       type: object
-      required: [id, displayName, isProfileComplete, bio, vanType, role, status, vehicleDimensions, language, isMessageMailEnabled, createdAt]
+      required:
+        [
+          id,
+          displayName,
+          isProfileComplete,
+          bio,
+          vanType,
+          role,
+          status,
+          vehicleDimensions,
+          language,
+          isMessageMailEnabled,
+          createdAt,
+        ]
       properties:
         id: { $ref: "#/components/schemas/Id" }
         email: { type: string }
@@ -1526,7 +1598,12 @@ components:
         vehicleDimensions: { $ref: "#/components/schemas/VehicleDimensions" }
         language: { $ref: "#/components/schemas/Language" }
         isMessageMailEnabled: { type: boolean }
-    AccountExport: { type: object, additionalProperties: true, description: One property per kind of stored data. }
+    AccountExport:
+      {
+        type: object,
+        additionalProperties: true,
+        description: One property per kind of stored data.,
+      }
     AvatarUrl: { type: string, description: "A path on this API, /media/{key}." }
     UserSummary:
       type: object
@@ -1543,7 +1620,20 @@ components:
         nextCursor: { type: string, nullable: true }
     User:
       type: object
-      required: [id, displayName, bio, vanType, role, status, createdAt, buildCount, acceptedAnswerCount, listingCount, isBlocked]
+      required:
+        [
+          id,
+          displayName,
+          bio,
+          vanType,
+          role,
+          status,
+          createdAt,
+          buildCount,
+          acceptedAnswerCount,
+          listingCount,
+          isBlocked,
+        ]
       properties:
         <<: *userSummary
         bio: { type: string }
@@ -1586,11 +1676,36 @@ components:
     # Builds
     BuildCategory:
       type: string
-      enum: [kitchen, heating, solar, ventilation, sleeping, security, electrical, water, insulation, other]
+      enum:
+        [
+          kitchen,
+          heating,
+          solar,
+          ventilation,
+          sleeping,
+          security,
+          electrical,
+          water,
+          insulation,
+          other,
+        ]
     BuildSort: { type: string, enum: [newest, most_answered], default: newest }
     BuildSummary:
       type: object
-      required: [id, authorId, author, title, category, isQuestion, coverKey, coverBlurhash, answerCount, status, createdAt]
+      required:
+        [
+          id,
+          authorId,
+          author,
+          title,
+          category,
+          isQuestion,
+          coverKey,
+          coverBlurhash,
+          answerCount,
+          status,
+          createdAt,
+        ]
       properties: &buildSummary
         id: { $ref: "#/components/schemas/Id" }
         authorId: { $ref: "#/components/schemas/Id" }
@@ -1612,7 +1727,23 @@ components:
         nextCursor: { type: string, nullable: true }
     Build:
       type: object
-      required: [id, authorId, author, title, category, isQuestion, coverKey, coverBlurhash, answerCount, status, createdAt, body, photoKeys, answers]
+      required:
+        [
+          id,
+          authorId,
+          author,
+          title,
+          category,
+          isQuestion,
+          coverKey,
+          coverBlurhash,
+          answerCount,
+          status,
+          createdAt,
+          body,
+          photoKeys,
+          answers,
+        ]
       properties:
         <<: *buildSummary
         body: { type: string }
@@ -1627,7 +1758,14 @@ components:
         body: { type: string, maxLength: 5000 }
         category: { $ref: "#/components/schemas/BuildCategory" }
         isQuestion: { type: boolean }
-        photoKeys: { type: array, minItems: 1, maxItems: 10, uniqueItems: true, items: { $ref: "#/components/schemas/MediaKey" } }
+        photoKeys:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 10,
+            uniqueItems: true,
+            items: { $ref: "#/components/schemas/MediaKey" },
+          }
     BuildInput:
       type: object
       required: [title, category, photoKeys]
@@ -1674,7 +1812,8 @@ components:
     EventKind: { type: string, enum: [show, meetup] }
     EventSummary:
       type: object
-      required: [id, name, kind, startDate, endDate, venue, lat, lon, country, attendeeCount, status]
+      required:
+        [id, name, kind, startDate, endDate, venue, lat, lon, country, attendeeCount, status]
       properties: &eventSummary
         id: { $ref: "#/components/schemas/Id" }
         name: { type: string }
@@ -1705,7 +1844,23 @@ components:
         spans: { type: array, items: { $ref: "#/components/schemas/EventSpan" } }
     Event:
       type: object
-      required: [id, name, kind, startDate, endDate, venue, lat, lon, country, attendeeCount, status, keywords, description, attendees]
+      required:
+        [
+          id,
+          name,
+          kind,
+          startDate,
+          endDate,
+          venue,
+          lat,
+          lon,
+          country,
+          attendeeCount,
+          status,
+          keywords,
+          description,
+          attendees,
+        ]
       properties:
         <<: *eventSummary
         submitterId: { $ref: "#/components/schemas/SubmitterId" }
@@ -1715,13 +1870,15 @@ components:
         rejectReason: { type: string }
         hiddenReason: { $ref: "#/components/schemas/HiddenReason" }
         attendees: { $ref: "#/components/schemas/UserSummaryPage" }
-    SubmitterId: { type: string, format: uuid, description: Present only for the submitter and moderators. }
+    SubmitterId:
+      { type: string, format: uuid, description: Present only for the submitter and moderators. }
     EventPatch:
       type: object
       x-go-type: json.RawMessage
       properties: &eventFields
         name: { type: string, minLength: 1, maxLength: 100 }
-        keywords: { type: array, maxItems: 10, items: { type: string, minLength: 1, maxLength: 40 } }
+        keywords:
+          { type: array, maxItems: 10, items: { type: string, minLength: 1, maxLength: 40 } }
         kind: { $ref: "#/components/schemas/EventKind" }
         startDate: { $ref: "#/components/schemas/Date" }
         endDate: { $ref: "#/components/schemas/Date" }
@@ -1778,7 +1935,23 @@ components:
     Place:
       type: object
       description: An absent property is unknown.
-      required: [id, name, type, lat, lon, amenities, reviewCount, status, country, town, description, photoKeys, source, latestReviews]
+      required:
+        [
+          id,
+          name,
+          type,
+          lat,
+          lon,
+          amenities,
+          reviewCount,
+          status,
+          country,
+          town,
+          description,
+          photoKeys,
+          source,
+          latestReviews,
+        ]
       properties:
         <<: *placeSummary
         submitterId: { $ref: "#/components/schemas/SubmitterId" }
@@ -1818,8 +1991,20 @@ components:
         lat: { $ref: "#/components/schemas/Latitude" }
         lon: { $ref: "#/components/schemas/Longitude" }
         description: { type: string, maxLength: 5000 }
-        amenities: { type: array, maxItems: 7, uniqueItems: true, items: { $ref: "#/components/schemas/Amenity" } }
-        photoKeys: { type: array, maxItems: 10, uniqueItems: true, items: { $ref: "#/components/schemas/MediaKey" } }
+        amenities:
+          {
+            type: array,
+            maxItems: 7,
+            uniqueItems: true,
+            items: { $ref: "#/components/schemas/Amenity" },
+          }
+        photoKeys:
+          {
+            type: array,
+            maxItems: 10,
+            uniqueItems: true,
+            items: { $ref: "#/components/schemas/MediaKey" },
+          }
         isFree: { type: boolean, nullable: true }
         priceText: { type: string, nullable: true, maxLength: 100 }
         maxHeightM: { type: number, format: double, nullable: true, minimum: 1, maximum: 10 }
@@ -1930,20 +2115,37 @@ components:
       type: array
       description: Pairs of longitude and latitude.
       maxItems: 8000
-      items: { type: array, minItems: 2, maxItems: 2, items: { $ref: "#/components/schemas/Longitude" } }
+      items:
+        { type: array, minItems: 2, maxItems: 2, items: { $ref: "#/components/schemas/Longitude" } }
     RouteLeg:
       type: object
       required: [distanceM, durationS, isEstimate, endIndex]
       properties:
         distanceM: &routeMeasure { type: number, format: double, minimum: 0, maximum: 1000000000 }
         durationS: *routeMeasure
-        isEstimate: { type: boolean, description: "The built-in router, which ignores vehicle dimensions, computed the leg." }
-        endIndex: { type: integer, minimum: 0, maximum: 8000, description: "The index of the leg's last point in geometry." }
+        isEstimate:
+          {
+            type: boolean,
+            description: "The built-in router, which ignores vehicle dimensions, computed the leg.",
+          }
+        endIndex:
+          {
+            type: integer,
+            minimum: 0,
+            maximum: 8000,
+            description: "The index of the leg's last point in geometry.",
+          }
     RouteRequest:
       type: object
       required: [stops]
       properties:
-        stops: { type: array, minItems: 2, maxItems: 25, items: { $ref: "#/components/schemas/Position" } }
+        stops:
+          {
+            type: array,
+            minItems: 2,
+            maxItems: 25,
+            items: { $ref: "#/components/schemas/Position" },
+          }
     Route:
       type: object
       required: [distanceM, durationS, geometry, legs, isEstimate]
@@ -1960,7 +2162,8 @@ components:
       properties: &tripFields
         <<: *routeFields
         name: { type: string, minLength: 1, maxLength: 60 }
-        stops: { type: array, minItems: 2, maxItems: 25, items: { $ref: "#/components/schemas/Stop" } }
+        stops:
+          { type: array, minItems: 2, maxItems: 25, items: { $ref: "#/components/schemas/Stop" } }
         version: { $ref: "#/components/schemas/TripVersion" }
         mutationId: { $ref: "#/components/schemas/Id" }
     Trip:
@@ -1987,7 +2190,23 @@ components:
     PricePer: { type: string, enum: [total, day], description: "day for a rental, else total." }
     ListingSummary:
       type: object
-      required: [id, sellerId, kind, title, price, currency, pricePer, condition, country, city, coverKey, coverBlurhash, status, createdAt]
+      required:
+        [
+          id,
+          sellerId,
+          kind,
+          title,
+          price,
+          currency,
+          pricePer,
+          condition,
+          country,
+          city,
+          coverKey,
+          coverBlurhash,
+          status,
+          createdAt,
+        ]
       properties: &listingSummary
         id: { $ref: "#/components/schemas/Id" }
         sellerId: { $ref: "#/components/schemas/Id" }
@@ -2014,7 +2233,26 @@ components:
     Listing:
       type: object
       description: lat and lon are the centre of the town, absent if the server does not know it.
-      required: [id, sellerId, kind, title, price, currency, pricePer, condition, country, city, coverKey, coverBlurhash, status, createdAt, seller, description, photoKeys]
+      required:
+        [
+          id,
+          sellerId,
+          kind,
+          title,
+          price,
+          currency,
+          pricePer,
+          condition,
+          country,
+          city,
+          coverKey,
+          coverBlurhash,
+          status,
+          createdAt,
+          seller,
+          description,
+          photoKeys,
+        ]
       properties:
         <<: *listingSummary
         seller: { $ref: "#/components/schemas/User" }
@@ -2042,9 +2280,24 @@ components:
           condition: { $ref: "#/components/schemas/ListingCondition" }
           country: { $ref: "#/components/schemas/Country" }
           city: { type: string, minLength: 1, maxLength: 100 }
-          lat: { type: number, format: double, nullable: true, minimum: -90, maximum: 90, description: "With lon, chooses between towns of one name. It is not stored." }
+          lat:
+            {
+              type: number,
+              format: double,
+              nullable: true,
+              minimum: -90,
+              maximum: 90,
+              description: "With lon, chooses between towns of one name. It is not stored.",
+            }
           lon: { type: number, format: double, nullable: true, minimum: -180, maximum: 180 }
-          photoKeys: { type: array, minItems: 1, maxItems: 12, uniqueItems: true, items: { $ref: "#/components/schemas/MediaKey" } }
+          photoKeys:
+            {
+              type: array,
+              minItems: 1,
+              maxItems: 12,
+              uniqueItems: true,
+              items: { $ref: "#/components/schemas/MediaKey" },
+            }
           availableFrom: { type: string, format: date, nullable: true }
           availableTo: { type: string, format: date, nullable: true }
           year: { type: integer, nullable: true, minimum: 1900, maximum: 2100 }
@@ -2108,7 +2361,11 @@ components:
         conversationId: { $ref: "#/components/schemas/Id" }
         senderId: { $ref: "#/components/schemas/Id" }
         clientId: { $ref: "#/components/schemas/ClientId" }
-        sequence: { type: integer, description: "Counts from 1 in each conversation, in commit order and without gaps." }
+        sequence:
+          {
+            type: integer,
+            description: "Counts from 1 in each conversation, in commit order and without gaps.",
+          }
         body: { type: string }
         createdAt: { $ref: "#/components/schemas/Timestamp" }
     MessagePage:
@@ -2148,16 +2405,32 @@ components:
       oneOf:
         - type: object
           required: [type, data]
-          properties: { type: { type: string, enum: ["message:new"] }, data: { $ref: "#/components/schemas/Message" } }
+          properties:
+            {
+              type: { type: string, enum: ["message:new"] },
+              data: { $ref: "#/components/schemas/Message" },
+            }
         - type: object
           required: [type, data]
-          properties: { type: { type: string, enum: [ack] }, data: { $ref: "#/components/schemas/MessageAck" } }
+          properties:
+            {
+              type: { type: string, enum: [ack] },
+              data: { $ref: "#/components/schemas/MessageAck" },
+            }
         - type: object
           required: [type, data]
-          properties: { type: { type: string, enum: [error] }, data: { $ref: "#/components/schemas/FrameError" } }
+          properties:
+            {
+              type: { type: string, enum: [error] },
+              data: { $ref: "#/components/schemas/FrameError" },
+            }
         - type: object
           required: [type, data]
-          properties: { type: { type: string, enum: ["notification:new"] }, data: { $ref: "#/components/schemas/NotificationSignal" } }
+          properties:
+            {
+              type: { type: string, enum: ["notification:new"] },
+              data: { $ref: "#/components/schemas/NotificationSignal" },
+            }
 
     # Notifications
     UnreadCounts:
@@ -2168,7 +2441,17 @@ components:
         notificationCount: { type: integer }
     NotificationKind:
       type: string
-      enum: [answer_created, answer_accepted, approved, rejected, hidden, restored, suspended, unsuspended]
+      enum:
+        [
+          answer_created,
+          answer_accepted,
+          approved,
+          rejected,
+          hidden,
+          restored,
+          suspended,
+          unsuspended,
+        ]
     NotificationSignal:
       type: object
       required: [kind]
@@ -2190,7 +2473,12 @@ components:
         contactEmail: { type: string, description: "Present on a rejection, hiding or suspension." }
         isRead: { type: boolean }
         createdAt: { $ref: "#/components/schemas/Timestamp" }
-    ParentId: { type: string, format: uuid, description: The build post of an answer or the place of a review. }
+    ParentId:
+      {
+        type: string,
+        format: uuid,
+        description: The build post of an answer or the place of a review.,
+      }
     NotificationPage:
       type: object
       required: [items, nextCursor]
@@ -2218,7 +2506,12 @@ components:
         targetId: { $ref: "#/components/schemas/Id" }
         reason: { type: string, enum: [spam, fake, offensive, other] }
         note: { type: string, maxLength: 2000 }
-        conversationId: { type: string, format: uuid, description: Attaches the latest messages of this conversation. }
+        conversationId:
+          {
+            type: string,
+            format: uuid,
+            description: Attaches the latest messages of this conversation.,
+          }
     Report:
       type: object
       required: [id, targetType, targetId, reason, status, createdAt]
@@ -2250,7 +2543,8 @@ components:
         originalId: { $ref: "#/components/schemas/Id" }
     AuthorHistory:
       type: object
-      required: [user, status, createdAt, approvedCount, rejectedCount, hiddenCount, suspensionCount]
+      required:
+        [user, status, createdAt, approvedCount, rejectedCount, hiddenCount, suspensionCount]
       properties:
         user: { $ref: "#/components/schemas/UserSummary" }
         status: { $ref: "#/components/schemas/UserStatus" }
@@ -2289,7 +2583,8 @@ components:
         items: { type: array, items: { $ref: "#/components/schemas/ModerationItem" } }
         nextCursor: { type: string, nullable: true }
         counts: { $ref: "#/components/schemas/ModerationCounts" }
-    ModerationActionKind: { type: string, enum: [approve, reject, hide, restore, dismiss, suspend, unsuspend] }
+    ModerationActionKind:
+      { type: string, enum: [approve, reject, hide, restore, dismiss, suspend, unsuspend] }
     ModerationActionInput:
       type: object
       required: [action, targetType, targetId]
@@ -2297,7 +2592,8 @@ components:
         action: { $ref: "#/components/schemas/ModerationActionKind" }
         targetType: { $ref: "#/components/schemas/TargetType" }
         targetId: { $ref: "#/components/schemas/Id" }
-        reason: { type: string, maxLength: 500, description: "Required for reject, hide and suspend." }
+        reason:
+          { type: string, maxLength: 500, description: "Required for reject, hide and suspend." }
     RecordedActionKind:
       type: string
       enum: [approve, reject, hide, restore, dismiss, suspend, unsuspend, edit, delete]
@@ -2313,7 +2609,8 @@ components:
         reason: { type: string }
         moderator: { $ref: "#/components/schemas/UserSummary" }
         isAutomatic: { type: boolean }
-        isReversible: { type: boolean, description: The target is still hidden or suspended by this action. }
+        isReversible:
+          { type: boolean, description: The target is still hidden or suspended by this action. }
         createdAt: { $ref: "#/components/schemas/Timestamp" }
     ModerationActionPage:
       type: object
