@@ -1,4 +1,10 @@
-import { getDistanceM, getLongitudeScale, METRES_PER_DEGREE, type Position } from "./position";
+import {
+  getDistanceM,
+  getLongitudeScale,
+  METRES_PER_DEGREE,
+  type Position,
+  RADIANS_PER_DEGREE,
+} from "./position";
 
 /** A box in the order of the API's `bbox` parameter. It never crosses the antimeridian. */
 export type Bounds = [minLon: number, minLat: number, maxLon: number, maxLat: number];
@@ -44,10 +50,14 @@ export function containsPosition(bounds: Bounds, { lat, lon }: Position): boolea
 
 /** Returns the distance in metres to the nearest point of `bounds`; 0 inside it. */
 export function getDistanceToBoundsM(position: Position, bounds: Bounds): number {
-  return getDistanceM(position, {
-    lon: clampNumber(position.lon, bounds[0], bounds[2]),
-    lat: clampNumber(position.lat, bounds[1], bounds[3]),
-  });
+  const lon = clampNumber(position.lon, bounds[0], bounds[2]);
+  // The nearest point of a meridian lies towards the pole, not on the same parallel.
+  const nearestLatRadians = Math.atan2(
+    Math.tan(position.lat * RADIANS_PER_DEGREE),
+    Math.cos((lon - position.lon) * RADIANS_PER_DEGREE),
+  );
+  const lat = clampNumber(nearestLatRadians / RADIANS_PER_DEGREE, bounds[1], bounds[3]);
+  return getDistanceM(position, { lat, lon });
 }
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {

@@ -1,5 +1,3 @@
-import type { Ref } from "react";
-
 import type { Bounds } from "./bounds";
 import type { Position } from "./position";
 
@@ -11,14 +9,15 @@ export interface MapPadding {
   left: number;
 }
 
-/** A centre and zoom, or a box to fit. Both apply to the area inside `padding`. */
-export type MapCamera =
-  | { center: Position; zoom: number; padding?: MapPadding }
-  | { bounds: Bounds; padding?: MapPadding };
-
-export interface MapViewport {
+export interface CameraPosition {
   center: Position;
   zoom: number;
+}
+
+/** A centre and zoom, or a box to fit. Both apply to the area inside `padding`. */
+export type MapCamera = (CameraPosition | { bounds: Bounds }) & { padding?: MapPadding };
+
+export interface MapViewport extends CameraPosition {
   bounds: Bounds;
 }
 
@@ -26,7 +25,13 @@ export interface MapViewport {
 export type PinIcon = "park" | "sleep" | "explore" | "position";
 
 export type MapMarker = Position & { id: string } & (
-    | { kind: "pin"; icon: PinIcon; isSelected?: boolean; isFavourite?: boolean; isDimmed?: boolean }
+    | {
+        kind: "pin";
+        icon: PinIcon;
+        isSelected?: boolean;
+        isFavourite?: boolean;
+        isDimmed?: boolean;
+      }
     | { kind: "cluster"; count: number }
     | { kind: "stop"; number: number }
     | { kind: "device" }
@@ -58,18 +63,16 @@ export interface MapViewHandle {
 
 /** The contract of a map adapter. The map fills its parent; screens use it through `AppMap`. */
 export interface MapViewProps {
-  ref?: Ref<MapViewHandle>;
   appearance: MapAppearance;
-  initialCamera: MapCamera;
-  /** The duration of `moveCamera`; 0 disables the animation. */
-  animationDurationMs: number;
-  markers?: readonly MapMarker[];
-  lines?: readonly MapLine[];
-  /** False disables every gesture. Defaults to true. */
-  isInteractive?: boolean;
+  /** The map moves whenever this is a new object. Gestures move it in between. */
+  camera: CameraPosition & { durationMs: number };
+  markers: readonly MapMarker[];
+  lines: readonly MapLine[];
   /** Called for a tap that hits no marker. */
   onPress?: (position: Position) => void;
   onMarkerPress?: (markerId: string) => void;
-  /** Called once the map has loaded and whenever the camera stops moving. */
-  onViewportChange?: (viewport: MapViewport) => void;
+  /** Called whenever the camera stops moving. */
+  onCameraChange: (camera: CameraPosition) => void;
+  /** Called if the map cannot be drawn at all, such as on a device without free storage. */
+  onError: (error: unknown) => void;
 }
