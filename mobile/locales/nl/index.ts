@@ -7,6 +7,7 @@ import events from "./events.json";
 import market from "./market.json";
 import messages from "./messages.json";
 import moderation from "./moderation.json";
+import navigation from "./navigation.json";
 import notifications from "./notifications.json";
 import offline from "./offline.json";
 import places from "./places.json";
@@ -25,6 +26,7 @@ export default {
   market,
   messages,
   moderation,
+  navigation,
   notifications,
   offline,
   places,

@@ -1,0 +1,25 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { renderAsync } from "@testing-library/react-native";
+import type { ReactElement } from "react";
+
+import { AccountProviders } from "@/contexts/AccountProviders";
+import { AppProviders } from "@/contexts/AppProviders";
+import type { AppServices } from "@/lib/services";
+
+const Stack = createNativeStackNavigator();
+
+/** Renders `element` as the only screen under the app's providers, without loading the others. */
+export function renderScreen(element: ReactElement, services: AppServices) {
+  return renderAsync(
+    <AppProviders services={services}>
+      <AccountProviders>
+        <NavigationContainer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </AccountProviders>
+    </AppProviders>,
+  );
+}

@@ -1,0 +1,22 @@
+import { format } from "node:util";
+
+// Hermes lacks these, so code that uses one must fail here as it would on a phone.
+for (const name of [
+  "PluralRules",
+  "DisplayNames",
+  "RelativeTimeFormat",
+  "ListFormat",
+  "Segmenter",
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+Reflect.deleteProperty(Intl.NumberFormat.prototype, "formatToParts");
+
+// React recovers from some render errors and only logs them.
+const consoleErrors: string[] = [];
+console.error = (...args: unknown[]) => void consoleErrors.push(format(...args));
+
+afterEach(() => {
+  const messages = consoleErrors.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console.error:\n${messages.join("\n\n")}`);
+});

@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+import type { FileService } from "@/lib/services";
+
+export const files: FileService = {
+  readText: async (path) => {
+    const file = getDocumentFile(path);
+    return file.exists ? file.text() : null;
+  },
+  writeText: async (path, text) => {
+    const file = getDocumentFile(path);
+    createParentDirectory(file);
+    file.write(text);
+  },
+  removePath: async (path) => {
+    const uri = Paths.join(Paths.document, path);
+    const { exists, isDirectory } = Paths.info(uri);
+    if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+  },
+};
+
+export function getDocumentFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+export function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}

@@ -1,0 +1,71 @@
+import { observable, type Observable } from "@legendapp/state";
+import type { QueryClient } from "@tanstack/react-query";
+
+import { persistQueryCache } from "@/lib/query/persistence";
+import { createQueryClient } from "@/lib/query/queryClient";
+import type { AppServices } from "@/lib/services";
+
+import { createAccountScope, type AccountScope } from "./accountScope";
+import { createConnectivityMonitor, type ConnectivityMonitor } from "./connectivity";
+import { createSessionStore, type SessionStore } from "./session";
+import { createSettingsStore, type Settings } from "./settings";
+
+/** The stores that live as long as the app, across accounts. */
+export interface AppStores {
+  session: SessionStore;
+  settings$: Observable<Settings>;
+  connectivity: ConnectivityMonitor;
+  /** Holds the current account's cached responses. */
+  queryClient: QueryClient;
+  /** Returns the same object until the session starts or ends. */
+  getAccountScope: () => AccountScope;
+  memberPrompt$: Observable<MemberPrompt>;
+  signOutHandlers: Set<SignOutHandler>;
+}
+
+/** What is shown in place of a member action that cannot run. */
+export interface MemberPrompt {
+  openSheet: "signIn" | "suspension" | null;
+  /** Identifies the member action that continues after the sign-in. */
+  actionId: string | null;
+}
+
+export interface SignOutHandler {
+  /** Returns how many changes a sign-out would lose. The app asks first if there are any. */
+  countUnsyncedChanges?: () => number;
+  /** Stops all writes to the account's storage, which is erased next. */
+  stopWrites?: () => void;
+}
+
+export function createAppStores(services: AppServices): AppStores {
+  const session = createSessionStore(services.openStorage("session"), services.tokenStore);
+  const connectivity = createConnectivityMonitor(services);
+  const queryClient = createQueryClient();
+  let scope = createAccountScope(services, session, connectivity);
+  let stopPersisting = persistQueryCache(queryClient, scope.cacheStorage);
+
+  function getAccountScope(): AccountScope {
+    if (scope.token !== session.state$.token.get()) {
+      scope = createAccountScope(services, session, connectivity);
+    }
+    return scope;
+  }
+
+  session.state$.token.onChange(({ getPrevious }) => {
+    stopPersisting();
+    // A guest's data is public, so it stays on screen until the member's replaces it.
+    if (getPrevious() === null) void queryClient.cancelQueries();
+    else queryClient.clear();
+    stopPersisting = persistQueryCache(queryClient, getAccountScope().cacheStorage);
+  });
+
+  return {
+    session,
+    settings$: createSettingsStore(services.openStorage("settings")),
+    connectivity,
+    queryClient,
+    getAccountScope,
+    memberPrompt$: observable<MemberPrompt>({ openSheet: null, actionId: null }),
+    signOutHandlers: new Set(),
+  };
+}

@@ -1,0 +1,85 @@
+import { observable, type Observable } from "@legendapp/state";
+
+import { createApiClient, readData } from "@/lib/api/client";
+import type { AppServices, Unsubscribe } from "@/lib/services";
+
+export const INITIAL_PROBE_DELAY_MS = 2_000;
+export const MAX_PROBE_DELAY_MS = 30_000;
+
+/** Online means that the API answers, which a network link alone does not show. */
+export interface ConnectivityMonitor {
+  isOnline$: Observable<boolean>;
+  /** Follows the network link and the app state until the returned function is called. */
+  start: () => Unsubscribe;
+  /** Records that the API answered a request. */
+  markReachable: () => void;
+  /** Requests `/healthz`. One failed or slow call is not proof of being offline. */
+  probeApi: () => Promise<void>;
+}
+
+export function createConnectivityMonitor(
+  services: Pick<AppServices, "apiUrl" | "fetch" | "network" | "appState">,
+): ConnectivityMonitor {
+  const api = createApiClient({ apiUrl: services.apiUrl, fetch: services.fetch });
+  // Starting online lets the first screen load without waiting for a probe.
+  const isOnline$ = observable(true);
+  let isRunning = false;
+  let activeProbe: AbortController | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = INITIAL_PROBE_DELAY_MS;
+
+  function cancelProbes(): void {
+    clearTimeout(retryTimer);
+    activeProbe?.abort();
+    activeProbe = undefined;
+  }
+
+  function markReachable(): void {
+    cancelProbes();
+    retryDelayMs = INITIAL_PROBE_DELAY_MS;
+    isOnline$.set(true);
+  }
+
+  function markUnreachable(): void {
+    cancelProbes();
+    retryTimer = setTimeout(() => void probeApi(), retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_PROBE_DELAY_MS);
+    isOnline$.set(false);
+  }
+
+  async function probeApi(): Promise<void> {
+    if (!isRunning || activeProbe) return;
+    activeProbe = new AbortController();
+    const { signal } = activeProbe;
+    const health = await readData(api.GET("/healthz", { signal })).catch(() => undefined);
+    if (signal.aborted) return;
+    if (health?.service === "vanfolk") markReachable();
+    else markUnreachable();
+  }
+
+  function restartProbesIfOffline(): void {
+    if (isOnline$.peek()) return;
+    cancelProbes();
+    retryDelayMs = INITIAL_PROBE_DELAY_MS;
+    void probeApi();
+  }
+
+  function start(): Unsubscribe {
+    isRunning = true;
+    const unsubscribeNetwork = services.network.subscribe((isConnected) => {
+      if (isConnected) restartProbesIfOffline();
+      else markUnreachable();
+    });
+    const unsubscribeAppState = services.appState.subscribe((isForeground) => {
+      if (isForeground) restartProbesIfOffline();
+    });
+    return () => {
+      isRunning = false;
+      cancelProbes();
+      unsubscribeNetwork();
+      unsubscribeAppState();
+    };
+  }
+
+  return { isOnline$, start, markReachable, probeApi };
+}
