@@ -1,0 +1,27 @@
+# Every person is fictional. The email address is <handle>@example.com.
+# `size` is height, width and length in metres, then weight in tonnes.
+- { handle: lena, name: Lena Hartmann, country: DE, vanType: diy, ageDays: 740, hasAvatar: true, size: [2.75, 2.05, 5.99, 3.5], bio: "Carpenter from Freiburg. Built my Sprinter over two winters and now spend every free week in the Alps with Milo the dog." }
+- { handle: jonas, name: Jonas Berger, country: AT, vanType: diy, ageDays: 610, hasAvatar: true, size: [2.6, 2.05, 5.41, 3.3], bio: "Ski touring in winter, climbing in summer. Ask me about heaters: I have broken most of them." }
+- { handle: noah, name: Noah Visser, country: NL, vanType: other, ageDays: 0 }
+- { handle: rick, name: Rick Dalton-Moss, country: GB, vanType: other, ageDays: 40, suspensionReason: "Repeated advertising in answers after a warning." }
+- { handle: marta, name: Marta Oliveira, country: PT, vanType: factory, ageDays: 1100, hasAvatar: true, isModerator: true, size: [3.05, 2.3, 6.9, 3.5], bio: "Moderator. Six years on the road between the Algarve and the Arctic. Leave every place cleaner than you found it." }
+- { handle: camille, name: Camille Roux, country: FR, vanType: other, ageDays: 820, hasAvatar: true, bio: "Pastry cook from Annecy with a 1976 pop-top. Slow roads only." }
+- { handle: sven, name: Sven Lindqvist, country: SE, vanType: diy, ageDays: 930, hasAvatar: true, bio: "Marine electrician. The fuse protects the cable, not the appliance." }
+- { handle: amara, name: Amara Diallo, country: FR, vanType: diy, ageDays: 420, hasAvatar: true, bio: "Full-time in the van, working remotely from wherever the surf is." }
+- { handle: piet, name: Piet de Groot, country: NL, vanType: caravan, ageDays: 1010, hasAvatar: true, bio: "Retired plumber. I restore caravans that are nearly as old as I am." }
+- { handle: giulia, name: Giulia Ferraro, country: IT, vanType: diy, ageDays: 350, hasAvatar: true, bio: "I planned the kitchen first and the van around it." }
+- { handle: tomasz, name: Tomasz Wójcik, country: PL, vanType: offroad, ageDays: 680, hasAvatar: true, bio: "Mechanic from Kraków. Former fire truck, four driven wheels, no hurry." }
+- { handle: ingrid, name: Ingrid Solberg, country: "NO", vanType: diy, ageDays: 560, hasAvatar: true, bio: "Living in a van above the Arctic Circle, all year." }
+- { handle: rui, name: Rui Tavares, country: PT, vanType: other, ageDays: 300, hasAvatar: true, bio: "Surf teacher. There is sand in everything I own." }
+- { handle: fiona, name: Fiona MacLeod, country: GB, vanType: diy, ageDays: 210, hasAvatar: true, bio: "Weekender in the Highlands, halfway through my first conversion." }
+- { handle: matteo, name: Matteo Caduff, country: CH, vanType: offroad, ageDays: 470, hasAvatar: true, bio: "Mountain guide. If the road ends, I start walking." }
+- { handle: freja, name: Freja Nørgaard, country: DK, vanType: factory, ageDays: 260, hasAvatar: true, bio: "Two adults, two children and one alcove motorhome." }
+- { handle: yusuf, name: Yusuf Demir, country: DE, vanType: offroad, ageDays: 790, hasAvatar: true, bio: "Solar installer. Happiest on a gravel track in Aragón." }
+- { handle: hanne, name: Hanne Peeters, country: BE, vanType: factory, ageDays: 880, hasAvatar: true, bio: "Travelling solo since I retired. Thirty-one countries so far." }
+- { handle: klara, name: Klára Novotná, country: CZ, vanType: caravan, ageDays: 180, hasAvatar: true, bio: "Upholsterer. I sew everything in my little caravan myself." }
+- { handle: owen, name: Owen Clarke, country: GB, vanType: diy, ageDays: 520, hasAvatar: true, bio: "Locksmith from Bristol, cyclist at weekends." }
+- { handle: elodie, name: Élodie Perrin, country: FR, vanType: factory, ageDays: 150, bio: "Weekends in Savoie with the family." }
+- { handle: alba, name: Alba Serrano, country: ES, vanType: diy, ageDays: 95, bio: "Just bought an empty van. Expect questions." }
+- { handle: aino, name: Aino Mäkelä, country: FI, vanType: caravan, ageDays: 330, bio: "Lakes, saunas and a caravan from 1981." }
+- { handle: luka, name: Luka Kovač, country: SI, vanType: diy, ageDays: 240, bio: "Kayaker from the Soča valley." }
+- { handle: kevin, name: Kevin B., country: DE, vanType: other, ageDays: 3 }

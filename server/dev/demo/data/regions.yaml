@@ -1,0 +1,29 @@
+# Each region gets `count` fictional places at towns within `radiusKm` of `centre`.
+# In a region with `hasShore` a place stays at its town's coordinates, which are on land.
+- { centre: [45.95, 6.2], radiusKm: 32, count: 48, photos: [place-pass-morning, place-viaduct-dawn] } # Haute-Savoie
+- { centre: [46.2, 6.4], radiusKm: 75, count: 36, hasShore: true, photos: [place-lake-morning, place-harbour-dusk, place-vineyard-golden] } # Lake Geneva
+- { centre: [45.3, 6.4], radiusKm: 60, count: 36, photos: [place-pass-sunset, place-snow-day, place-pass-night] } # Savoie
+- { centre: [44.0, 5.5], radiusKm: 55, count: 26, photos: [place-lavender-dawn, place-vineyard-golden] } # Provence
+- { centre: [44.9, 1.6], radiusKm: 130, count: 22, photos: [place-autumn-golden, place-forest-golden] } # Dordogne
+- { centre: [47.6, 3.0], radiusKm: 170, count: 24, photos: [place-vineyard-golden, place-autumn-golden] } # Loire and Burgundy
+- { centre: [48.2, -3.2], radiusKm: 120, count: 22, hasShore: true, photos: [place-coast-day, place-coast-dusk] } # Brittany
+- { centre: [43.3, -2.5], radiusKm: 140, count: 22, hasShore: true, photos: [place-beach-sunset, place-coast-day] } # Basque coast
+- { centre: [41.8, -0.5], radiusKm: 120, count: 16, photos: [place-badlands-sunset] } # Aragón
+- { centre: [37.1, -3.9], radiusKm: 190, count: 22, hasShore: true, photos: [place-badlands-sunset, place-beach-morning] } # Andalusia
+- { centre: [38.0, -8.6], radiusKm: 150, count: 26, hasShore: true, photos: [place-beach-sunset, place-beach-morning, place-coast-dusk] } # Southern Portugal
+- { centre: [48.2, 8.0], radiusKm: 65, count: 28, photos: [place-forest-day, place-forest-night, place-viaduct-dawn] } # Black Forest
+- { centre: [46.7, 8.7], radiusKm: 85, count: 22, hasShore: true, photos: [place-viaduct-day, place-lake-dawn, place-pass-night] } # Swiss Alps
+- { centre: [46.9, 11.8], radiusKm: 80, count: 28, photos: [place-pass-sunset, place-pass-morning, place-snow-day] } # Tyrol and Dolomites
+- { centre: [43.7, 10.7], radiusKm: 120, count: 26, hasShore: true, photos: [place-vineyard-golden, place-harbour-day, place-harbour-dusk] } # Tuscany and Liguria
+- { centre: [45.4, 14.6], radiusKm: 130, count: 22, hasShore: true, photos: [place-lake-golden, place-harbour-day] } # Slovenia and Istria
+- { centre: [50.1, 6.8], radiusKm: 110, count: 22, photos: [place-autumn-golden, place-forest-golden] } # Moselle and Ardennes
+- { centre: [52.4, 5.6], radiusKm: 110, count: 20, hasShore: true, photos: [place-polder-dawn] } # Netherlands
+- { centre: [55.0, 10.5], radiusKm: 190, count: 20, hasShore: true, photos: [place-beach-morning, place-coast-day] } # Denmark and the Baltic
+- { centre: [50.2, 14.0], radiusKm: 150, count: 16, photos: [place-autumn-golden, place-forest-day] } # Bohemia and Saxony
+- { centre: [49.5, 20.0], radiusKm: 110, count: 12, photos: [place-pass-morning] } # Tatras
+- { centre: [59.0, 15.0], radiusKm: 200, count: 12, hasShore: true, photos: [place-forest-night, place-lake-dusk] } # Central Sweden
+- { centre: [61.5, 7.0], radiusKm: 170, count: 14, hasShore: true, photos: [place-fjord-morning] } # Western fjords
+- { centre: [68.9, 17.0], radiusKm: 190, count: 8, hasShore: true, photos: [place-fjord-aurora] } # Northern Norway
+- { centre: [57.0, -4.7], radiusKm: 110, count: 12, hasShore: true, photos: [place-viaduct-dawn, place-lake-morning] } # Highlands
+- { centre: [51.4, -3.8], radiusKm: 150, count: 12, hasShore: true, photos: [place-coast-dusk] } # Wales and Devon
+- { centre: [37.5, 22.3], radiusKm: 90, count: 10, hasShore: true, photos: [place-beach-sunset] } # Peloponnese

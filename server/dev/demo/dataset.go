@@ -1,0 +1,56 @@
+package demo
+
+import (
+	"math/rand/v2"
+	"time"
+
+	"github.com/google/uuid"
+
+	"vanfolk/server/internal/models"
+)
+
+const day = 24 * time.Hour
+
+// dataset holds the rows that Seed inserts.
+type dataset struct {
+	now    time.Time
+	random *rand.Rand
+	media  *mediaLibrary
+
+	users         table[models.User]
+	avatarKeys    map[uuid.UUID]string
+	posts         table[models.BuildPost]
+	answers       table[models.Answer]
+	events        table[models.Event]
+	attendances   []models.Attendance
+	listings      table[models.Listing]
+	notifications []models.Notification
+}
+
+// buildDataset panics on a mistake in the embedded files, which the package's tests detect.
+func buildDataset(now time.Time) *dataset {
+	data := &dataset{
+		now:        now.UTC().Truncate(time.Second),
+		random:     rand.New(rand.NewPCG(1, 1)), //nolint:gosec // A fixed seed makes the content repeatable.
+		media:      loadMediaLibrary(),
+		avatarKeys: map[uuid.UUID]string{},
+	}
+	data.addMembers()
+	data.addBuilds()
+	data.addEvents()
+	data.addListings()
+	return data
+}
+
+// listContentRows returns a slice of rows for each table, in the order of the foreign keys.
+func (d *dataset) listContentRows() []any {
+	return []any{
+		d.posts.rows, d.answers.rows, d.events.rows, d.attendances, d.listings.rows,
+		d.notifications,
+	}
+}
+
+// getDate returns the calendar date dayOffset days from today, as midnight UTC.
+func (d *dataset) getDate(dayOffset int) time.Time {
+	return d.now.Truncate(day).AddDate(0, 0, dayOffset)
+}
