@@ -14,7 +14,9 @@ const VIOLET = blendDown("#b98ffb", "#8f5bea");
 const ADAPTIVE_SCALE = 0.72;
 
 function rasterizeIcon(content: Svg): sharp.Sharp {
-  return sharp(Buffer.from(createDocument(ICON_SIZE, ICON_SIZE, content))).png({ compressionLevel: 9 });
+  return sharp(Buffer.from(createDocument(ICON_SIZE, ICON_SIZE, content))).png({
+    compressionLevel: 9,
+  });
 }
 
 async function renderBrandImages(): Promise<void> {
@@ -29,7 +31,11 @@ async function renderBrandImages(): Promise<void> {
     "welcome.jpg": welcome.jpeg({ quality: 92, mozjpeg: true, chromaSubsampling: "4:4:4" }),
   };
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await Promise.all(Object.entries(images).map(([fileName, image]) => image.toFile(path.join(OUTPUT_DIRECTORY, fileName))));
+  await Promise.all(
+    Object.entries(images).map(([fileName, image]) =>
+      image.toFile(path.join(OUTPUT_DIRECTORY, fileName)),
+    ),
+  );
 }
 
 void renderBrandImages();

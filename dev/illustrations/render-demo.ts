@@ -17,12 +17,22 @@ const IMAGE_DIRECTORY = path.join(__dirname, "../../server/dev/demo/images");
 const THUMBNAIL_DIRECTORY = path.join(IMAGE_DIRECTORY, "thumbnails");
 const THUMBNAIL_WIDTH = 400;
 
-async function renderImages(images: Record<string, Illustration>, width: number, height: number, namePattern: RegExp): Promise<void> {
+async function renderImages(
+  images: Record<string, Illustration>,
+  width: number,
+  height: number,
+  namePattern: RegExp,
+): Promise<void> {
   for (const [name, drawImage] of Object.entries(images)) {
     if (!namePattern.test(name)) continue;
     const imagePath = path.join(IMAGE_DIRECTORY, `${name}.jpg`);
-    await sharp(Buffer.from(createDocument(width, height, drawImage(name)))).jpeg({ quality: 74, mozjpeg: true }).toFile(imagePath);
-    await sharp(imagePath).resize({ width: THUMBNAIL_WIDTH, withoutEnlargement: true }).jpeg({ quality: 70 }).toFile(path.join(THUMBNAIL_DIRECTORY, `${name}.jpg`));
+    await sharp(Buffer.from(createDocument(width, height, drawImage(name))))
+      .jpeg({ quality: 74, mozjpeg: true })
+      .toFile(imagePath);
+    await sharp(imagePath)
+      .resize({ width: THUMBNAIL_WIDTH, withoutEnlargement: true })
+      .jpeg({ quality: 70 })
+      .toFile(path.join(THUMBNAIL_DIRECTORY, `${name}.jpg`));
   }
 }
 

@@ -1,11 +1,41 @@
 import { drawAisle, drawBedView, drawInsulatedShell } from "../interiors/cabins";
-import { drawBatteryBay, drawDetectorWall, drawElectricalBoard, drawFilterBay, drawFusePanel, drawHeaterBay, drawSafeBay, drawSwitchPanel, drawWallLayers, drawWaterSystem } from "../interiors/installations";
-import { drawBedNook, drawCeilingFan, drawDinette, drawGalley, drawHobCloseup, drawSinkCabinet, drawStoveCorner, drawWetWindow, drawWindowCover } from "../interiors/rooms";
+import {
+  drawBatteryBay,
+  drawElectricalBoard,
+  drawFusePanel,
+  drawSwitchPanel,
+} from "../interiors/electrics";
+import {
+  drawDetectorWall,
+  drawFilterBay,
+  drawHeaterBay,
+  drawSafeBay,
+  drawWallLayers,
+  drawWaterSystem,
+} from "../interiors/installations";
+import { drawGalley, drawHobCloseup, drawSinkCabinet } from "../interiors/kitchens";
+import {
+  drawBedNook,
+  drawCeilingFan,
+  drawDinette,
+  drawStoveCorner,
+  drawWetWindow,
+  drawWindowCover,
+} from "../interiors/rooms";
 import { DECORS } from "../interiors/surfaces";
 import { drawDieselHeater } from "../products/appliances";
 import { drawOnTable } from "../products/backdrops";
 import { drawBeachFromAbove, drawClearingFromAbove } from "../vehicles/aerial";
-import { drawLockedDoors, drawOutdoorShower, drawPortableSolar, drawRoofSolar, drawRoofVent, drawSlideOutKitchen, drawSteeringLock, drawWinterCamp } from "../vehicles/closeups";
+import {
+  drawLockedDoors,
+  drawOutdoorShower,
+  drawPortableSolar,
+  drawRoofSolar,
+  drawRoofVent,
+  drawSlideOutKitchen,
+  drawSteeringLock,
+  drawWinterCamp,
+} from "../vehicles/closeups";
 import { defineImage, type Illustration } from "./illustration";
 
 export const BUILD_IMAGES: Record<string, Illustration> = {
@@ -13,7 +43,11 @@ export const BUILD_IMAGES: Record<string, Illustration> = {
   "kitchen-galley-navy": defineImage("coast", "sunset", drawGalley, DECORS.navy),
   "kitchen-hob": defineImage("pass", "dawn", drawHobCloseup, DECORS.navy),
   "kitchen-aisle": defineImage("beach", "day", drawAisle, DECORS.clay),
-  "kitchen-slide-out": defineImage("coast", "golden", drawSlideOutKitchen, ["poptop", "#4f9fb0", "#e8a060"]),
+  "kitchen-slide-out": defineImage("coast", "golden", drawSlideOutKitchen, [
+    "poptop",
+    "#4f9fb0",
+    "#e8a060",
+  ]),
   "heating-stove": defineImage("snow", "night", drawStoveCorner, DECORS.cabin),
   "heating-diesel": defineImage("snow", "day", drawHeaterBay, DECORS.navy),
   "heating-service": defineImage("snow", "dawn", drawOnTable, drawDieselHeater("#aab1be")),
@@ -21,7 +55,11 @@ export const BUILD_IMAGES: Record<string, Illustration> = {
   "solar-tilt": defineImage("pass", "day", drawRoofSolar, ["panel", "#e9ecef", "#f08a3c"]),
   "solar-beach": defineImage("beach", "day", drawBeachFromAbove, "#f4f1e8"),
   "solar-clearing": defineImage("forest", "day", drawClearingFromAbove, "#5f9fb8"),
-  "solar-portable": defineImage("badlands", "golden", drawPortableSolar, ["poptop", "#5fa87f", "#f2c14e"]),
+  "solar-portable": defineImage("badlands", "golden", drawPortableSolar, [
+    "poptop",
+    "#5fa87f",
+    "#f2c14e",
+  ]),
   "ventilation-ceiling": defineImage("lake", "day", drawCeilingFan, DECORS.cabin, "#f7f5ef"),
   "ventilation-ceiling-night": defineImage("lake", "dusk", drawCeilingFan, DECORS.plum, "#3d414e"),
   "ventilation-roof": defineImage("beach", "sunset", drawRoofVent, ["panel", "#8fb4c9", "#f6d06a"]),

@@ -7,6 +7,12 @@ import type { LandscapeName, Setting } from "../landscape";
 export type Illustration = (seed: string) => Svg;
 
 /** Binds `draw` to a landscape, a lighting and its remaining arguments. */
-export function defineImage<Options extends unknown[]>(landscape: LandscapeName, lighting: LightingName, draw: (setting: Setting, ...options: Options) => Svg, ...options: Options): Illustration {
-  return (seed) => draw({ landscape, lighting: LIGHTINGS[lighting], random: createRandom(seed) }, ...options);
+export function defineImage<Options extends unknown[]>(
+  landscape: LandscapeName,
+  lighting: LightingName,
+  draw: (setting: Setting, ...options: Options) => Svg,
+  ...options: Options
+): Illustration {
+  return (seed) =>
+    draw({ landscape, lighting: LIGHTINGS[lighting], random: createRandom(seed) }, ...options);
 }

@@ -4,9 +4,15 @@ function parseColor(color: string): number[] {
   return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
 }
 
-function combineChannels(first: string, second: string, combine: (a: number, b: number) => number): string {
+function combineChannels(
+  first: string,
+  second: string,
+  combine: (a: number, b: number) => number,
+): string {
   const secondChannels = parseColor(second);
-  const channels = parseColor(first).map((channel, index) => Math.round(combine(channel, secondChannels[index] ?? 0)));
+  const channels = parseColor(first).map((channel, index) =>
+    Math.round(combine(channel, secondChannels[index] ?? 0)),
+  );
   return `#${channels.map((channel) => channel.toString(16).padStart(2, "0")).join("")}`;
 }
 
@@ -28,5 +34,10 @@ export function lightenColor(color: string, ratio: number): string {
 }
 
 export function fadeColor(color: string, opacity: number): string {
-  return color + Math.round(opacity * 255).toString(16).padStart(2, "0");
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, "0")
+  );
 }

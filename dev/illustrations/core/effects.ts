@@ -20,7 +20,11 @@ export function fadeSvg(opacity: number, content: Svg): Svg {
 function filterSvg(primitive: string, content: Svg): Svg {
   const id = createId();
   const region = `filterUnits="userSpaceOnUse" x="-1500" y="-1500" width="4000" height="4000"`;
-  return [`<filter id="${id}" ${region} color-interpolation-filters="sRGB">${primitive}</filter><g filter="url(#${id})">`, content, "</g>"];
+  return [
+    `<filter id="${id}" ${region} color-interpolation-filters="sRGB">${primitive}</filter><g filter="url(#${id})">`,
+    content,
+    "</g>",
+  ];
 }
 
 export function blurSvg(deviation: number, content: Svg): Svg {
@@ -33,7 +37,10 @@ export function defocusSvg(deviation: number, content: Svg): Svg {
 }
 
 export function addDropShadow(content: Svg): Svg {
-  return filterSvg(`<feDropShadow dx="-12" dy="14" stdDeviation="9" flood-color="#17132e" flood-opacity="0.42"/>`, content);
+  return filterSvg(
+    `<feDropShadow dx="-12" dy="14" stdDeviation="9" flood-color="#17132e" flood-opacity="0.42"/>`,
+    content,
+  );
 }
 
 /** Shows `content` where `mask` is white. */
@@ -44,11 +51,14 @@ export function maskSvg(mask: Svg, content: Svg): Svg {
 
 export function clipSvg(path: string, content: Svg): Svg {
   const id = createId();
-  return [`<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">`, content, "</g>"];
+  return [
+    `<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">`,
+    content,
+    "</g>",
+  ];
 }
 
 /** Maps every `#rrggbb` colour. Light sources use the `rgb()` notation to stay unchanged. */
 export function recolorSvg(content: Svg, mapColor: (color: string) => string): Svg {
   return joinSvg(content).replace(/#[0-9a-f]{6}/g, (color) => mapColor(color));
 }
-

@@ -17,7 +17,9 @@ export function joinSvg(content: Svg): string {
 }
 
 function formatStops(colors: string[]): string {
-  return colors.map((color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`).join("");
+  return colors
+    .map((color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`)
+    .join("");
 }
 
 export function blendDown(...colors: string[]): Paint {
@@ -38,11 +40,27 @@ function fillElement(element: string, paint: Paint): Svg {
   return `${paint(id)}<${element} fill="url(#${id})"/>`;
 }
 
-export function drawRect(x: number, y: number, width: number, height: number, paint: Paint, radius = 0): Svg {
-  return fillElement(`rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}"`, paint);
+export function drawRect(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  paint: Paint,
+  radius = 0,
+): Svg {
+  return fillElement(
+    `rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}"`,
+    paint,
+  );
 }
 
-export function drawEllipse(x: number, y: number, radiusX: number, radiusY: number, paint: Paint): Svg {
+export function drawEllipse(
+  x: number,
+  y: number,
+  radiusX: number,
+  radiusY: number,
+  paint: Paint,
+): Svg {
   return fillElement(`ellipse cx="${x}" cy="${y}" rx="${radiusX}" ry="${radiusY}"`, paint);
 }
 
@@ -71,12 +89,25 @@ export function drawPolygon(points: Point[], paint: Paint): Svg {
   return fillPath(`${formatPath(points)}Z`, paint);
 }
 
-export function drawGlow(x: number, y: number, radius: number, color: string, opacity: number, radiusY = radius): Svg {
+export function drawGlow(
+  x: number,
+  y: number,
+  radius: number,
+  color: string,
+  opacity: number,
+  radiusY = radius,
+): Svg {
   const falloff = [1, 0.55, 0.24, 0.07, 0].map((ratio) => fadeColor(color, opacity * ratio));
   return drawEllipse(x, y, radius, radiusY, blendOutward(...falloff));
 }
 
-export function formatRoundedRect(x: number, y: number, width: number, height: number, radius: number): string {
+export function formatRoundedRect(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius: number,
+): string {
   const arc = `a${radius} ${radius} 0 0 1`;
   const [innerWidth, innerHeight] = [width - 2 * radius, height - 2 * radius];
   const upperRight = `h${innerWidth}${arc} ${radius} ${radius}v${innerHeight}${arc} ${-radius} ${radius}`;

@@ -1,24 +1,46 @@
-import { addDropShadow, clipSvg, mirrorSvg, moveSvg } from "../core/effects";
+import { addDropShadow, clipSvg, moveSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH } from "../core/lighting";
-import { getCyclicItem, mapRange } from "../core/random";
-import { blendDown, blendOutward, blendRight, drawCircle, drawGlow, drawRect, fillPath, strokePath, type Svg } from "../core/svg";
+import { mapRange } from "../core/random";
+import {
+  blendOutward,
+  blendRight,
+  drawCircle,
+  drawGlow,
+  drawRect,
+  fillPath,
+  strokePath,
+  type Svg,
+} from "../core/svg";
 import type { Setting } from "../landscape";
 import { drawStringLights } from "../landscape/camp";
-import { drawDieselHeater, drawWaterFilters, drawWaterPump, drawWaterTank } from "../products/appliances";
-import { drawBattery, drawChargeController, drawFuseBox, drawInverter } from "../products/electrical";
+import { drawDieselHeater } from "../products/appliances";
 import { drawJerrycan } from "../products/gear";
 import { drawDetector, drawSafe } from "../products/hardware";
-import { drawCable, drawChargeDisplay, drawDuct, drawKnob, drawScrews, drawSlats, shadeCylinder, shadePanel, STEEL } from "../products/shapes";
-import { drawMug } from "../products/tableware";
+import {
+  drawCable,
+  drawDuct,
+  drawKnob,
+  drawScrews,
+  drawSlats,
+  shadeCylinder,
+  shadePanel,
+} from "../products/shapes";
+import { drawWaterFilters, drawWaterPump, drawWaterTank } from "../products/water";
 import { TRIM } from "../vehicles/parts";
 import { drawAirflow, drawBooks, drawPottedPlant, drawTrailingPlant } from "./props";
 import { type Decor, drawCounter, drawPlanks, drawRoomLight, drawWindow } from "./surfaces";
 
-const POSITIVE = "#d8403f";
-const COLD_WATER = "#3f9fe0";
+export const SIGNAL_RED = "#d8403f";
+export const SIGNAL_BLUE = "#3f9fe0";
 
 /** Equipment on a plywood board above a shelf at y = 720. `connections` run behind it. */
-function drawEquipmentBay(setting: Setting, decor: Decor, boardColor: string, connections: Svg, equipment: Svg): Svg {
+export function drawEquipmentBay(
+  setting: Setting,
+  decor: Decor,
+  boardColor: string,
+  connections: Svg,
+  equipment: Svg,
+): Svg {
   return [
     drawPlanks(setting, boardColor, 0, 720, 240),
     drawGlow(640, 40, 760, "#fff0c8", 0.6, 380),
@@ -31,73 +53,59 @@ function drawEquipmentBay(setting: Setting, decor: Decor, boardColor: string, co
   ];
 }
 
-function drawIsolator(x: number, y: number): Svg {
-  return [drawRect(x - 48, y - 48, 96, 96, shadePanel(TRIM), 16), drawCircle(x, y, 36, shadePanel(POSITIVE)), drawRect(x - 8, y - 38, 16, 76, "#f47a6a", 7)];
-}
-
-export function drawElectricalBoard(setting: Setting, decor: Decor): Svg {
-  const cables = [
-    ["M250 340V420q0 24 24 24H330q22 0 22 24V520", "M352 500V470q0-26 26-26H640V320", "M640 444H1000q30 0 30-30V350", "M716 444V520"].map((path) => drawCable(path, POSITIVE)),
-    ["M310 340V380q0 24 24 24H544q24 0 24 24V520", "M720 320V380q0 24 24 24H908q24 0 24 24V520", "M240 50V150M280 50V150"].map((path) => drawCable(path, TRIM)),
-    mapRange(6, (index) => drawCable(`M1090 ${172 + index * 30}H1290`, getCyclicItem([POSITIVE, "#f2b84f", COLD_WATER], index), 6)),
-  ];
-  return drawEquipmentBay(setting, decor, "#e2bd8a", cables, [
-    moveSvg(290, 350, 0.6, drawChargeController("#2f7fd0")),
-    moveSvg(680, 340, 0.68, drawInverter("#2f7fd0")),
-    moveSvg(1030, 360, 0.62, drawFuseBox()),
-    [458, 822].map((x) => moveSvg(x, 720, 0.62, drawBattery("#2f7fd0"))),
-    drawIsolator(640, 440),
-  ]);
-}
-
-export function drawBatteryBay(setting: Setting, decor: Decor): Svg {
-  const cables = [drawCable("M372 370V250q0-40 40-40H900", POSITIVE, 20), drawCable("M740 370V330q0-30 30-30h60q30 0 30 30V440q0 40 40 40h70q40 0 40-40V380", TRIM, 20), drawCable("M1070 380V720", POSITIVE, 20)];
-  return drawEquipmentBay(setting, decor, "#7f98a8", cables, [moveSvg(550, 720, 1.05, drawBattery("#f0803c")), moveSvg(1020, 390, 0.68, drawChargeController("#2f9a84")), drawIsolator(600, 210)]);
-}
-
-export function drawFusePanel(setting: Setting, decor: Decor): Svg {
-  const colors = [POSITIVE, "#f2b84f", COLD_WATER, "#4fbf7a", "#f7f0df", "#a370f7"];
-  const wires = colors.map((color, index) => drawCable(`M520 ${222 + index * 65}H${170 + index * 50}q-36 0-36 36V730`, color, 12));
-  return drawEquipmentBay(setting, decor, "#4a5a70", [mirrorSvg(640, wires), drawCable("M640 50V160", TRIM, 26), drawCable("M640 620V730", POSITIVE, 26)], [moveSvg(640, 636, 1.35, drawFuseBox()), mirrorSvg(640, drawRect(112, 630, 296, 22, STEEL, 6))]);
-}
-
-export function drawSwitchPanel(setting: Setting, decor: Decor): Svg {
-  const switches = mapRange(6, (index) => [drawRect(306 + index * 80, 440, 60, 104, blendDown("#596070", "#14161d", "#3d414e"), 10), drawRect(324 + index * 80, 456, 24, 8, index % 3 === 2 ? "#767d8c" : "rgb(120,210,255)", 4)]);
-  return [
-    drawPlanks(setting, decor.wall),
-    drawWindow(setting, decor, [930, 190], 460, 370),
-    drawCounter(decor, 720),
-    addDropShadow([drawRect(230, 170, 610, 440, shadePanel(decor.wood), 34), drawRect(256, 196, 558, 388, shadePanel(TRIM), 18), drawPottedPlant(120, 720, 1.4, decor.textile), drawMug(990, 720, 0.9, decor.accent)]),
-    drawScrews(278, 218, 514, 344),
-    drawChargeDisplay(460, 320, 1.8),
-    drawKnob(700, 320, 56),
-    switches,
-    drawRoomLight(setting),
-  ];
-}
-
 export function drawHeaterBay(setting: Setting, decor: Decor): Svg {
-  const ducts = [drawDuct("M-20 300H110q70 0 70 70v60q0 72 70 72H300", "#343946", 104), drawDuct("M860 502h40q80 0 80-80V330", "#b9c0cc", 104), drawCable("M560 400V230", TRIM, 8)];
-  const outlet = [drawCircle(980, 290, 92, shadePanel(TRIM)), drawCircle(980, 290, 70, blendOutward("#ffc46b", "#d8582f")), drawSlats(920, 250, 120, 6, TRIM)];
+  const ducts = [
+    drawDuct("M-20 300H110q70 0 70 70v60q0 72 70 72H300", "#343946", 104),
+    drawDuct("M860 502h40q80 0 80-80V330", "#b9c0cc", 104),
+    drawCable("M560 400V230", TRIM, 8),
+  ];
+  const outlet = [
+    drawCircle(980, 290, 92, shadePanel(TRIM)),
+    drawCircle(980, 290, 70, blendOutward("#ffc46b", "#d8582f")),
+    drawSlats(920, 250, 120, 6, TRIM),
+  ];
   return [
-    drawEquipmentBay(setting, decor, decor.wall, ducts, [moveSvg(560, 720, 1.1, drawDieselHeater(decor.accent)), outlet, drawRect(470, 140, 180, 150, shadePanel(TRIM), 26), strokePath("M522 254a54 54 0 1 1 88-20", "#ffa23f", 8), drawKnob(560, 216, 38)]),
+    drawEquipmentBay(setting, decor, decor.wall, ducts, [
+      moveSvg(560, 720, 1.1, drawDieselHeater(decor.accent)),
+      outlet,
+      drawRect(470, 140, 180, 150, shadePanel(TRIM), 26),
+      strokePath("M522 254a54 54 0 1 1 88-20", "#ffa23f", 8),
+      drawKnob(560, 216, 38),
+    ]),
     drawGlow(1000, 280, 260, "#ff9a4d", 0.5),
     drawAirflow(1040, 250, -24, "#ff9a4d"),
   ];
 }
 
 export function drawWaterSystem(setting: Setting, decor: Decor): Svg {
-  const pipes = [drawCable("M700 644H860", COLD_WATER, 20), drawCable("M946 560V470q0-30-30-30H800q-30 0-30-30V200q0-26 30-26H1290", COLD_WATER, 20), drawDuct("M440 370V240q0-60-60-60H-20", "#e6eef0", 44)];
-  return drawEquipmentBay(setting, decor, "#d9ac72", pipes, [moveSvg(430, 720, 1.05, drawWaterTank()), moveSvg(1020, 720, 0.6, drawWaterPump()), moveSvg(1010, 400, 0.6, drawWaterFilters())]);
+  const pipes = [
+    drawCable("M700 644H860", SIGNAL_BLUE, 20),
+    drawCable("M946 560V470q0-30-30-30H800q-30 0-30-30V200q0-26 30-26H1290", SIGNAL_BLUE, 20),
+    drawDuct("M440 370V240q0-60-60-60H-20", "#e6eef0", 44),
+  ];
+  return drawEquipmentBay(setting, decor, "#d9ac72", pipes, [
+    moveSvg(430, 720, 1.05, drawWaterTank()),
+    moveSvg(1020, 720, 0.6, drawWaterPump()),
+    moveSvg(1010, 400, 0.6, drawWaterFilters()),
+  ]);
 }
 
 export function drawFilterBay(setting: Setting, decor: Decor): Svg {
-  const pipes = drawCable("M170 730V300q0-50 50-50H1060q50 0 50-50V50", COLD_WATER, 26);
-  return drawEquipmentBay(setting, decor, "#8fc0b8", pipes, [moveSvg(640, 650, 1.15, drawWaterFilters()), drawRect(146, 440, 48, 90, shadeCylinder("#dcae58"), 8), drawRect(160, 472, 110, 22, POSITIVE, 11), moveSvg(1110, 720, 0.66, drawJerrycan("#f1f2f5"))]);
+  const pipes = drawCable("M170 730V300q0-50 50-50H1060q50 0 50-50V50", SIGNAL_BLUE, 26);
+  return drawEquipmentBay(setting, decor, "#8fc0b8", pipes, [
+    moveSvg(640, 650, 1.15, drawWaterFilters()),
+    drawRect(146, 440, 48, 90, shadeCylinder("#dcae58"), 8),
+    drawRect(160, 472, 110, 22, SIGNAL_RED, 11),
+    moveSvg(1110, 720, 0.66, drawJerrycan("#f1f2f5")),
+  ]);
 }
 
 export function drawSafeBay(setting: Setting, decor: Decor): Svg {
-  return drawEquipmentBay(setting, decor, decor.wall, "", [moveSvg(630, 720, 1.3, drawSafe()), moveSvg(50, 720, 1.7, drawBooks(0, 0, decor)), drawPottedPlant(1130, 720, 1.6, decor.textile)]);
+  return drawEquipmentBay(setting, decor, decor.wall, "", [
+    moveSvg(630, 720, 1.3, drawSafe()),
+    moveSvg(50, 720, 1.7, drawBooks(0, 0, decor)),
+    drawPottedPlant(1130, 720, 1.6, decor.textile),
+  ]);
 }
 
 export function drawDetectorWall(setting: Setting, decor: Decor): Svg {
@@ -106,7 +114,10 @@ export function drawDetectorWall(setting: Setting, decor: Decor): Svg {
     drawWindow(setting, decor, [-80, 200], 400, 340),
     drawStringLights([0, 50], [1280, 30], 70, 13),
     drawCounter(decor, 720),
-    addDropShadow([moveSvg(570, 350, 1.25, drawDetector("#4fdf8a")), moveSvg(880, 510, 0.95, drawDetector("#ff7a5a"))]),
+    addDropShadow([
+      moveSvg(570, 350, 1.25, drawDetector("#4fdf8a")),
+      moveSvg(880, 510, 0.95, drawDetector("#ff7a5a")),
+    ]),
     drawTrailingPlant(setting, 1140, 280),
     drawRoomLight(setting),
   ];
@@ -115,15 +126,32 @@ export function drawDetectorWall(setting: Setting, decor: Decor): Svg {
 /** A wall in section: insulation between battens, then foil, then cladding. */
 export function drawWallLayers(setting: Setting, decor: Decor): Svg {
   const { random } = setting;
-  const fibres = mapRange(420, () => `M${random(0, 760)} ${random(0, 960)}q${random(-18, 18)} -16 ${random(10, 26)} ${random(-8, 8)}`);
+  const fibres = mapRange(
+    420,
+    () =>
+      `M${random(0, 760)} ${random(0, 960)}q${random(-18, 18)} -16 ${random(10, 26)} ${random(-8, 8)}`,
+  );
   const foil = "M560 0H1280V960H380Z";
   return [
     drawRect(0, 0, IMAGE_WIDTH, IMAGE_HEIGHT, "#e8cf98"),
     strokePath(fibres.join(""), "#a8844f58", 3),
-    addDropShadow([drawRect(0, 620, 700, 46, shadePanel(decor.wood)), [50, 290].map((x) => [drawRect(x, 0, 52, 960, shadeCylinder(decor.wood)), drawScrews(x + 26, 200, 0, 442)])]),
-    addDropShadow(fillPath(foil, blendRight("#aab1be", "#f4f6f9", "#aab1be", "#dfe3ea", "#8d94a1"))),
-    clipSvg(foil, mapRange(24, (index) => strokePath(`M300 ${index * 40}H1280`, "#ffffff58", 14, "14 10"))),
-    addDropShadow(clipSvg(`M1280 0H960${"v120h-50".repeat(8)}H1280Z`, drawPlanks(setting, decor.wall))),
+    addDropShadow([
+      drawRect(0, 620, 700, 46, shadePanel(decor.wood)),
+      [50, 290].map((x) => [
+        drawRect(x, 0, 52, 960, shadeCylinder(decor.wood)),
+        drawScrews(x + 26, 200, 0, 442),
+      ]),
+    ]),
+    addDropShadow(
+      fillPath(foil, blendRight("#aab1be", "#f4f6f9", "#aab1be", "#dfe3ea", "#8d94a1")),
+    ),
+    clipSvg(
+      foil,
+      mapRange(24, (index) => strokePath(`M300 ${index * 40}H1280`, "#ffffff58", 14, "14 10")),
+    ),
+    addDropShadow(
+      clipSvg(`M1280 0H960${"v120h-50".repeat(8)}H1280Z`, drawPlanks(setting, decor.wall)),
+    ),
     drawWindow(setting, decor, [420, 230], 520, 290),
     drawRoomLight(setting),
   ];

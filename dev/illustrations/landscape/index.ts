@@ -3,12 +3,33 @@ import { IMAGE_WIDTH, type Scene, shadeSubject } from "../core/lighting";
 import type { Svg } from "../core/svg";
 import { drawVehicle, type Vehicle } from "../vehicles";
 import { drawCampChair, drawCampfire } from "./camp";
-import { drawBadlands, drawFjord, drawForest, drawLake, drawMountainPass, drawSnowfield, drawViaductValley } from "./highlands";
-import { drawAutumnWoods, drawBeach, drawCoast, drawHarbour, drawLavenderField, drawPolder, drawVineyard } from "./lowlands";
+import { drawBeach, drawCoast, drawHarbour } from "./coasts";
+import {
+  drawBadlands,
+  drawFjord,
+  drawForest,
+  drawLake,
+  drawMountainPass,
+  drawSnowfield,
+  drawViaductValley,
+} from "./highlands";
+import { drawAutumnWoods, drawLavenderField, drawPolder, drawVineyard } from "./lowlands";
 
 const LANDSCAPES = {
-  autumn: drawAutumnWoods, badlands: drawBadlands, beach: drawBeach, coast: drawCoast, fjord: drawFjord, forest: drawForest, harbour: drawHarbour,
-  lake: drawLake, lavender: drawLavenderField, pass: drawMountainPass, polder: drawPolder, snow: drawSnowfield, viaduct: drawViaductValley, vineyard: drawVineyard,
+  autumn: drawAutumnWoods,
+  badlands: drawBadlands,
+  beach: drawBeach,
+  coast: drawCoast,
+  fjord: drawFjord,
+  forest: drawForest,
+  harbour: drawHarbour,
+  lake: drawLake,
+  lavender: drawLavenderField,
+  pass: drawMountainPass,
+  polder: drawPolder,
+  snow: drawSnowfield,
+  viaduct: drawViaductValley,
+  vineyard: drawVineyard,
 };
 
 export type LandscapeName = keyof typeof LANDSCAPES;
@@ -31,11 +52,17 @@ export function drawView(setting: Setting, x: number, y: number, width: number):
 /** Enlarges `content` about the top centre and mirrors half of all images, so that equal landscapes differ. */
 function frameScene({ random }: Scene, zoom: number, content: Svg): Svg {
   const direction = random(0, 1) < 0.5 ? -1 : 1;
-  return transformSvg(`translate(640 0) scale(${zoom * direction} ${zoom}) translate(-640 0)`, content);
+  return transformSvg(
+    `translate(640 0) scale(${zoom * direction} ${zoom}) translate(-640 0)`,
+    content,
+  );
 }
 
 export function drawVehiclePortrait(setting: Setting, vehicle: Vehicle): Svg {
-  return frameScene(setting, 1.02, [drawLandscape(setting), moveSvg(640, 672, 1, drawVehicle(setting, vehicle))]);
+  return frameScene(setting, 1.02, [
+    drawLandscape(setting),
+    moveSvg(640, 672, 1, drawVehicle(setting, vehicle)),
+  ]);
 }
 
 /** A landscape in which the vehicle is a small part of the view. */

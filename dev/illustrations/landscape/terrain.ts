@@ -2,56 +2,34 @@ import { darkenColor, fadeColor, lightenColor, mixColors } from "../core/color";
 import { clipSvg, fadeSvg, moveSvg, transformSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH, type Scene, shadeTerrain } from "../core/lighting";
 import { getCyclicItem, mapRange, type Random } from "../core/random";
-import { blendDown, drawEllipse, drawPolygon, drawRect, fillPath, formatPath, type Point, type Svg } from "../core/svg";
+import {
+  blendDown,
+  drawEllipse,
+  drawRect,
+  fillPath,
+  formatPath,
+  type Point,
+  type Svg,
+} from "../core/svg";
 
 /** Subdivides the segment from `start` to `end` by random midpoint displacement. */
-export function roughenEdge(random: Random, start: Point, end: Point, roughness: number, depth = 4): Point[] {
+export function roughenEdge(
+  random: Random,
+  start: Point,
+  end: Point,
+  roughness: number,
+  depth = 4,
+): Point[] {
   if (depth === 0) return [start, end];
   const offset = Math.hypot(end[0] - start[0], end[1] - start[1]) * roughness;
-  const middle: Point = [(start[0] + end[0]) / 2 + random(-offset, offset), (start[1] + end[1]) / 2 + random(-offset, offset) * 0.7];
-  return [...roughenEdge(random, start, middle, roughness, depth - 1), ...roughenEdge(random, middle, end, roughness, depth - 1).slice(1)];
-}
-
-export interface RangeOptions {
-  baseY: number;
-  height: number;
-  distance: number;
-  /** The share of each peak's height under snow, from 0 to 1. */
-  snowRatio: number;
-}
-
-export function drawPeak(scene: Scene, x: number, { baseY, height, distance, snowRatio }: RangeOptions, slope = 1.15): Svg {
-  const { lighting, random } = scene;
-  const summit: Point = [x, baseY - height];
-  const halfWidth = height * slope;
-  const leftEdge = roughenEdge(random, summit, [x - halfWidth, baseY], 0.1);
-  const rightEdge = roughenEdge(random, summit, [x + halfWidth, baseY], 0.1);
-  const ridge = roughenEdge(random, summit, [x - halfWidth * random(-0.25, 0.15), baseY], 0.2);
-  const snowCorners = mapRange(25, (index): Point => {
-    // Snow lies lower in the gullies, which fan out from the summit.
-    const depth = height * snowRatio * (index % 2 ? random(0.65, 1) : random(1, 1.55));
-    return [x + depth * slope * 2.2 * (index / 12 - 1), summit[1] + depth];
-  });
-  const snowLine = snowCorners.slice(1).flatMap((corner, index) => roughenEdge(random, getCyclicItem(snowCorners, index), corner, 0.16, 2));
-  const shade = fadeColor(mixColors(lighting.shadow, "#4a55b0", 0.4), 0.42 - distance * 0.25);
-  const gullies = [2, 4, 7, 10].map((index) => {
-    const start = getCyclicItem(rightEdge, index);
-    const end: Point = [start[0] - height * random(0, 0.14), start[1] + height * random(0.25, 0.45)];
-    return drawPolygon([...roughenEdge(random, start, end, 0.16, 2), [start[0] - height * 0.11, start[1] + height * 0.13]], shade);
-  });
-  return clipSvg(`${formatPath([...[...leftEdge].reverse(), ...rightEdge])}Z`, [
-    drawRect(x - halfWidth, summit[1] - 30, halfWidth * 2, height + 30, shadeTerrain(scene, "#85809c", distance)),
-    snowRatio > 0 ? drawPolygon([[x - halfWidth, 0], ...snowLine, [x + halfWidth, 0]], mixColors(lighting.sun, lighting.haze, lighting.isDark ? 0.32 : 0.1)) : "",
-    drawPolygon([[x, 0], ...ridge, [x - halfWidth, baseY], [x - halfWidth, 0]], shade),
-    gullies,
-    drawRect(x - halfWidth, baseY - height * 0.7, halfWidth * 2, height * 0.7, blendDown(fadeColor(lighting.haze, 0), fadeColor(lighting.haze, 0.9))),
-  ]);
-}
-
-export function drawMountainRange(scene: Scene, options: RangeOptions): Svg {
-  const { random } = scene;
-  const peaks: Point[] = [[1010, 0.55], [60, 0.75], [730, 0.8], [400, 1], [1240, 0.66]];
-  return peaks.map(([x, heightRatio]) => drawPeak(scene, x + random(-70, 70), { ...options, height: options.height * heightRatio * random(0.9, 1.08) }));
+  const middle: Point = [
+    (start[0] + end[0]) / 2 + random(-offset, offset),
+    (start[1] + end[1]) / 2 + random(-offset, offset) * 0.7,
+  ];
+  return [
+    ...roughenEdge(random, start, middle, roughness, depth - 1),
+    ...roughenEdge(random, middle, end, roughness, depth - 1).slice(1),
+  ];
 }
 
 /** Maps x to the y of a hill's crest. */
@@ -59,15 +37,30 @@ export type Contour = (x: number) => number;
 
 export function createContour({ random }: Scene, baseY: number, amplitude: number): Contour {
   const [phase, wavelength] = [random(0, 7), random(150, 240)];
-  return (x) => baseY + amplitude * (Math.sin(x / wavelength + phase) + 0.35 * Math.sin((x / wavelength) * 2.3 + phase * 3));
+  return (x) =>
+    baseY +
+    amplitude *
+      (Math.sin(x / wavelength + phase) + 0.35 * Math.sin((x / wavelength) * 2.3 + phase * 3));
 }
 
 export function formatHill(contour: Contour, bottomY = IMAGE_HEIGHT): string {
   return `${formatPath(mapRange(81, (index): Point => [index * 16, Math.min(bottomY, contour(index * 16))]))}V${bottomY}H0Z`;
 }
 
-export function drawHill(scene: Scene, contour: Contour, color: string, distance: number, bottomY = 680): Svg {
-  return fillPath(formatHill(contour, bottomY), blendDown(shadeTerrain(scene, color, distance), shadeTerrain(scene, color, Math.min(1, distance + 0.3))));
+export function drawHill(
+  scene: Scene,
+  contour: Contour,
+  color: string,
+  distance: number,
+  bottomY = 680,
+): Svg {
+  return fillPath(
+    formatHill(contour, bottomY),
+    blendDown(
+      shadeTerrain(scene, color, distance),
+      shadeTerrain(scene, color, Math.min(1, distance + 0.3)),
+    ),
+  );
 }
 
 /** The level foreground on which the subject stands. */
@@ -75,9 +68,21 @@ export function drawGround(scene: Scene, color: string, topY = 615, bottomY = IM
   const { lighting, random } = scene;
   const litColor = mixColors(shadeTerrain(scene, color, 0.08), lighting.sun, 0.1);
   const patches = mapRange(26, (index) =>
-    drawEllipse(random(0, IMAGE_WIDTH), topY + 26 + index * 8, random(50, 170), 1.5 + index * 0.2, fadeColor(index % 2 ? lighting.sun : lighting.shadow, lighting.isDark ? 0.04 : 0.09)),
+    drawEllipse(
+      random(0, IMAGE_WIDTH),
+      topY + 26 + index * 8,
+      random(50, 170),
+      1.5 + index * 0.2,
+      fadeColor(index % 2 ? lighting.sun : lighting.shadow, lighting.isDark ? 0.04 : 0.09),
+    ),
   );
-  return [fillPath(formatHill(createContour(scene, topY, 7), bottomY), blendDown(litColor, shadeTerrain(scene, color, -0.2), shadeTerrain(scene, color, -0.55))), patches];
+  return [
+    fillPath(
+      formatHill(createContour(scene, topY, 7), bottomY),
+      blendDown(litColor, shadeTerrain(scene, color, -0.2), shadeTerrain(scene, color, -0.55)),
+    ),
+    patches,
+  ];
 }
 
 export function drawRock(x: number, y: number, scale: number, color = "#8f8a92"): Svg {
@@ -90,14 +95,46 @@ export function drawRock(x: number, y: number, scale: number, color = "#8f8a92")
 }
 
 /** Paints `shore`, then water below `horizonY` that reflects it. */
-export function drawWater(scene: Scene, horizonY: number, sunX: number, shore: Svg, depth = 190): Svg {
+export function drawWater(
+  scene: Scene,
+  horizonY: number,
+  sunX: number,
+  shore: Svg,
+  depth = 190,
+): Svg {
   const { lighting, random } = scene;
-  const glints = mapRange(34, (index) => drawEllipse(sunX + random(-1, 1) * (26 + index * 2), horizonY + 3 + (index * depth) / 38, random(12, 56), 1.5, fadeColor(lighting.sun, 0.7)));
-  const ripples = mapRange(36, () => drawEllipse(random(0, IMAGE_WIDTH), horizonY + random(4, depth), random(20, 90), 1.2, fadeColor(lighting.sun, 0.24)));
+  const glints = mapRange(34, (index) =>
+    drawEllipse(
+      sunX + random(-1, 1) * (26 + index * 2),
+      horizonY + 3 + (index * depth) / 38,
+      random(12, 56),
+      1.5,
+      fadeColor(lighting.sun, 0.7),
+    ),
+  );
+  const ripples = mapRange(36, () =>
+    drawEllipse(
+      random(0, IMAGE_WIDTH),
+      horizonY + random(4, depth),
+      random(20, 90),
+      1.2,
+      fadeColor(lighting.sun, 0.24),
+    ),
+  );
   return [
     shore,
     clipSvg(`M0 ${horizonY}h${IMAGE_WIDTH}v${depth}H0Z`, [
-      drawRect(0, horizonY, IMAGE_WIDTH, depth, blendDown(mixColors(getCyclicItem(lighting.sky, 3), lighting.water, 0.45), lighting.water, darkenColor(lighting.water, 0.15))),
+      drawRect(
+        0,
+        horizonY,
+        IMAGE_WIDTH,
+        depth,
+        blendDown(
+          mixColors(getCyclicItem(lighting.sky, 3), lighting.water, 0.45),
+          lighting.water,
+          darkenColor(lighting.water, 0.15),
+        ),
+      ),
       fadeSvg(0.4, transformSvg(`matrix(1 0 0 -0.55 0 ${horizonY * 1.55})`, shore)),
       ripples,
       glints,

@@ -1,88 +1,133 @@
-import { darkenColor, lightenColor, mixColors } from "../core/color";
-import { mirrorSvg, moveSvg } from "../core/effects";
-import { IMAGE_WIDTH, type Scene, shadeLayer, shadeSubject, shadeTerrain } from "../core/lighting";
+import { darkenColor, mixColors } from "../core/color";
+import { moveSvg } from "../core/effects";
+import { IMAGE_WIDTH, type Scene, shadeTerrain } from "../core/lighting";
 import { mapRange } from "../core/random";
-import { blendDown, drawEllipse, drawRect, fillPath, formatPath, type Point, strokePath, type Svg } from "../core/svg";
-import { type Contour, drawRock, formatHill } from "./terrain";
+import {
+  blendDown,
+  drawEllipse,
+  drawRect,
+  fillPath,
+  formatPath,
+  type Point,
+  type Svg,
+} from "../core/svg";
+import { type Contour, formatHill } from "./terrain";
 
-export function drawPine({ random }: Scene, x: number, y: number, height: number, highlight = "#3d7d5c"): Svg {
+export function drawPine(
+  { random }: Scene,
+  x: number,
+  y: number,
+  height: number,
+  highlight = "#3d7d5c",
+): Svg {
   const tiers = mapRange(9, (index) => {
     const bottomY = -10 - index * 9.4;
     const halfWidth = (22 - index * 2.2) * random(0.88, 1.12);
-    const hem = mapRange(6, (toothIndex) => `L${halfWidth * (1 - (toothIndex + 1) / 3.5)} ${bottomY + (toothIndex % 2 ? random(1, 3) : random(-2.5, -0.5))}`);
+    const hem = mapRange(
+      6,
+      (toothIndex) =>
+        `L${halfWidth * (1 - (toothIndex + 1) / 3.5)} ${bottomY + (toothIndex % 2 ? random(1, 3) : random(-2.5, -0.5))}`,
+    );
     const rightSlope = `M0 ${bottomY - 19}Q${halfWidth * 0.3} ${bottomY - 7} ${halfWidth} ${bottomY}`;
     return [
-      fillPath(`${rightSlope}${hem.join("")}L${-halfWidth} ${bottomY}Q${-halfWidth * 0.3} ${bottomY - 7} 0 ${bottomY - 19}Z`, "#1c4a45"),
-      fillPath(`${rightSlope}L${halfWidth * 0.55} ${bottomY - 2.4}l-1 1.6L${halfWidth * 0.08} ${bottomY - 4}Z`, highlight),
+      fillPath(
+        `${rightSlope}${hem.join("")}L${-halfWidth} ${bottomY}Q${-halfWidth * 0.3} ${bottomY - 7} 0 ${bottomY - 19}Z`,
+        "#1c4a45",
+      ),
+      fillPath(
+        `${rightSlope}L${halfWidth * 0.55} ${bottomY - 2.4}l-1 1.6L${halfWidth * 0.08} ${bottomY - 4}Z`,
+        highlight,
+      ),
     ];
   });
   return moveSvg(x, y, height / 104, [drawRect(-1.6, -14, 3.2, 15, "#3a2c2c"), tiers]);
 }
 
 /** A hill covered in conifers, as one silhouette. */
-export function drawForestRidge(scene: Scene, contour: Contour, treeHeight: number, distance: number, bottomY = 680): Svg {
+export function drawForestRidge(
+  scene: Scene,
+  contour: Contour,
+  treeHeight: number,
+  distance: number,
+  bottomY = 680,
+): Svg {
   const { random } = scene;
   const spacing = treeHeight * 0.27;
   const trees = mapRange(Math.ceil(IMAGE_WIDTH / spacing) + 1, (index) => {
     const x = index * spacing + random(-4, 4);
     const unit = (treeHeight * random(0.55, 1.15)) / 10;
-    const side: Point[] = [[2.6, -1], [1.2, 2.6], [1.9, 2.4], [0.7, 5.3], [1.3, 5.1], [0.3, 7.7], [0.7, 7.5], [0, 10]];
+    const side: Point[] = [
+      [2.6, -1],
+      [1.2, 2.6],
+      [1.9, 2.4],
+      [0.7, 5.3],
+      [1.3, 5.1],
+      [0.3, 7.7],
+      [0.7, 7.5],
+      [0, 10],
+    ];
     const outline = [...side.map(([dx, dy]): Point => [-dx, dy]), ...[...side].reverse()];
     return `${formatPath(outline.map(([dx, dy]) => [x + dx * unit, Math.min(bottomY, contour(x) + 3 - dy * unit)]))}Z`;
   });
-  const paint = blendDown(shadeTerrain(scene, "#1f5350", distance), shadeTerrain(scene, "#1f5350", Math.min(1, distance + 0.22)));
+  const paint = blendDown(
+    shadeTerrain(scene, "#1f5350", distance),
+    shadeTerrain(scene, "#1f5350", Math.min(1, distance + 0.22)),
+  );
   return fillPath(formatHill(contour, bottomY) + trees.join(""), paint);
 }
 
 export function drawCypress(x: number, y: number, height: number): Svg {
-  return moveSvg(x, y, height / 100, [fillPath("M0-100C9-76 15-26 4 0H-4C-15-26-9-76 0-100Z", "#21493c"), fillPath("M0-100C9-76 15-26 4 0C5-30 3-70 0-100Z", "#447447")]);
+  return moveSvg(x, y, height / 100, [
+    fillPath("M0-100C9-76 15-26 4 0H-4C-15-26-9-76 0-100Z", "#21493c"),
+    fillPath("M0-100C9-76 15-26 4 0C5-30 3-70 0-100Z", "#447447"),
+  ]);
 }
 
 /** A broadleaf crown centred on (x, y). `flatness` below 1 gives the crown of a stone pine. */
-export function drawFoliage({ random }: Scene, x: number, y: number, radius: number, color: string, flatness = 0.8): Svg {
-  return [darkenColor(color, 0.38), darkenColor(color, 0.16), color, mixColors(color, "#ffe98a", 0.3)].map((tone, layerIndex) =>
+export function drawFoliage(
+  { random }: Scene,
+  x: number,
+  y: number,
+  radius: number,
+  color: string,
+  flatness = 0.8,
+): Svg {
+  return [
+    darkenColor(color, 0.38),
+    darkenColor(color, 0.16),
+    color,
+    mixColors(color, "#ffe98a", 0.3),
+  ].map((tone, layerIndex) =>
     mapRange(150 - layerIndex * 34, () => {
-      const [angle, offset] = [random(0, 7), Math.sqrt(random(0, 1)) * radius * (0.98 - layerIndex * 0.14)];
+      const [angle, offset] = [
+        random(0, 7),
+        Math.sqrt(random(0, 1)) * radius * (0.98 - layerIndex * 0.14),
+      ];
       const size = radius * random(0.08, 0.19) * (1 - layerIndex * 0.17);
       const shift = layerIndex * radius * 0.1;
-      return drawEllipse(x + Math.cos(angle) * offset + shift, y + (Math.sin(angle) * offset - shift) * flatness, size, size * Math.sqrt(flatness), tone);
+      return drawEllipse(
+        x + Math.cos(angle) * offset + shift,
+        y + (Math.sin(angle) * offset - shift) * flatness,
+        size,
+        size * Math.sqrt(flatness),
+        tone,
+      );
     }),
   );
 }
 
-export function drawTree(scene: Scene, x: number, y: number, height: number, color: string, flatness = 0.85): Svg {
+export function drawTree(
+  scene: Scene,
+  x: number,
+  y: number,
+  height: number,
+  color: string,
+  flatness = 0.85,
+): Svg {
   return moveSvg(x, y, height / 100, [
     drawEllipse(-8, 0, 28, 2.5, "#17132e30"),
     fillPath("M-3 0Q0-24-2-42L-17-68h3L0-48L3-72h2L3-46L18-68h2L3-38Q2-18 4 0Z", "#4a342f"),
     drawEllipse(0, -72, 30, 28 * flatness, darkenColor(color, 0.38)),
     drawFoliage(scene, 0, -72, 38, color, flatness),
   ]);
-}
-
-export function drawGrassTuft({ random }: Scene, x: number, y: number, height: number, color: string): Svg {
-  const blades = mapRange(9, (index) => {
-    const [lean, length] = [(index - 4) * height * random(0.08, 0.16), height * random(0.55, 1)];
-    return `M${x + index * 2} ${y}q${lean * 0.2} ${-length * 0.7} ${lean} ${-length}q${-lean * 0.7} ${length * 0.4} ${height / 16 - lean} ${length}Z`;
-  });
-  return fillPath(blades.join(""), color);
-}
-
-export function drawLupin(x: number, y: number, height: number, color: string): Svg {
-  const petals = mapRange(9, (index) => mirrorSvg(0, drawEllipse(1 + index * 0.5, -100 + index * 5.5, 2 + index * 0.35, 2.6, lightenColor(color, 0.4 - index * 0.045))));
-  return moveSvg(x, y, height / 100, [strokePath("M0 0V-96M0-18l-14-14M0-26l13-12", "#2c5a45", 2), petals]);
-}
-
-/** The dark bank of grass, rocks and optional flowers that frames the bottom edge. */
-export function drawForeground(scene: Scene, color: string, flowerColor?: string): Svg {
-  const { random } = scene;
-  const contour: Contour = (x) => 905 - ((x - 640) / 640) ** 2 * 105;
-  const getEdgeX = (index: number): number => (index % 2 ? random(0, 300) : random(980, IMAGE_WIDTH));
-  const bankColor = shadeTerrain(scene, color, -0.72);
-  return [
-    mapRange(22, () => drawGrassTuft(scene, random(0, IMAGE_WIDTH), random(735, 850), random(14, 30), shadeTerrain(scene, color, -0.4))),
-    shadeLayer(scene, -0.35, mapRange(4, (index) => drawRock(getEdgeX(index), 790 + index * 18, random(0.5, 1.2)))),
-    fillPath(formatHill(contour), bankColor),
-    mapRange(34, (index) => drawGrassTuft(scene, index * 39, contour(index * 39) + 14, random(35, 60) + Math.abs(index - 17) * 3, bankColor)),
-    flowerColor ? shadeSubject(scene, mapRange(16, getEdgeX).map((x) => drawLupin(x, contour(x) + random(20, 70), random(90, 150), flowerColor))) : "",
-  ];
 }

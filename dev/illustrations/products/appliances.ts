@@ -1,10 +1,31 @@
 import { darkenColor, lightenColor } from "../core/color";
-import { clipSvg, mirrorSvg, moveSvg, transformSvg } from "../core/effects";
+import { clipSvg, mirrorSvg, transformSvg } from "../core/effects";
 import { mapRange } from "../core/random";
-import { blendDown, blendRight, drawCircle, drawEllipse, drawGlow, drawRect, drawRing, fillPath, formatRoundedRect, type Paint, strokePath, type Svg } from "../core/svg";
+import {
+  blendDown,
+  blendRight,
+  drawCircle,
+  drawGlow,
+  drawRect,
+  drawRing,
+  fillPath,
+  formatRoundedRect,
+  type Paint,
+  strokePath,
+  type Svg,
+} from "../core/svg";
 import { drawCampfire } from "../landscape/camp";
 import { CHROME, TRIM } from "../vehicles/parts";
-import { drawCuboid, drawDuct, drawKnob, drawScrews, drawSlats, LED_GREEN, shadeCylinder, shadePanel, STEEL } from "./shapes";
+import {
+  drawCuboid,
+  drawDuct,
+  drawKnob,
+  drawSlats,
+  LED_GREEN,
+  shadeCylinder,
+  shadePanel,
+  STEEL,
+} from "./shapes";
 
 export function drawDieselHeater(color: string): Svg {
   return [
@@ -13,7 +34,14 @@ export function drawDieselHeater(color: string): Svg {
     drawRect(-130, -100, 240, 22, STEEL, 4),
     drawRect(-300, -256, 600, 116, blendDown("#596070", TRIM, "#14161d"), 16),
     drawRect(-256, -304, 512, 212, blendDown("#596070", TRIM, "#14161d"), 76),
-    drawRect(-176, -310, 352, 216, blendDown(lightenColor(color, 0.35), color, color, darkenColor(color, 0.45)), 24),
+    drawRect(
+      -176,
+      -310,
+      352,
+      216,
+      blendDown(lightenColor(color, 0.35), color, color, darkenColor(color, 0.45)),
+      24,
+    ),
     drawSlats(-140, -232, 150, 5),
     drawRect(50, -240, 90, 82, "#fffaf0", 10),
     fillPath("M95-228c26 24 26 56 0 58c-24-2-24-24-10-38q2 10 7 10q5-14 3-30Z", "#f0803c"),
@@ -29,7 +57,11 @@ export function drawWoodStove(flueHeight: number): Svg {
     mirrorSvg(0, fillPath("M-130-56h44L-122 0h-18Z", TRIM)),
     drawRect(-146, -320, 292, 272, shadeCylinder("#343946"), 18),
     drawRect(-162, -332, 324, 22, shadePanel("#4a505e"), 8),
-    clipSvg(glass, [fillPath(glass, blendDown("#3a1620", "#c8482a")), [-52, 54].map((x) => drawCampfire(x, -96, 1.1)), drawCampfire(0, -98, 1.7)]),
+    clipSvg(glass, [
+      fillPath(glass, blendDown("#3a1620", "#c8482a")),
+      [-52, 54].map((x) => drawCampfire(x, -96, 1.1)),
+      drawCampfire(0, -98, 1.7),
+    ]),
     strokePath(glass, "#14161d", 10),
     strokePath("M126-220v70M-40-72h80", "#dcae58", 10),
     drawGlow(0, -170, 330, "#ff9a4d", 0.32),
@@ -42,17 +74,30 @@ export function drawFanFace(frameColor: string, opening: Paint): Svg {
     drawRect(-220, -220, 440, 440, shadePanel(frameColor), 44),
     drawCircle(0, 0, 188, blendDown(darkenColor(frameColor, 0.35), lightenColor(frameColor, 0.3))),
     drawCircle(0, 0, 172, opening),
-    mapRange(10, (index) => transformSvg(`rotate(${index * 36})`, fillPath("M-8-36Q-46-100-24-162Q8-168 38-158Q8-104 14-36Z", blendRight("#262a35e0", "#6a7488d0")))),
+    mapRange(10, (index) =>
+      transformSvg(
+        `rotate(${index * 36})`,
+        fillPath(
+          "M-8-36Q-46-100-24-162Q8-168 38-158Q8-104 14-36Z",
+          blendRight("#262a35e0", "#6a7488d0"),
+        ),
+      ),
+    ),
     [80, 126].map((radius) => drawRing(0, 0, radius, "#ffffff38", 2)),
     drawCircle(0, 0, 46, shadePanel(frameColor)),
     drawKnob(-172, 172, 24),
-    mapRange(3, (index) => drawCircle(140 + index * 22, 190 - index * 22, 8, index ? "#8d94a1" : LED_GREEN)),
+    mapRange(3, (index) =>
+      drawCircle(140 + index * 22, 190 - index * 22, 8, index ? "#8d94a1" : LED_GREEN),
+    ),
   ];
 }
 
 export function drawRoofFan(): Svg {
   return [
-    fillPath("M-196-226L-250-400q-4-30 30-34H220q34 4 30 34L196-226Z", blendDown("#4a5468", "#1c2030")),
+    fillPath(
+      "M-196-226L-250-400q-4-30 30-34H220q34 4 30 34L196-226Z",
+      blendDown("#4a5468", "#1c2030"),
+    ),
     fillPath("M-176-240L-220-396H220L176-240Z", blendDown("#7f9ab8a0", "#2f3a5060")),
     fillPath("M40-396h70L10-240h-56Z", "#ffffff20"),
     drawRect(-242, -80, 484, 80, shadePanel("#b9c0cc"), 26),
@@ -69,55 +114,31 @@ export function drawFridge(color: string): Svg {
     drawSlats(-176, -34, 270, 2, "#0e0f16"),
     drawKnob(80, -396, 15),
     mapRange(4, (index) => drawCircle(-168 + index * 22, -396, 5, "rgb(120,210,255)")),
-    mapRange(6, (index) => transformSvg(`translate(-24 -214) rotate(${index * 60})`, strokePath("M0 0V-54M-13-46L0-32L13-46", "#fffaf0", 6))),
+    mapRange(6, (index) =>
+      transformSvg(
+        `translate(-24 -214) rotate(${index * 60})`,
+        strokePath("M0 0V-54M-13-46L0-32L13-46", "#fffaf0", 6),
+      ),
+    ),
   ];
 }
 
 export function drawHob(color: string): Svg {
-  const flames = mapRange(7, (index) => fillPath(`M${-166 + index * 13} -88q${index - 6}-12 ${index}-20q6 10 ${9 - index} 20Z`, "rgb(96,176,255)"));
+  const flames = mapRange(7, (index) =>
+    fillPath(
+      `M${-166 + index * 13} -88q${index - 6}-12 ${index}-20q6 10 ${9 - index} 20Z`,
+      "rgb(96,176,255)",
+    ),
+  );
   return [
-    mirrorSvg(0, [drawRect(-220, -12, 36, 12, TRIM, 3), drawRect(-170, -90, 96, 14, TRIM, 4), flames, strokePath("M-204-78v-30h40M-40-78v-30h-40", TRIM, 7)]),
+    mirrorSvg(0, [
+      drawRect(-220, -12, 36, 12, TRIM, 3),
+      drawRect(-170, -90, 96, 14, TRIM, 4),
+      flames,
+      strokePath("M-204-78v-30h40M-40-78v-30h-40", TRIM, 7),
+    ]),
     drawRect(-250, -76, 500, 66, shadePanel(color), 12),
     drawRect(-254, -80, 508, 12, STEEL, 6),
     [-122, 122].map((x) => drawKnob(x, -39, 20)),
-  ];
-}
-
-export function drawWaterTank(): Svg {
-  return [
-    drawCuboid(-270, -300, 460, 300, 90, "#e6eef0"),
-    fillPath("M-270-196q58-20 115 0t115 0t115 0t115 0V0H-270Z", blendDown("#6fcbeed0", "#2f86cfe0")),
-    fillPath("M190-196l89-54V-54L190 0Z", "#2563a8b0"),
-    [-180, 80].map((x) => [fillPath(`M${x} 0V-300l90-54h28l-90 54V0Z`, "#343946"), drawRect(x - 6, -150, 40, 44, STEEL, 5)]),
-    drawRect(-44, -352, 104, 30, shadeCylinder("#d8484a"), 10),
-    drawEllipse(8, -350, 52, 13, "#f0706a"),
-    mapRange(6, (index) => [strokePath(`M-256 ${-260 + index * 42}h${index % 2 ? 16 : 30}`, "#17132e70", 3), drawRing(-90 + index * 26, -90 + Math.sin(index * 2) * 50, 4 + (index % 3) * 3, "#ffffff80", 2)]),
-  ];
-}
-
-export function drawWaterPump(): Svg {
-  return [
-    drawRect(-150, -34, 340, 34, shadePanel(TRIM), 10),
-    drawRect(-60, -220, 290, 186, blendDown("#767d8c", TRIM, "#14161d"), 40),
-    drawRect(20, -176, 140, 90, shadePanel("#3f8fe0"), 8),
-    fillPath("M90-164c30 36 24 62 0 62s-30-26 0-62Z", "#fffaf0"),
-    drawRect(-148, -290, 52, 70, shadeCylinder("#e6eef0"), 6),
-    drawRect(-260, -154, 70, 52, shadePanel("#e6eef0"), 6),
-    drawRect(-204, -234, 164, 208, shadeCylinder("#f0803c"), 32),
-    drawScrews(-172, -200, 100, 140),
-  ];
-}
-
-export function drawWaterFilters(): Svg {
-  return [
-    ["#cfe8f2", "#3f8fe0", "#2a62b8"].map((color, index) =>
-      moveSvg(index * 170 - 170, 0, 1, [drawRect(-62, -340, 124, 340, shadeCylinder(color), 50), [-30, 0, 30].map((x) => drawRect(x - 3, -280, 6, 120, "#17132e28", 3)), drawRect(-72, -366, 144, 70, shadeCylinder("#343946"), 12)]),
-    ),
-    drawRect(-264, -410, 528, 52, shadePanel("#f1f2f5"), 8),
-    drawScrews(-236, -384, 472, 0),
-    drawCircle(0, -420, 50, STEEL),
-    drawCircle(0, -420, 41, "#fffaf0"),
-    strokePath("M-28-408a31 31 0 1 1 56 0", "#4fbf7a", 6),
-    strokePath("M0-418l16-20", "#d8363f", 4),
   ];
 }

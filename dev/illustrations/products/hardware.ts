@@ -1,15 +1,38 @@
 import { darkenColor, lightenColor } from "../core/color";
 import { mirrorSvg, moveSvg, transformSvg } from "../core/effects";
 import { mapRange } from "../core/random";
-import { blendDown, drawCircle, drawEllipse, drawGlow, drawRect, drawRing, fillPath, strokePath, type Svg } from "../core/svg";
+import {
+  blendDown,
+  drawCircle,
+  drawEllipse,
+  drawGlow,
+  drawRect,
+  drawRing,
+  fillPath,
+  strokePath,
+  type Svg,
+} from "../core/svg";
 import { CHROME, drawWheel, TRIM } from "../vehicles/parts";
-import { drawCuboid, drawKnob, drawScrews, drawSlats, LED_GREEN, shadeCylinder, shadePanel, STEEL } from "./shapes";
+import {
+  drawCuboid,
+  drawKnob,
+  drawScrews,
+  drawSlats,
+  LED_GREEN,
+  shadeCylinder,
+  shadePanel,
+  STEEL,
+} from "./shapes";
 
 export function drawWheelSet(): Svg {
-  const stack = mapRange(3, (index) => moveSvg(-20, -118 - index * 112, 1, [
-    drawRect(0, 0, 330, 110, shadeCylinder("#30333e"), 30),
-    mapRange(10, (treadIndex) => strokePath(`M${26 + treadIndex * 30} 8l10 28l-12 20l12 20l-10 26`, "#0e0f16", 6)),
-  ]));
+  const stack = mapRange(3, (index) =>
+    moveSvg(-20, -118 - index * 112, 1, [
+      drawRect(0, 0, 330, 110, shadeCylinder("#30333e"), 30),
+      mapRange(10, (treadIndex) =>
+        strokePath(`M${26 + treadIndex * 30} 8l10 28l-12 20l12 20l-10 26`, "#0e0f16", 6),
+      ),
+    ]),
+  );
   return [stack, moveSvg(0, -6, 1, drawWheel(-120, 186, "offroad"))];
 }
 
@@ -47,11 +70,18 @@ export function drawSafe(): Svg {
     drawRect(-222, -292, 374, 264, "#14161d", 14),
     drawRect(-217, -287, 364, 254, shadePanel("#5a667e"), 12),
     [-250, -110].map((y) => drawRect(-230, y, 20, 50, STEEL, 6)),
-    mapRange(3, (index) => transformSvg(`translate(-100 -160) rotate(${index * 120 + 20})`, [drawRect(-7, -74, 14, 74, STEEL), drawCircle(0, -74, 14, STEEL)])),
+    mapRange(3, (index) =>
+      transformSvg(`translate(-100 -160) rotate(${index * 120 + 20})`, [
+        drawRect(-7, -74, 14, 74, STEEL),
+        drawCircle(0, -74, 14, STEEL),
+      ]),
+    ),
     drawKnob(-100, -160, 34),
     drawRect(10, -256, 112, 190, TRIM, 10),
     drawRect(22, -244, 88, 28, LED_GREEN, 4),
-    mapRange(12, (index) => drawRect(23 + (index % 3) * 31, -202 + Math.floor(index / 3) * 32, 24, 24, "#c3cad6", 5)),
+    mapRange(12, (index) =>
+      drawRect(23 + (index % 3) * 31, -202 + Math.floor(index / 3) * 32, 24, 24, "#c3cad6", 5),
+    ),
   ];
 }
 
@@ -67,7 +97,10 @@ export function drawDoorLock(): Svg {
     drawRect(82, -26, 16, 60, TRIM, 5),
     drawRect(54, 16, 72, 84, shadePanel(TRIM), 24),
     drawRing(90, 116, 36, CHROME, 6),
-    transformSvg("rotate(-14 90 146)", [drawRect(60, 142, 60, 116, shadePanel("#f0803c"), 24), drawCircle(90, 162, 7, TRIM)]),
+    transformSvg("rotate(-14 90 146)", [
+      drawRect(60, 142, 60, 116, shadePanel("#f0803c"), 24),
+      drawCircle(90, 162, 7, TRIM),
+    ]),
   ];
 }
 
@@ -75,7 +108,9 @@ export function drawDoorLock(): Svg {
 export function drawDetector(ledColor: string): Svg {
   return [
     drawCircle(0, 0, 130, shadePanel("#f1f2f5")),
-    mapRange(24, (index) => transformSvg(`rotate(${index * 15})`, drawRect(-4, -112, 8, 26, "#767d8c", 4))),
+    mapRange(24, (index) =>
+      transformSvg(`rotate(${index * 15})`, drawRect(-4, -112, 8, 26, "#767d8c", 4)),
+    ),
     drawCircle(0, 0, 70, blendDown("#d2d6de", "#ffffff")),
     drawGlow(0, 0, 100, ledColor, 0.6),
     drawRing(0, 0, 34, ledColor, 8),

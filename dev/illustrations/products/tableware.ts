@@ -5,12 +5,22 @@ import { drawCampfire } from "../landscape/camp";
 import { TRIM } from "../vehicles/parts";
 import { shadeCylinder, STEEL } from "./shapes";
 
-export function drawSteam(x: number, y: number): Svg {
-  return [-12, 14].map((offset) => fillPath(`M${x + offset} ${y}c-34-44 26-64-2-124c44 60-12 80 2 124Z`, blendDown("#ffffff20", "#ffffffb0")));
+function drawSteam(x: number, y: number): Svg {
+  return [-12, 14].map((offset) =>
+    fillPath(
+      `M${x + offset} ${y}c-34-44 26-64-2-124c44 60-12 80 2 124Z`,
+      blendDown("#ffffff20", "#ffffffb0"),
+    ),
+  );
 }
 
 export function drawMug(x: number, y: number, scale: number, color: string): Svg {
-  return moveSvg(x, y, scale, [drawSteam(0, -112), strokePath("M46-80c52-6 52 58 0 54", darkenColor(color, 0.15), 12), drawRect(-52, -100, 104, 100, shadeCylinder(color), 16), drawRect(-55, -104, 110, 10, TRIM, 5)]);
+  return moveSvg(x, y, scale, [
+    drawSteam(0, -112),
+    strokePath("M46-80c52-6 52 58 0 54", darkenColor(color, 0.15), 12),
+    drawRect(-52, -100, 104, 100, shadeCylinder(color), 16),
+    drawRect(-55, -104, 110, 10, TRIM, 5),
+  ]);
 }
 
 export function drawMokaPot(x: number, y: number, scale: number, color: string): Svg {
@@ -43,12 +53,19 @@ export function drawDutchOven(): Svg {
     strokePath("M0-460V-360", "#aab1be", 7, "12 4"),
     drawCampfire(0, -8, 1.9),
     strokePath("M-112-250C-100-400 100-400 112-250", "#8d94a1", 6),
-    fillPath("M-118-256H118L106-170q-6 34-44 34H-62q-38 0-44-34ZM-120-266Q0-320 120-266Z", shadeCylinder("#3d414e")),
+    fillPath(
+      "M-118-256H118L106-170q-6 34-44 34H-62q-38 0-44-34ZM-120-266Q0-320 120-266Z",
+      shadeCylinder("#3d414e"),
+    ),
     drawRect(-128, -270, 256, 15, shadeCylinder("#596070"), 7),
     strokePath("M-22-292q22-30 44 0", TRIM, 8),
   ];
 }
 
 export function drawCoffeeSet(): Svg {
-  return [drawMokaPot(0, 0, 1.5, "#d8484a"), drawMug(-230, 6, 1.15, "#f7f0df"), drawMug(210, 10, 1.15, "#2f9aa0")];
+  return [
+    drawMokaPot(0, 0, 1.5, "#d8484a"),
+    drawMug(-230, 6, 1.15, "#f7f0df"),
+    drawMug(210, 10, 1.15, "#2f9aa0"),
+  ];
 }

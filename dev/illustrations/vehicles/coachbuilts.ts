@@ -1,18 +1,43 @@
 import { darkenColor, lightenColor } from "../core/color";
 import { mapRange } from "../core/random";
-import { blendDown, blendRight, drawCircle, drawEllipse, drawRect, fillPath, formatRoundedRect, strokePath, type Svg } from "../core/svg";
-import { CHROME, drawBodywork, drawCabInterior, drawCabinWindow, drawGlass, drawSeams, drawWheel, drawWheelArch, type Livery, TRIM } from "./parts";
+import {
+  blendDown,
+  blendRight,
+  drawCircle,
+  drawEllipse,
+  drawRect,
+  fillPath,
+  formatRoundedRect,
+  strokePath,
+  type Svg,
+} from "../core/svg";
+import {
+  CHROME,
+  drawBodywork,
+  drawCabInterior,
+  drawCabinWindow,
+  drawGlass,
+  drawSeams,
+  drawWheel,
+  drawWheelArch,
+  type Livery,
+  TRIM,
+} from "./parts";
 
 export function drawMotorhome({ body, accent, hasLightsOn }: Livery): Svg {
   const cabOutline = "M440-36V-214H520L574-146Q620-134 638-112Q648-98 648-76V-48Q648-36 634-36Z";
-  const cabinOutline = "M6-62V-270Q6-294 32-294H420Q470-308 540-304Q596-298 598-252Q598-218 560-214H470Q452-212 452-192V-36H90Z";
+  const cabinOutline =
+    "M6-62V-270Q6-294 32-294H420Q470-308 540-304Q596-298 598-252Q598-218 560-214H470Q452-212 452-192V-36H90Z";
   return [
     drawRect(130, -306, 76, 14, "#d9dce2", 6),
     fillPath("M280-292a27 24 0 0 1 54 0Z", "#eef0f3"),
     drawBodywork(cabOutline, accent, [
       drawSeams("M460-50V-206H514L564-140V-100"),
       fillPath("M440-56H596l8-26h50V-30H440Z", "#343946"),
-      fillPath("M590-136Q624-128 640-106L610-110Q596-118 590-136Z", hasLightsOn ? "rgb(255,240,200)" : "#eef5fb"),
+      fillPath(
+        "M590-136Q624-128 640-106L610-110Q596-118 590-136Z",
+        hasLightsOn ? "rgb(255,240,200)" : "#eef5fb",
+      ),
       drawWheelArch(552, 37),
     ]),
     drawGlass("M470-198H510L554-142V-130L470-142Z", 490, false, drawCabInterior(470, -140)),
@@ -39,8 +64,14 @@ export function drawMotorhome({ body, accent, hasLightsOn }: Livery): Svg {
 }
 
 export function drawCaravan({ body, accent, hasLightsOn }: Livery): Svg {
-  const outline = "M44-36Q6-40 4-104C2-200 50-246 150-248H270C380-246 428-190 428-110Q428-40 392-36Z";
-  const awning = mapRange(8, (index) => fillPath(`M${68 + index * 14} -208h14l${index - 3} 24a8 7 0 0 1-16 0Z`, index % 2 ? "#fffaf0" : accent));
+  const outline =
+    "M44-36Q6-40 4-104C2-200 50-246 150-248H270C380-246 428-190 428-110Q428-40 392-36Z";
+  const awning = mapRange(8, (index) =>
+    fillPath(
+      `M${68 + index * 14} -208h14l${index - 3} 24a8 7 0 0 1-16 0Z`,
+      index % 2 ? "#fffaf0" : accent,
+    ),
+  );
   return [
     drawRect(140, -260, 140, 16, blendDown("#fffaf0", "#b9b4a8"), 8),
     strokePath("M400-42H500l14-8h14M484-76V-14M60-38L48-2h-8M376-38l12 36h8", "#596070", 6),
@@ -57,7 +88,10 @@ export function drawCaravan({ body, accent, hasLightsOn }: Livery): Svg {
     drawCabinWindow(68, -198, 110, 60, hasLightsOn, 16),
     awning,
     drawCabinWindow(318, -196, 72, 56, hasLightsOn, 18),
-    fillPath("M228-42V-190q0-30 34-30t34 30V-42Z", blendDown(lightenColor(body, 0.2), darkenColor(body, 0.2))),
+    fillPath(
+      "M228-42V-190q0-30 34-30t34 30V-42Z",
+      blendDown(lightenColor(body, 0.2), darkenColor(body, 0.2)),
+    ),
     strokePath("M228-42V-190q0-30 34-30t34 30V-42Z", CHROME, 3.5),
     drawGlass(formatRoundedRect(244, -196, 36, 36, 18), 240, hasLightsOn),
     drawRect(278, -128, 13, 5, CHROME, 2),

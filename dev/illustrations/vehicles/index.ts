@@ -15,17 +15,31 @@ const VEHICLE_TYPES = {
   caravan: { draw: drawCaravan, length: 500, scale: 1.2 },
 };
 
-export type Vehicle = [type: keyof typeof VEHICLE_TYPES, body: string, accent: string, roofLoad?: keyof typeof ROOF_LOADS];
+export type Vehicle = [
+  type: keyof typeof VEHICLE_TYPES,
+  body: string,
+  accent: string,
+  roofLoad?: keyof typeof ROOF_LOADS,
+];
 
 /** Draws the vehicle and its shadow, centred on x = 0 with the ground at y = 0. */
 export function drawVehicle(scene: Scene, [type, body, accent, roofLoad]: Vehicle): Svg {
   const { draw, length, scale } = VEHICLE_TYPES[type];
   const { shadow, isDark } = scene.lighting;
   return moveSvg((-length * scale) / 2, 0, scale, [
-    fillPath(`M20-8H${length - 10}l-50 62H-90Z`, blendDown(fadeColor(shadow, 0.55), fadeColor(shadow, 0))),
+    fillPath(
+      `M20-8H${length - 10}l-50 62H-90Z`,
+      blendDown(fadeColor(shadow, 0.55), fadeColor(shadow, 0)),
+    ),
     isDark ? drawGlow(length * 0.45, 34, 300, "#ffb066", 0.45, 46) : "",
-    blurSvg(4, drawEllipse(length / 2, -3, length * 0.5, 11, fadeColor(darkenColor(shadow, 0.6), 0.8))),
-    shadeSubject(scene, draw({ body, accent, hasLightsOn: isDark || scene.lighting === LIGHTINGS.sunset })),
+    blurSvg(
+      4,
+      drawEllipse(length / 2, -3, length * 0.5, 11, fadeColor(darkenColor(shadow, 0.6), 0.8)),
+    ),
+    shadeSubject(
+      scene,
+      draw({ body, accent, hasLightsOn: isDark || scene.lighting === LIGHTINGS.sunset }),
+    ),
     roofLoad ? shadeSubject(scene, ROOF_LOADS[roofLoad](accent)) : "",
   ]);
 }
