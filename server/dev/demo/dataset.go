@@ -17,14 +17,17 @@ type dataset struct {
 	random *rand.Rand
 	media  *mediaLibrary
 
-	users         table[models.User]
-	avatarKeys    map[uuid.UUID]string
-	posts         table[models.BuildPost]
-	answers       table[models.Answer]
-	events        table[models.Event]
-	attendances   []models.Attendance
-	listings      table[models.Listing]
-	notifications []models.Notification
+	users               table[models.User]
+	avatarKeys          map[uuid.UUID]string
+	posts               table[models.BuildPost]
+	answers             table[models.Answer]
+	events              table[models.Event]
+	attendances         []models.Attendance
+	listings            table[models.Listing]
+	conversations       []models.Conversation
+	conversationMembers []models.ConversationMember
+	messages            []models.Message
+	notifications       []models.Notification
 }
 
 // buildDataset panics on a mistake in the embedded files, which the package's tests detect.
@@ -39,6 +42,7 @@ func buildDataset(now time.Time) *dataset {
 	data.addBuilds()
 	data.addEvents()
 	data.addListings()
+	data.addConversations()
 	return data
 }
 
@@ -46,7 +50,7 @@ func buildDataset(now time.Time) *dataset {
 func (d *dataset) listContentRows() []any {
 	return []any{
 		d.posts.rows, d.answers.rows, d.events.rows, d.attendances, d.listings.rows,
-		d.notifications,
+		d.conversations, d.messages, d.conversationMembers, d.notifications,
 	}
 }
 

@@ -21,7 +21,7 @@
 - buyer: lena
   seller: jonas
   listing: "Roof fan 40 × 40, ten speeds"
-  age: 9h
+  age: 8h
   messages:
     - { sender: lena, body: "Does the fan come with the inner trim? My roof is 55 mm thick." }
     - { sender: jonas, body: "It does, and you cut it to length. The box has never been opened." }
