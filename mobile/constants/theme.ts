@@ -75,6 +75,7 @@ export const placeTypeFills = { park: "#1F6FD6", sleep: "#8250DF", explore: "#17
 /** Colours drawn over photos or over a whole screen, equal in both themes. */
 export const overlayColors = {
   transparent: "rgba(0, 0, 0, 0)",
+  gradientStart: "rgba(0, 0, 0, 0.22)",
   backdrop: "rgba(0, 0, 0, 0.6)",
   gradientEnd: "rgba(0, 0, 0, 0.85)",
   opaque: "#000000",
@@ -96,9 +97,19 @@ export type TextVariant = keyof typeof typography;
 
 export const spacing = { xs: 4, sm: 8, gap: 12, card: 16, gutter: 20, section: 28 } as const;
 
-export const radii = { input: 8, tag: 8, card: 12, button: 12, chip: 20, sheet: 20, round: 999 } as const;
+export const radii = {
+  input: 8,
+  tag: 8,
+  card: 12,
+  button: 12,
+  chip: 20,
+  sheet: 20,
+  round: 999,
+} as const;
 
 export const sizes = { touchTarget: 44, control: 50, header: 56, floatingButton: 56 } as const;
+
+export const aspectRatios = { photoCard: 3 / 2, gallery: 4 / 3 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 

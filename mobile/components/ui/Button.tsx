@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+
+import { radii, sizes, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+
+import { Icon, type IconName } from "./Icon";
+import { Spinner } from "./Spinner";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import type { Action } from "./types";
+
+const contentColors = {
+  primary: "onFill",
+  secondary: "accent",
+  ghost: "accent",
+  danger: "onFill",
+} as const;
+
+interface ButtonProps extends Action {
+  variant?: keyof typeof contentColors;
+  size?: "regular" | "small";
+  icon?: IconName;
+  isLoading?: boolean;
+  /** Takes the free width of a row. */
+  isExpanded?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  size = "regular",
+  icon,
+  isLoading = false,
+  isExpanded = false,
+  disabled = false,
+  style,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = contentColors[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, styles[size], styles[variant], isExpanded && styles.expanded, style]}
+    >
+      {isLoading ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
+      <Text
+        variant={size === "small" ? "labelStrong" : "bodyStrong"}
+        color={color}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    maxWidth: "100%",
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  regular: { minHeight: sizes.control, paddingHorizontal: spacing.gutter },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
+  primary: { backgroundColor: colors.accentFill },
+  secondary: { borderWidth: 1.5, borderColor: colors.accent },
+  ghost: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  danger: { backgroundColor: colors.dangerFill },
+  expanded: { flexGrow: 1, flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: "center" },
+}));

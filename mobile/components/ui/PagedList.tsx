@@ -1,0 +1,103 @@
+import { useScrollToTop } from "@react-navigation/native";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
+import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import type { PagedQuery } from "@/hooks/usePagedQuery";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { getItemId } from "@/lib/query/pages";
+
+import { PagedListFooter } from "./PagedListFooter";
+import { MissingDataState, NoResultsState } from "./QueryStates";
+
+const SKELETON_ROW_COUNT = 4;
+const CELL_PADDING = spacing.gap / 2;
+// FlashList would otherwise keep its offset and hide a new first item above the viewport.
+const NO_POSITION_ANCHOR = { disabled: true };
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data" | "renderItem"> {
+  query: PagedQuery<Item, unknown>;
+  renderItem: ListRenderItem<Item>;
+  /** The placeholder of one item. */
+  skeleton: ReactNode;
+  empty: ReactNode;
+  /** Set only while a filter is active: an empty list then offers Clear filters in place of `empty`. */
+  onClearFilters?: () => void;
+  header?: ReactNode;
+  hasFloatingButton?: boolean;
+}
+
+function getItemKey(item: unknown, index: number): string {
+  return getItemId(item) ?? String(index);
+}
+
+/** A cursor-paginated list with all its states. Give it a `key` per filter, so it starts at the top. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  skeleton,
+  empty,
+  onClearFilters,
+  header,
+  hasFloatingButton = false,
+  numColumns = 1,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  const refreshControl = useRefreshControl(query.refetch);
+  const buttonHeight = hasFloatingButton ? sizes.floatingButton + spacing.gap : 0;
+  const paddingBottom = useBottomInset() + spacing.gutter + buttonHeight;
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    (info) => <View style={styles.cell}>{renderItem(info)}</View>,
+    [renderItem],
+  );
+
+  function renderState(): ReactNode {
+    if (query.firstPage)
+      return onClearFilters ? <NoResultsState onClear={onClearFilters} /> : empty;
+    const cells = Array.from({ length: SKELETON_ROW_COUNT * numColumns }, (_, index) => (
+      <View key={index} style={[styles.cell, { width: `${100 / numColumns}%` }]}>
+        {skeleton}
+      </View>
+    ));
+    return <MissingDataState query={query} skeleton={<View style={styles.grid}>{cells}</View>} />;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={query.items}
+      renderItem={renderCell}
+      keyExtractor={getItemKey}
+      numColumns={numColumns}
+      refreshControl={refreshControl}
+      onEndReached={query.isFetchNextPageError ? undefined : query.fetchNextPage}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
+      ListEmptyComponent={<View>{renderState()}</View>}
+      ListFooterComponent={<PagedListFooter query={query} />}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.gutter - CELL_PADDING,
+    paddingTop: spacing.card - CELL_PADDING,
+  },
+  cell: { padding: CELL_PADDING },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+});

@@ -1,0 +1,69 @@
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryKey,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import { flattenPages, type Page } from "@/lib/query/pages";
+
+interface PagedQueryOptions<PageType> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<PageType>;
+  enabled?: boolean;
+}
+
+export interface PagedQuery<Item, PageType = Page<Item>> {
+  items: Item[];
+  /** Undefined until the first response. It carries the properties besides `items`. */
+  firstPage: PageType | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  isFetchNextPageError: boolean;
+  /** Does nothing after the last page or during another fetch. */
+  fetchNextPage: () => void;
+  /** Reloads from the first page, in one request however many pages were loaded. */
+  refetch: () => Promise<{ error: Error | null }>;
+}
+
+/** Loads a cursor-paginated list of the API. */
+export function usePagedQuery<PageType extends Page<unknown>>({
+  queryKey,
+  fetchPage,
+  enabled,
+}: PagedQueryOptions<PageType>): PagedQuery<PageType["items"][number], PageType> {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    // The persisted cache is JSON, which has no undefined.
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled,
+  });
+  const { data, error, isFetching, hasNextPage, isFetchNextPageError } = query;
+  const items = useMemo(() => flattenPages(data?.pages ?? []), [data]);
+
+  return {
+    items,
+    firstPage: data?.pages[0],
+    error,
+    isFetching,
+    hasNextPage,
+    isFetchNextPageError,
+    fetchNextPage: () => {
+      if (hasNextPage && !isFetching) void query.fetchNextPage();
+    },
+    refetch: () => {
+      if (data && data.pages.length > 1) {
+        queryClient.setQueryData<InfiniteData<PageType>>(queryKey, {
+          pages: data.pages.slice(0, 1),
+          pageParams: data.pageParams.slice(0, 1),
+        });
+      }
+      return query.refetch();
+    },
+  };
+}
