@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"vanfolk/server/internal/models"
 )
@@ -23,6 +24,9 @@ type dataset struct {
 	answers             table[models.Answer]
 	events              table[models.Event]
 	attendances         []models.Attendance
+	places              table[models.Place]
+	reviews             []models.Review
+	favourites          []models.Favourite
 	listings            table[models.Listing]
 	conversations       []models.Conversation
 	conversationMembers []models.ConversationMember
@@ -41,6 +45,9 @@ func buildDataset(now time.Time) *dataset {
 	data.addMembers()
 	data.addBuilds()
 	data.addEvents()
+	data.addPlaces()
+	data.addReviews()
+	data.addFavourites()
 	data.addListings()
 	data.addConversations()
 	return data
@@ -49,7 +56,8 @@ func buildDataset(now time.Time) *dataset {
 // listContentRows returns a slice of rows for each table, in the order of the foreign keys.
 func (d *dataset) listContentRows() []any {
 	return []any{
-		d.posts.rows, d.answers.rows, d.events.rows, d.attendances, d.listings.rows,
+		d.posts.rows, d.answers.rows, d.events.rows, d.attendances,
+		d.places.rows, d.reviews, d.favourites, d.listings.rows,
 		d.conversations, d.messages, d.conversationMembers, d.notifications,
 	}
 }
@@ -57,4 +65,9 @@ func (d *dataset) listContentRows() []any {
 // getDate returns the calendar date dayOffset days from today, as midnight UTC.
 func (d *dataset) getDate(dayOffset int) time.Time {
 	return d.now.Truncate(day).AddDate(0, 0, dayOffset)
+}
+
+// sampleItems returns count different elements of items.
+func sampleItems[Item any](random *rand.Rand, items []Item, count int) []Item {
+	return lo.Map(random.Perm(len(items))[:count], func(index, _ int) Item { return items[index] })
 }

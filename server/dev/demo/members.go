@@ -71,6 +71,5 @@ func (d *dataset) sampleMembers(count int) []uuid.UUID {
 	ids := lo.FilterMap(d.users.rows, func(user models.User, _ int) (uuid.UUID, bool) {
 		return user.ID, d.now.Sub(user.CreatedAt) >= establishedAgeDays*day
 	})
-	d.random.Shuffle(len(ids), func(i, j int) { ids[i], ids[j] = ids[j], ids[i] })
-	return ids[:count]
+	return sampleItems(d.random, ids, count)
 }

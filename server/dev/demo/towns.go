@@ -4,6 +4,7 @@ import (
 	"fmt"
 
 	"github.com/paulmach/orb"
+	"github.com/samber/lo"
 
 	"vanfolk/server/internal/geodata"
 )
@@ -14,10 +15,21 @@ type townRecord struct {
 	Country string
 }
 
+// mustFindPoint scans the towns, because the name index of geodata.FindTown takes longer to build
+// than the rest of the seeding.
 func (record townRecord) mustFindPoint() orb.Point {
-	town, exists := geodata.FindTown(record.Town, record.Country)
-	if !exists {
+	towns := lo.Filter(geodata.LoadTowns(), func(town geodata.Town, _ int) bool {
+		return town.Name == record.Town && town.Country == record.Country
+	})
+	if len(towns) == 0 {
 		panic(fmt.Sprintf("demo data refers to the unknown town %q in country %q", record.Town, record.Country))
 	}
-	return town.Point
+	return lo.MaxBy(towns, func(a, b geodata.Town) bool { return a.Population > b.Population }).Point
+}
+
+// coordinates holds a latitude and then a longitude.
+type coordinates [2]float64
+
+func (c coordinates) toPoint() orb.Point {
+	return orb.Point{c[1], c[0]}
 }

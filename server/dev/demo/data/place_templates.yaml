@@ -1,9 +1,9 @@
-# `name` takes the town's name. `price` is euros a night; outside the euro area only 0 is kept.
+# `name` takes the town's name. `price` is in euros and is converted to the local currency.
 - { type: sleep, name: "%s camper stop", amenities: [water, dump_station, electricity, dogs], price: 11, maxStayNights: 3, description: "Level gravel pitches run by the council, a short walk from the shops. Pay by card at the barrier." }
 - { type: park, name: "%s station car park", amenities: [toilets], price: 4, maxHeightM: 2.2, description: "Well lit and handy for a day trip by train. Mind the height barrier." }
 - { type: explore, name: "%s viewpoint", amenities: [dogs], price: 0, description: "A short climb from a roadside lay-by to a wide view. Best in the last hour of daylight." }
 - { type: sleep, name: "Orchard farm, %s", amenities: [water, electricity, toilets, dogs], price: 14, maxStayNights: 5, description: "A few grass pitches behind the barn, with eggs and jam for sale. Soft after heavy rain." }
-- { type: sleep, name: "%s woodland clearing", amenities: [dogs], price: 0, maxStayNights: 1, description: "Room for three vans at the end of a firm track. No services and little phone signal." }
+- { type: sleep, name: "%s woodland clearing", amenities: [dogs], price: 0, maxLengthM: 6.5, maxWeightT: 3.5, maxStayNights: 1, description: "Room for three vans at the end of a firm track. No services and little phone signal." }
 - { type: park, name: "%s sports ground", amenities: [water, dogs], price: 0, description: "A large, flat car park with no barrier. It fills up on match days." }
 - { type: explore, name: "Old mill trail, %s", amenities: [toilets, dogs], price: 0, description: "An easy loop of five kilometres along a stream, with picnic tables halfway." }
 - { type: sleep, name: "%s meadow campsite", amenities: [water, dump_station, electricity, toilets, shower, wifi, dogs], price: 23, maxStayNights: 21, description: "A small family campsite with hot showers, a washing machine and bread to order." }

@@ -1,4 +1,4 @@
-# Review texts by place type. A place gets consecutive entries, so none repeats on its page.
+# Review texts by place type. Each place gets a random selection.
 sleep:
   - { rating: 5, body: "Planned one night and stayed as long as we were allowed. Silent after dark and a lovely view in the morning." }
   - { rating: 4, body: "Level enough without ramps. Four other vans and plenty of room." }
