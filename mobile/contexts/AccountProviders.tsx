@@ -2,8 +2,10 @@ import type { PropsWithChildren, ReactElement } from "react";
 
 import { useAccountRefresh } from "@/hooks/useAccountRefresh";
 
+import { SyncProvider } from "./SyncContext";
+
 /** Mounts the providers whose state belongs to the current `AccountScope`. */
 export function AccountProviders({ children }: PropsWithChildren): ReactElement {
   useAccountRefresh();
-  return <>{children}</>;
+  return <SyncProvider>{children}</SyncProvider>;
 }

@@ -1,0 +1,75 @@
+import { ApiError } from "@/lib/api/errors";
+
+import { pullCollection } from "./pull";
+import { type PushContext, pushMutation } from "./push";
+import type { Collection } from "./SyncStore";
+
+export const INITIAL_RETRY_DELAY_MS = 2_000;
+export const MAX_RETRY_DELAY_MS = 60_000;
+
+/**
+ * Runs pushes and pulls one at a time. That keeps the queue's order, and no pull can return a state
+ * from before a mutation that has already left the queue.
+ */
+export class SyncScheduler {
+  private isEnabled = false;
+  private lastTask = Promise.resolve();
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private retryDelayMs = INITIAL_RETRY_DELAY_MS;
+
+  constructor(private readonly context: PushContext) {}
+
+  /** While disabled, no request starts, so queued edits stay unsent and can still merge. */
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    this.cancelRetry();
+  }
+
+  /** Sends the queue, unless it is waiting for a retry. Never rejects. */
+  push(): Promise<void> {
+    return this.enqueueTask(async () => {
+      try {
+        while (this.isEnabled && this.retryTimer === undefined) {
+          const [mutation] = this.context.store.getQueue().mutations;
+          if (!mutation) return;
+          await pushMutation(this.context, mutation);
+          this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
+        }
+      } catch (error) {
+        if (this.isEnabled) this.scheduleRetry(error);
+      }
+    });
+  }
+
+  /** Downloads `collection`. A failure keeps the replica and never rejects. */
+  pull(collection: Collection): Promise<void> {
+    const { api, store } = this.context;
+    return this.enqueueTask(async () => {
+      store.setLoadFailed(collection, !this.isEnabled);
+      if (!this.isEnabled) return;
+      await pullCollection(api, store, collection).catch(() =>
+        store.setLoadFailed(collection, true),
+      );
+    });
+  }
+
+  cancelRetry(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+  }
+
+  private scheduleRetry(error: unknown): void {
+    const retryAfterS = error instanceof ApiError ? (error.retryAfterS ?? 0) : 0;
+    const delayMs = Math.max(this.retryDelayMs, retryAfterS * 1000);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    this.retryTimer = setTimeout(() => {
+      this.retryTimer = undefined;
+      void this.push();
+    }, delayMs);
+  }
+
+  private enqueueTask(task: () => Promise<void>): Promise<void> {
+    this.lastTask = this.lastTask.then(task);
+    return this.lastTask;
+  }
+}
