@@ -52,7 +52,7 @@ func (d *dataset) generateRegionalPlaces() []placeRecord {
 func (d *dataset) sampleTowns(region regionRecord, excludedPoints map[orb.Point]bool) []geodata.Town {
 	centre, radiusM := region.Centre.toPoint(), region.RadiusKm*1000
 	bound := geo.NewBoundAroundPoint(centre, radiusM)
-	towns := lo.Filter(geodata.LoadTowns(), func(town geodata.Town, _ int) bool {
+	towns := filterTowns(func(town *geodata.Town) bool {
 		return bound.Contains(town.Point) && geo.Distance(centre, town.Point) <= radiusM &&
 			len(town.Name) <= maxTownNameLength && !excludedPoints[town.Point]
 	})

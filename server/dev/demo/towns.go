@@ -18,13 +18,24 @@ type townRecord struct {
 // mustFindPoint scans the towns, because the name index of geodata.FindTown takes longer to build
 // than the rest of the seeding.
 func (record townRecord) mustFindPoint() orb.Point {
-	towns := lo.Filter(geodata.LoadTowns(), func(town geodata.Town, _ int) bool {
+	towns := filterTowns(func(town *geodata.Town) bool {
 		return town.Name == record.Town && town.Country == record.Country
 	})
 	if len(towns) == 0 {
 		panic(fmt.Sprintf("demo data refers to the unknown town %q in country %q", record.Town, record.Country))
 	}
 	return lo.MaxBy(towns, func(a, b geodata.Town) bool { return a.Population > b.Population }).Point
+}
+
+func filterTowns(isMatch func(*geodata.Town) bool) []geodata.Town {
+	var matches []geodata.Town
+	towns := geodata.LoadTowns()
+	for index := range towns {
+		if isMatch(&towns[index]) {
+			matches = append(matches, towns[index])
+		}
+	}
+	return matches
 }
 
 // coordinates holds a latitude and then a longitude.

@@ -21,9 +21,9 @@
 - { centre: [55.0, 10.5], radiusKm: 190, count: 20, hasShore: true, photos: [place-beach-morning, place-coast-day] } # Denmark and the Baltic
 - { centre: [50.2, 14.0], radiusKm: 150, count: 16, photos: [place-autumn-golden, place-forest-day] } # Bohemia and Saxony
 - { centre: [49.5, 20.0], radiusKm: 110, count: 12, photos: [place-pass-morning] } # Tatras
-- { centre: [59.0, 15.0], radiusKm: 200, count: 12, hasShore: true, photos: [place-forest-night, place-lake-dusk] } # Central Sweden
+- { centre: [59.0, 15.0], radiusKm: 140, count: 12, hasShore: true, photos: [place-forest-night, place-lake-dusk] } # Central Sweden
 - { centre: [61.5, 7.0], radiusKm: 170, count: 14, hasShore: true, photos: [place-fjord-morning] } # Western fjords
 - { centre: [68.9, 17.0], radiusKm: 190, count: 8, hasShore: true, photos: [place-fjord-aurora] } # Northern Norway
 - { centre: [57.0, -4.7], radiusKm: 110, count: 12, hasShore: true, photos: [place-viaduct-dawn, place-lake-morning] } # Highlands
 - { centre: [51.4, -3.8], radiusKm: 150, count: 12, hasShore: true, photos: [place-coast-dusk] } # Wales and Devon
-- { centre: [37.5, 22.3], radiusKm: 90, count: 10, hasShore: true, photos: [place-beach-sunset] } # Peloponnese
+- { centre: [37.5, 22.3], radiusKm: 65, count: 10, hasShore: true, photos: [place-beach-sunset] } # Peloponnese
