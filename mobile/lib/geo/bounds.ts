@@ -44,6 +44,10 @@ export function clampBounds([minLon, minLat, maxLon, maxLat]: Bounds): Bounds {
   ];
 }
 
+export function mergeBounds(a: Bounds, b: Bounds): Bounds {
+  return [Math.min(a[0], b[0]), Math.min(a[1], b[1]), Math.max(a[2], b[2]), Math.max(a[3], b[3])];
+}
+
 export function containsPosition(bounds: Bounds, { lat, lon }: Position): boolean {
   return lon >= bounds[0] && lat >= bounds[1] && lon <= bounds[2] && lat <= bounds[3];
 }

@@ -1,5 +1,11 @@
-import { type Bounds, clampBounds, clampNumber, getBounds } from "./bounds";
-import type { CameraPosition, MapCamera, MapPadding, MapViewport } from "./mapView";
+import { type Bounds, clampBounds, clampNumber, containsPosition, getBounds } from "./bounds";
+import type {
+  CameraPosition,
+  MapCamera,
+  MapPadding,
+  MapViewport,
+  StreetTileSource,
+} from "./mapView";
 import { projectPosition, unprojectPoint } from "./mercator";
 import type { Position } from "./position";
 
@@ -8,7 +14,14 @@ export interface MapSize {
   height: number;
 }
 
-export const zoomLevels = { minimum: 1, area: 9, town: 11, street: 14, maximum: 18 } as const;
+export const zoomLevels = {
+  minimum: 1,
+  region: 8,
+  area: 9.5,
+  town: 11,
+  street: 14,
+  maximum: 18,
+} as const;
 
 export const EUROPE_CAMERA: CameraPosition = { center: { lat: 48.5, lon: 8 }, zoom: 3.2 };
 
@@ -25,6 +38,16 @@ export function fitCamera(
   if (!first) return EUROPE_CAMERA;
   if (positions.length === 1) return { center: first, zoom: zoomLevels.area, padding };
   return { bounds: getBounds(positions), padding };
+}
+
+/** Returns the closest zoom at which the map around `position` still has detail. */
+export function getDetailZoom(
+  position: Position,
+  streetTiles: StreetTileSource | undefined,
+): number {
+  return streetTiles && containsPosition(streetTiles.bounds, position)
+    ? zoomLevels.street
+    : zoomLevels.town;
 }
 
 /**
