@@ -1,0 +1,77 @@
+import { randomUUID } from "node:crypto";
+
+import type { Schemas } from "@/lib/api/types";
+import { CELL_SIZE_DEG, getBlockRange, getCell } from "@/lib/geo/grid";
+import { summarisePlaces } from "@/lib/places/cells";
+import type { Place } from "@/lib/places/types";
+
+import { StubProblem } from "./StubProblem";
+import type { StubRequest, StubServer } from "./StubServer";
+
+const CLUSTER_SPAN = 16;
+
+export function buildPlace(fields: Partial<Place> = {}): Place {
+  return {
+    id: randomUUID(),
+    name: "Lakeside aire",
+    type: "sleep",
+    lat: 45.9,
+    lon: 6.13,
+    amenities: [],
+    reviewCount: 0,
+    status: "approved",
+    country: "FR",
+    town: "Annecy",
+    description: "",
+    photoKeys: [],
+    source: "member",
+    latestReviews: [],
+    ...fields,
+  };
+}
+
+/** Serves `places`, which a test may change at any time. */
+export function addPlaceRoutes(server: StubServer, places: Place[]): void {
+  function listPlacesInBox({ query }: StubRequest): Place[] {
+    const [minLon, minLat, maxLon, maxLat] = query.bbox.split(",").map(Number);
+    return places.filter(
+      ({ lat, lon }) => lon >= minLon && lat >= minLat && lon < maxLon && lat < maxLat,
+    );
+  }
+
+  server.addRoute("GET /places", (request) => {
+    const [minLon, minLat, maxLon, maxLat] = request.query.bbox.split(",").map(Number);
+    if (maxLon - minLon > 2 || maxLat - minLat > 2) throw new StubProblem(400);
+    const details = {
+      description: undefined,
+      latestReviews: undefined,
+      photoKeys: undefined,
+      town: undefined,
+    };
+    return { items: listPlacesInBox(request).map((place) => ({ ...place, ...details })) };
+  });
+  server.addRoute("GET /places/details", (request) => ({ items: listPlacesInBox(request) }));
+  server.addRoute("GET /places/clusters", (request) => ({
+    cellSizeDeg: CLUSTER_SPAN * CELL_SIZE_DEG,
+    items: groupByBlock(listPlacesInBox(request), CLUSTER_SPAN).map(summarisePlaces),
+  }));
+  server.addRoute("GET /places/cells", ({ query }) => {
+    const groups = groupByBlock(
+      places.filter((place) => place.country === query.country),
+      1,
+    );
+    return { items: groups.map((group) => ({ ...getCell(group[0]), placeCount: group.length })) };
+  });
+  server.addRoute("GET /places/:id", ({ params }): Schemas["Place"] => {
+    const place = places.find(({ id }) => id === params.id);
+    if (!place) throw new StubProblem(404);
+    return place;
+  });
+}
+
+function groupByBlock(places: Place[], span: number): Place[][] {
+  const groups: Record<string, Place[]> = {};
+  for (const place of places)
+    (groups[getBlockRange(getCell(place), span).join()] ??= []).push(place);
+  return Object.values(groups);
+}

@@ -1,0 +1,53 @@
+import { buildPlace } from "@dev/stubServer/placeRoutes";
+
+import {
+  buildOverviewMarkers,
+  buildPlaceMarkers,
+  UNCLUSTERED_MIN_ZOOM,
+} from "@/lib/places/markers";
+
+const clusters = [
+  { lat: 46, lon: 6, park: 10, sleep: 20, explore: 0 },
+  { lat: 46, lon: 7, park: 0, sleep: 9, explore: 1 },
+];
+
+test.each([3, 8, 11, 14, 17])("represents every place at zoom %d", (zoom) => {
+  const places = Array.from({ length: 500 }, (_, index) =>
+    buildPlace({ lat: 46 + Math.sin(index) / 5, lon: 6 + Math.cos(index * 7) / 5 }),
+  );
+
+  const markers = buildPlaceMarkers(places, zoom);
+
+  expect(
+    markers.reduce((sum, marker) => sum + (marker.kind === "cluster" ? marker.count : 1), 0),
+  ).toBe(500);
+});
+
+test("splits places at one position when zoomed in", () => {
+  const places = [buildPlace(), buildPlace()];
+
+  expect(buildPlaceMarkers(places, UNCLUSTERED_MIN_ZOOM - 1)).toMatchObject([
+    { kind: "cluster", count: 2 },
+  ]);
+  expect(buildPlaceMarkers(places, UNCLUSTERED_MIN_ZOOM)).toMatchObject([
+    { kind: "pin" },
+    { kind: "pin" },
+  ]);
+});
+
+test("dims the pin of a pending place", () => {
+  expect(buildPlaceMarkers([buildPlace({ status: "pending" })], 12)).toMatchObject([
+    { isDimmed: true },
+  ]);
+});
+
+test("merges overlapping cell counts at their weighted centre", () => {
+  expect(buildOverviewMarkers(clusters, [], 4)).toMatchObject([{ count: 40, lat: 46, lon: 6.25 }]);
+});
+
+test("counts only the chosen types, and draws a single place as its pin", () => {
+  expect(buildOverviewMarkers(clusters, ["park", "explore"], 7)).toMatchObject([
+    { kind: "cluster", count: 10 },
+    { kind: "pin", icon: "explore" },
+  ]);
+});

@@ -1,0 +1,143 @@
+import { buildPlace } from "@dev/stubServer/placeRoutes";
+
+import { defineCountryRegion, defineTripRegion } from "@/state/offlineRegions";
+
+import { createPlacesDevice, loadNamesAt } from "./createPlacesDevice";
+
+const france = defineCountryRegion("FR");
+const annecy = buildPlace({ name: "Annecy", lat: 45.9, lon: 6.1, description: "By the lake" });
+const brest = buildPlace({ name: "Brest", lat: 48.4, lon: -4.5, type: "park" });
+const porto = buildPlace({ name: "Porto", lat: 41.1, lon: -8.6, country: "PT" });
+
+async function downloadFrance() {
+  const places = [annecy, brest, porto];
+  const device = await createPlacesDevice(places);
+  const { offlineRegions } = device.startApp();
+  await offlineRegions.downloadRegion(france);
+  return { ...device, places, offlineRegions };
+}
+
+test("serves a downloaded country offline after a restart, and nothing outside it", async () => {
+  const { server, startApp } = await downloadFrance();
+  server.mode = "unreachable";
+  const { cellCache } = startApp();
+
+  expect(await loadNamesAt(cellCache, brest)).toEqual(["Brest"]);
+  expect(await loadNamesAt(cellCache, porto)).toBeUndefined();
+});
+
+test("stores each place in full", async () => {
+  const { startApp } = await downloadFrance();
+
+  expect(await startApp().cellCache.readDownloadedPlace(annecy)).toEqual(annecy);
+});
+
+test("counts downloaded places for a zoomed-out map without reading files", async () => {
+  const { files, startApp } = await downloadFrance();
+  files.textByPath.clear();
+
+  expect(startApp().cellCache.listStoredClusters()).toEqual([
+    { lat: 45.9, lon: 6.1, park: 0, sleep: 1, explore: 0 },
+    { lat: 48.4, lon: -4.5, park: 1, sleep: 0, explore: 0 },
+  ]);
+});
+
+test("counts a place once when two regions cover it", async () => {
+  const { offlineRegions, startApp } = await downloadFrance();
+
+  await offlineRegions.downloadRegion(
+    defineTripRegion("1", "Alps", [
+      [6, 45.8],
+      [6.2, 46],
+    ]),
+  );
+
+  expect(startApp().cellCache.listStoredClusters()).toHaveLength(2);
+});
+
+test("records the size, the place count and the date", async () => {
+  const { files, startApp } = await downloadFrance();
+
+  expect(startApp().offlineRegions.regions$.peek()[france.id]).toEqual({
+    definition: france,
+    placeCount: 2,
+    byteCount: [...files.textByPath.values()].join("").length,
+    downloadedAt: expect.any(String),
+  });
+});
+
+test("an update transfers only the changed files", async () => {
+  const { places, statuses, files, offlineRegions, startApp } = await downloadFrance();
+  places[1] = { ...brest, name: "Brest harbour" };
+
+  await offlineRegions.downloadRegion(france);
+
+  expect(statuses.slice(-2)).toEqual([304, 200]);
+  expect(files.textByPath.size).toBe(2);
+  expect(await loadNamesAt(startApp().cellCache, brest)).toEqual(["Brest harbour"]);
+});
+
+test("an update removes the cells that have become empty", async () => {
+  const { places, offlineRegions } = await downloadFrance();
+  places.shift();
+
+  await offlineRegions.downloadRegion(france);
+
+  expect(offlineRegions.regions$.peek()[france.id].placeCount).toBe(1);
+});
+
+test("an update that loses the connection keeps the previous download", async () => {
+  const { server, offlineRegions, startApp } = await downloadFrance();
+  const previous = { ...offlineRegions.regions$.peek()[france.id] };
+  offlineRegions.regions$[france.id].progress.onChange(({ value }) => {
+    if (value === 0.5) server.mode = "unreachable";
+  });
+
+  await expect(offlineRegions.downloadRegion(france)).rejects.toMatchObject({
+    code: "network_error",
+  });
+
+  const restarted = startApp();
+  expect(restarted.offlineRegions.regions$.peek()[france.id]).toEqual(previous);
+  expect(await loadNamesAt(restarted.cellCache, brest)).toEqual(["Brest"]);
+});
+
+test("an update that fails while writing a file keeps the previous file", async () => {
+  const { server, places, files, offlineRegions, startApp } = await downloadFrance();
+  places[0] = { ...annecy, name: "Renamed" };
+  files.writeText = async (path, text) => {
+    files.textByPath.set(path, text.slice(0, 10));
+    throw new Error("ENOSPC");
+  };
+
+  await expect(offlineRegions.downloadRegion(france)).rejects.toThrow("ENOSPC");
+
+  server.mode = "unreachable";
+  expect(await loadNamesAt(startApp().cellCache, annecy)).toEqual(["Annecy"]);
+});
+
+test("removing a region during its update leaves no files", async () => {
+  const { files, offlineRegions, startApp } = await downloadFrance();
+  const update = offlineRegions.downloadRegion(france);
+
+  await offlineRegions.removeRegion(france.id);
+  await update;
+
+  expect(files.textByPath.size).toBe(0);
+  expect(startApp().offlineRegions.regions$.peek()).toEqual({});
+});
+
+test("a trip region covers the places between distant stops", async () => {
+  const halfway = buildPlace({ name: "Halfway", lat: 47.2, lon: 0.8 });
+  const { server, startApp } = await createPlacesDevice([halfway, porto]);
+
+  await startApp().offlineRegions.downloadRegion(
+    defineTripRegion("1", "West", [
+      [6.1, 45.9],
+      [-4.5, 48.4],
+    ]),
+  );
+
+  server.mode = "unreachable";
+  expect(await loadNamesAt(startApp().cellCache, halfway)).toEqual(["Halfway"]);
+});

@@ -1,0 +1,121 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { RemoteImage } from "@/components/media/RemoteImage";
+import { Icon } from "@/components/ui/Icon";
+import { StatusTag } from "@/components/ui/StatusTag";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { placeTypeFills, radii, spacing } from "@/constants/theme";
+import { useFormat } from "@/hooks/useFormat";
+import { type PlaceSummary, RATING_FORMAT } from "@/lib/places/types";
+
+import { amenityIcons, placeTypeIcons } from "./placeIcons";
+
+const THUMBNAIL_SIZE = 64;
+/** 20% opacity, appended to a hexadecimal colour. */
+const TINT_ALPHA = "33";
+
+interface PlaceRowProps {
+  place: PlaceSummary;
+  /** Shown beside the name. */
+  distanceM?: number;
+  /** A further line of text, such as the town. */
+  detail?: string;
+  /** Lies outside the row's target, so it can be a button. */
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function PlaceRow({
+  place,
+  distanceM,
+  detail,
+  trailing,
+  onPress,
+}: PlaceRowProps): ReactElement {
+  const { t } = useTranslation("places");
+  const { formatDistance, formatNumber } = useFormat();
+  const { name, type, coverKey, rating, reviewCount, amenities, maxHeightM } = place;
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={onPress} style={[styles.row, styles.target]}>
+        <View style={[styles.thumbnail, { backgroundColor: placeTypeFills[type] + TINT_ALPHA }]}>
+          <Icon name={placeTypeIcons[type]} size={28} color={type} />
+          {coverKey && <RemoteImage mediaKey={coverKey} size="thumbnail" style={styles.photo} />}
+        </View>
+        <View style={styles.texts}>
+          <View style={styles.heading}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            {distanceM !== undefined && (
+              <Text variant="labelStrong">{formatDistance(distanceM)}</Text>
+            )}
+          </View>
+          {detail ? (
+            <Text variant="label" color="textSecondary">
+              {detail}
+            </Text>
+          ) : null}
+          <View style={styles.facts}>
+            <Text variant="labelStrong" color={type}>
+              {t(`types.${type}`)}
+            </Text>
+            {rating !== undefined && (
+              <View style={styles.fact}>
+                <Icon name="star" size={13} color="warning" />
+                <Text variant="labelStrong">{formatNumber(rating, RATING_FORMAT)}</Text>
+                <Text variant="label" color="textSecondary">{`(${reviewCount})`}</Text>
+              </View>
+            )}
+            {place.isFree && (
+              <Text variant="labelStrong" color="success">
+                {t("facts.free")}
+              </Text>
+            )}
+            {maxHeightM !== undefined && (
+              <View style={styles.fact}>
+                <Icon name="mci:arrow-collapse-vertical" size={13} color="textSecondary" />
+                <Text variant="label" color="textSecondary">{`${formatNumber(maxHeightM)} m`}</Text>
+              </View>
+            )}
+            <StatusTag status={place.status} />
+          </View>
+          {amenities.length > 0 && (
+            <View
+              role="img"
+              aria-label={amenities.map((amenity) => t(`amenities.${amenity}`)).join(", ")}
+              style={styles.facts}
+            >
+              {amenities.map((amenity) => (
+                <Icon key={amenity} name={amenityIcons[amenity]} size={16} color="textSecondary" />
+              ))}
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  target: { flex: 1, gap: spacing.gap, paddingVertical: spacing.sm },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radii.card,
+  },
+  photo: { position: "absolute", inset: 0 },
+  texts: { flex: 1, gap: 2 },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  name: { flex: 1 },
+  facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  fact: { flexDirection: "row", alignItems: "center", gap: 3 },
+});

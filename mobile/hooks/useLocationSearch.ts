@@ -1,0 +1,31 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { usePlaceStores } from "@/contexts/PlacesContext";
+import { type LocationQuery, searchLocations } from "@/lib/api/geocoding";
+import type { Schemas } from "@/lib/api/types";
+import { getCell } from "@/lib/geo/grid";
+import { searchLoadedPlaces } from "@/lib/places/locations";
+import { DEVICE_QUERY_OPTIONS } from "@/lib/places/queries";
+
+import { useApi } from "./useApi";
+import { useIsOnline } from "./useIsOnline";
+
+/** Searches the server's locations or, offline, the places stored on the device. */
+export function useLocationSearch(query: LocationQuery): UseQueryResult<Schemas["Location"][]> {
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const { cellCache } = usePlaceStores();
+  const { text, near, country, kind } = query;
+  return useQuery({
+    ...DEVICE_QUERY_OPTIONS,
+    queryKey: ["locations", isOnline, text, country, kind],
+    queryFn: async ({ signal }) => {
+      if (isOnline) return searchLocations(api, query, signal);
+      if (kind && kind !== "place") return [];
+      await cellCache.loadCells(cellCache.listStoredClusters().map(getCell));
+      return searchLoadedPlaces(cellCache.getCells(), text, near);
+    },
+    enabled: text !== "",
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,164 @@
+import { type Observable, observable } from "@legendapp/state";
+
+import { listPlaceCells } from "@/lib/api/places";
+import { type CellRange, containsCell, coverCells, listCells } from "@/lib/geo/grid";
+import { CellFileStore } from "@/lib/places/cellFileStore";
+import { buildRouteCorridor } from "@/lib/places/routeCorridor";
+import type { FileService } from "@/lib/services";
+import { readJson, writeJson } from "@/lib/storage";
+
+import type { AccountScope } from "./accountScope";
+
+const STORAGE_KEY = "offlineRegions.v1";
+/** 1° a side keeps a file quick to parse and cheap to repeat after a lost connection. */
+const FILE_SPAN = 4;
+export const TRIP_REGION_RADIUS_M = 25_000;
+
+export type RegionDefinition = { id: string } & (
+  { kind: "country"; country: string } | { kind: "trip"; name: string; ranges: CellRange[] }
+);
+
+export interface OfflineRegion {
+  definition: RegionDefinition;
+  /** The RFC 3339 time of the last complete download. */
+  downloadedAt?: string;
+  placeCount: number;
+  byteCount: number;
+  /** From 0 to 1 while a download runs. */
+  progress?: number;
+}
+
+export function defineCountryRegion(country: string): RegionDefinition {
+  return { id: `country-${country}`, kind: "country", country };
+}
+
+export function defineTripRegion(
+  tripId: string,
+  name: string,
+  geometry: readonly number[][],
+): RegionDefinition {
+  const ranges = coverCells(buildRouteCorridor(geometry, TRIP_REGION_RADIUS_M).cells, FILE_SPAN);
+  return { id: `trip-${tripId}`, kind: "trip", name, ranges };
+}
+
+/** Whether the cells of `downloaded` include those that an edited trip now needs. */
+export function coversRegion(downloaded: RegionDefinition, current: RegionDefinition): boolean {
+  if (downloaded.kind !== "trip" || current.kind !== "trip") return downloaded.id === current.id;
+  return current.ranges
+    .flatMap(listCells)
+    .every((cell) => downloaded.ranges.some((range) => containsCell(range, cell)));
+}
+
+/** Downloads regions as cell files, which `PlaceCellCache` reads like its own. */
+export class OfflineRegionManager {
+  readonly regions$: Observable<Record<string, OfflineRegion>>;
+  private readonly stores = new Map<string, CellFileStore>();
+  private readonly downloads = new Map<string, AbortController>();
+
+  constructor(
+    private readonly scope: Pick<AccountScope, "api" | "storage" | "directory">,
+    private readonly files: FileService,
+  ) {
+    this.regions$ = observable(
+      readJson<Record<string, OfflineRegion>>(scope.storage, STORAGE_KEY) ?? {},
+    );
+  }
+
+  listStores = (): CellFileStore[] =>
+    Object.keys(this.regions$.peek()).map((id) => this.openStore(id));
+
+  /**
+   * Downloads, resumes or updates a region; a file that is still current costs one 304. A failure
+   * rejects and leaves every earlier file in use. A cancelled download resolves.
+   */
+  async downloadRegion(definition: RegionDefinition): Promise<void> {
+    const { id } = definition;
+    if (this.downloads.has(id)) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const store = this.openStore(id);
+    this.downloads.set(id, controller);
+    this.updateRegion(id, {
+      definition: this.regions$.peek()[id]?.definition ?? definition,
+      progress: 0,
+    });
+    try {
+      const ranges = await this.listRanges(definition, signal);
+      for (const [index, range] of ranges.entries()) {
+        await store.saveBatch(await store.fetchBatch(range, signal));
+        if (signal.aborted) return;
+        this.updateRegion(id, { progress: (index + 1) / ranges.length });
+      }
+      const rangeKeys = ranges.map((range) => range.join());
+      await store.removeEntries((entry) => !rangeKeys.includes(entry.range.join()));
+      if (!signal.aborted)
+        this.updateRegion(id, { definition, downloadedAt: new Date().toISOString() });
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    } finally {
+      if (!signal.aborted) this.stopDownload(id);
+    }
+  }
+
+  stopDownload(id: string): void {
+    this.downloads.get(id)?.abort();
+    if (this.downloads.delete(id)) this.updateRegion(id, { progress: undefined });
+  }
+
+  async removeRegion(id: string): Promise<void> {
+    this.stopDownload(id);
+    const store = this.openStore(id);
+    this.stores.delete(id);
+    this.regions$[id].delete();
+    this.saveRegions();
+    await store.destroy();
+  }
+
+  /** Stops every download and write. */
+  close(): void {
+    for (const id of [...this.downloads.keys()]) this.stopDownload(id);
+    for (const store of this.stores.values()) store.close();
+  }
+
+  private async listRanges(
+    definition: RegionDefinition,
+    signal: AbortSignal,
+  ): Promise<CellRange[]> {
+    if (definition.kind === "trip") return definition.ranges;
+    const { items } = await listPlaceCells(this.scope.api, definition.country, signal);
+    return coverCells(items, FILE_SPAN);
+  }
+
+  private openStore(id: string): CellFileStore {
+    const directory = `${this.scope.directory}/offline-regions/${id}`;
+    const store =
+      this.stores.get(id) ??
+      new CellFileStore({ ...this.scope, files: this.files, directory, hasDetails: true });
+    this.stores.set(id, store);
+    return store;
+  }
+
+  private updateRegion(id: string, change: Partial<OfflineRegion>): void {
+    const { entries } = this.openStore(id);
+    const clusters = entries.flatMap((entry) => entry.clusters);
+    this.regions$[id].set({
+      ...this.regions$.peek()[id],
+      ...change,
+      placeCount: clusters.reduce(
+        (sum, { park, sleep, explore }) => sum + park + sleep + explore,
+        0,
+      ),
+      byteCount: entries.reduce((sum, entry) => sum + entry.byteCount, 0),
+    });
+    this.saveRegions();
+  }
+
+  private saveRegions(): void {
+    // No download survives a restart, so `progress` is not stored.
+    const regions = Object.entries(this.regions$.peek()).map(([id, region]) => [
+      id,
+      { ...region, progress: undefined },
+    ]);
+    writeJson(this.scope.storage, STORAGE_KEY, Object.fromEntries(regions));
+  }
+}
