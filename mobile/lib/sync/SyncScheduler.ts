@@ -5,7 +5,8 @@ import { type PushContext, pushMutation } from "./push";
 import type { Collection } from "./SyncStore";
 
 export const INITIAL_RETRY_DELAY_MS = 2_000;
-export const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+const OFFLINE_ERROR = new ApiError({ status: 0, code: "network_error", detail: "Offline" });
 
 /**
  * Runs pushes and pulls one at a time. That keeps the queue's order, and no pull can return a state
@@ -41,14 +42,14 @@ export class SyncScheduler {
     });
   }
 
-  /** Downloads `collection`. A failure keeps the replica and never rejects. */
+  /** Downloads `collection`. A failure keeps the replica, is recorded, and never rejects. */
   pull(collection: Collection): Promise<void> {
     const { api, store } = this.context;
     return this.enqueueTask(async () => {
-      store.setLoadFailed(collection, !this.isEnabled);
+      store.setLoadError(collection, this.isEnabled ? undefined : OFFLINE_ERROR);
       if (!this.isEnabled) return;
-      await pullCollection(api, store, collection).catch(() =>
-        store.setLoadFailed(collection, true),
+      await pullCollection(api, store, collection).catch((error: Error) =>
+        store.setLoadError(collection, error),
       );
     });
   }

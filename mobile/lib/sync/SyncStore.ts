@@ -23,6 +23,9 @@ export type Collection = keyof Replica;
 /** A collection stays `loaded` from its first download on, also if a later refresh fails. */
 export type LoadStatus = "loading" | "loaded" | "failed";
 
+/** The reason for each collection whose last download failed. */
+type LoadErrors = Partial<Record<Collection, Error>>;
+
 /** What the screens show: the replica with the queued changes applied. */
 export interface SyncState {
   trips: Trip[];
@@ -35,6 +38,7 @@ export interface SyncState {
   pendingMutationCount: number;
   notices: SyncNotice[];
   loadStatus: Record<Collection, LoadStatus>;
+  loadErrors: LoadErrors;
 }
 
 /** Each part has its own key, so that a corrupt replica never costs the queue. */
@@ -44,7 +48,7 @@ export const SYNC_STORAGE_KEYS = {
   favourites: "sync.v1.favourites",
 } as const;
 
-export const GUEST_SYNC_STATE = projectState({ trips: [], favourites: [] }, EMPTY_QUEUE, new Set());
+export const GUEST_SYNC_STATE = projectState({ trips: [], favourites: [] }, EMPTY_QUEUE, {});
 
 /** Holds one account's queue and replica. A change is in storage before it is visible. */
 export class SyncStore {
@@ -53,7 +57,7 @@ export class SyncStore {
 
   private queue: SyncQueue;
   private readonly replica: Partial<Replica>;
-  private readonly failedCollections = new Set<Collection>();
+  private loadErrors: LoadErrors = {};
   private state: SyncState;
   // The state is immutable and holds route geometries, so it is not observed property by property.
   private readonly revision$ = observable(0);
@@ -64,7 +68,7 @@ export class SyncStore {
       trips: readArray(storage, SYNC_STORAGE_KEYS.trips),
       favourites: readArray(storage, SYNC_STORAGE_KEYS.favourites),
     };
-    this.state = projectState(this.replica, this.queue, this.failedCollections);
+    this.state = projectState(this.replica, this.queue, this.loadErrors);
   }
 
   /** Subscribes the calling Legend-State observer to changes. */
@@ -94,10 +98,10 @@ export class SyncStore {
     this.publishState();
   }
 
-  setLoadFailed(collection: Collection, hasFailed: boolean): void {
-    if (hasFailed) this.failedCollections.add(collection);
-    else this.failedCollections.delete(collection);
-    if (!this.replica[collection]) this.publishState();
+  setLoadError(collection: Collection, error: Error | undefined): void {
+    if (this.loadErrors[collection] === error) return;
+    this.loadErrors = { ...this.loadErrors, [collection]: error };
+    this.publishState();
   }
 
   private persist(key: string, value: unknown): void {
@@ -105,7 +109,7 @@ export class SyncStore {
   }
 
   private publishState(): void {
-    this.state = projectState(this.replica, this.queue, this.failedCollections);
+    this.state = projectState(this.replica, this.queue, this.loadErrors);
     this.revision$.set((revision) => revision + 1);
   }
 }
@@ -113,11 +117,11 @@ export class SyncStore {
 function projectState(
   replica: Partial<Replica>,
   queue: SyncQueue,
-  failedCollections: ReadonlySet<Collection>,
+  loadErrors: LoadErrors,
 ): SyncState {
   function getLoadStatus(collection: Collection): LoadStatus {
     if (replica[collection]) return "loaded";
-    return failedCollections.has(collection) ? "failed" : "loading";
+    return loadErrors[collection] ? "failed" : "loading";
   }
 
   const favourites = projectFavourites(replica.favourites ?? [], queue);
@@ -131,6 +135,7 @@ function projectState(
     pendingMutationCount: pendingIds.size,
     notices: queue.notices,
     loadStatus: { trips: getLoadStatus("trips"), favourites: getLoadStatus("favourites") },
+    loadErrors,
   };
 }
 

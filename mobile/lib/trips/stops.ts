@@ -12,7 +12,7 @@ export function insertStop(stops: Stop[], index: number, stop: Stop): Stop[] {
 }
 
 export function replaceStop(stops: Stop[], index: number, stop: Stop): Stop[] {
-  return insertStop(removeStop(stops, index), index, stop);
+  return stops.map((current, stopIndex) => (stopIndex === index ? stop : current));
 }
 
 export function removeStop(stops: Stop[], index: number): Stop[] {
