@@ -15,7 +15,7 @@ export interface Draft {
   /** The id to create the item with. It survives a restart, so a lost response never posts twice. */
   draftId: string;
   isRestored: boolean;
-  /** Empties the form. */
+  /** Empties the form and starts a draft with a new id. */
   discardDraft: () => void;
   /** Deletes the stored draft after a successful submit, and stores no later change. */
   clearDraft: () => void;
@@ -37,7 +37,7 @@ export function useDraft<Values extends FieldValues, Output>(
     const draft = key ? readJson<StoredDraft<Values>>(storage, key) : undefined;
     return draft && { id: draft.id, values: { ...emptyValues, ...draft.values } };
   });
-  const [newId] = useState(createId);
+  const [newId, setNewId] = useState(createId);
   const isClearedRef = useRef(false);
   const draftId = restoredDraft?.id ?? newId;
   const emptyJson = JSON.stringify(emptyValues);
@@ -61,7 +61,10 @@ export function useDraft<Values extends FieldValues, Output>(
     draftId,
     isRestored: restoredDraft !== undefined,
     discardDraft: () => {
+      // A send can finish after the form has unmounted and stopped storing its changes.
+      if (key) storage.remove(key);
       setRestoredDraft(undefined);
+      setNewId(createId());
       reset(emptyValues);
     },
     clearDraft: () => {

@@ -1,12 +1,7 @@
-import {
-  useInfiniteQuery,
-  useQueryClient,
-  type InfiniteData,
-  type QueryKey,
-} from "@tanstack/react-query";
+import { useInfiniteQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { flattenPages, type Page } from "@/lib/query/pages";
+import { flattenPages, truncateLists, type Page } from "@/lib/query/pages";
 
 interface PagedQueryOptions<PageType> {
   queryKey: QueryKey;
@@ -57,12 +52,7 @@ export function usePagedQuery<PageType extends Page<unknown>>({
       if (hasNextPage && !isFetching) void query.fetchNextPage();
     },
     refetch: () => {
-      if (data && data.pages.length > 1) {
-        queryClient.setQueryData<InfiniteData<PageType>>(queryKey, {
-          pages: data.pages.slice(0, 1),
-          pageParams: data.pageParams.slice(0, 1),
-        });
-      }
+      truncateLists(queryClient, { queryKey, exact: true });
       return query.refetch();
     },
   };

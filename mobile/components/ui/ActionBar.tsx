@@ -7,7 +7,7 @@ import { createThemedStyles } from "@/hooks/useTheme";
 
 interface ActionBarProps {
   /** Laid out in a row. */
-  children: ReactNode;
+  children?: ReactNode;
   /** Shown above the row, such as the reason that the action failed. */
   notice?: ReactNode;
 }
@@ -19,7 +19,7 @@ export function ActionBar({ children, notice }: ActionBarProps): ReactElement {
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       {notice}
-      <View style={styles.row}>{children}</View>
+      {children ? <View style={styles.row}>{children}</View> : null}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from "@shopify/flash-list";
-import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
+import { useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "@/constants/theme";
@@ -31,7 +31,10 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data" | "rend
   /** Set only while a filter is active: an empty list then offers Clear filters in place of `empty`. */
   onClearFilters?: () => void;
   header?: ReactNode;
+  /** Removes the gutter around `header`, for a gallery. */
+  isHeaderFullBleed?: boolean;
   hasFloatingButton?: boolean;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 function getItemKey(item: unknown, index: number): string {
@@ -46,12 +49,15 @@ export function PagedList<Item>({
   empty,
   onClearFilters,
   header,
+  isHeaderFullBleed = false,
   hasFloatingButton = false,
+  listRef,
   numColumns = 1,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useScrollToTop(listRef);
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const ref = listRef ?? defaultRef;
+  useScrollToTop(ref);
   const refreshControl = useRefreshControl(query.refetch);
   const buttonHeight = hasFloatingButton ? sizes.floatingButton + spacing.gap : 0;
   const paddingBottom = useBottomInset() + spacing.gutter + buttonHeight;
@@ -73,7 +79,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
-      ref={listRef}
+      ref={ref}
       data={query.items}
       renderItem={renderCell}
       keyExtractor={getItemKey}
@@ -84,7 +90,11 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
+      ListHeaderComponent={
+        header ? (
+          <View style={isHeaderFullBleed ? styles.fullBleed : styles.cell}>{header}</View>
+        ) : null
+      }
       ListEmptyComponent={<View>{renderState()}</View>}
       ListFooterComponent={<PagedListFooter query={query} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -97,6 +107,10 @@ const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.gutter - CELL_PADDING,
     paddingTop: spacing.card - CELL_PADDING,
+  },
+  fullBleed: {
+    marginHorizontal: CELL_PADDING - spacing.gutter,
+    marginTop: CELL_PADDING - spacing.card,
   },
   cell: { padding: CELL_PADDING },
   grid: { flexDirection: "row", flexWrap: "wrap" },

@@ -1,4 +1,10 @@
-import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
+import {
+  replaceEqualDeep,
+  type InfiniteData,
+  type QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from "@tanstack/react-query";
 
 export interface Page<Item> {
   items: Item[];
@@ -38,12 +44,40 @@ export function updateListItems<Item>(
   queryKey: QueryKey,
   updateItems: (items: Item[]) => Item[],
 ): void {
-  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
-    { queryKey },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
-      },
+  for (const [listKey, data] of queryClient.getQueriesData<InfiniteData<Page<Item>>>({
+    queryKey,
+  })) {
+    if (!data) continue;
+    const pages = data.pages.map((page) => ({ ...page, items: updateItems(page.items) }));
+    if (replaceEqualDeep(data.pages, pages) === data.pages) continue;
+    queryClient.setQueryData(listKey, { ...data, pages });
+    // `setQueryData` marks the whole list as fresh, however old its other items are.
+    void queryClient.invalidateQueries({ queryKey: listKey, exact: true, refetchType: "none" });
+  }
+}
+
+export function updateListItem<Item extends Identified>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  id: string,
+  changes: Partial<Item>,
+): void {
+  updateListItems<Item>(queryClient, queryKey, (items) =>
+    items.map((item) => (item.id === id ? { ...item, ...changes } : item)),
   );
+}
+
+/** Keeps only the first page of each matching list, because a refetch requests every cached page. */
+export function truncateLists(queryClient: QueryClient, filters: QueryFilters): void {
+  queryClient.setQueriesData<InfiniteData<unknown>>(filters, (data) =>
+    data && data.pages.length > 1
+      ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+      : undefined,
+  );
+}
+
+/** Refetches the lists under `queryKey`, after a change whose position only the server knows. */
+export function reloadLists(queryClient: QueryClient, queryKey: QueryKey): void {
+  truncateLists(queryClient, { queryKey });
+  void queryClient.invalidateQueries({ queryKey });
 }

@@ -1,12 +1,19 @@
-import { View } from "react-native";
-
 import type { AreaRoutes } from "@/navigation/types";
+
+import { AnswerEditorScreen } from "./AnswerEditorScreen";
+import { BuildDetailScreen } from "./BuildDetailScreen";
+import { BuildEditorScreen } from "./BuildEditorScreen";
 
 export type BuildsParams = {
   BuildDetail: { id: string };
   BuildEditor: { id?: string } | undefined;
+  AnswerEditor: { postId: string; id: string };
 };
 
-export const BuildsTab = View;
+export { BuildsScreen as BuildsTab } from "./BuildsScreen";
 
-export const buildsRoutes: AreaRoutes = {};
+export const buildsRoutes: AreaRoutes = {
+  BuildDetail: { component: BuildDetailScreen, path: "builds/:id" },
+  BuildEditor: { component: BuildEditorScreen, options: { animation: "slide_from_bottom" } },
+  AnswerEditor: { component: AnswerEditorScreen, options: { animation: "slide_from_bottom" } },
+};
