@@ -971,6 +971,10 @@ paths:
       tags: [trips]
       summary: List the caller's trips.
       parameters:
+        - name: includeRoute
+          in: query
+          description: False omits the route, for a client that only compares versions.
+          schema: { type: boolean, default: true }
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
       responses:
@@ -1212,6 +1216,10 @@ paths:
         - name: after
           in: query
           description: Only messages that follow this message.
+          schema: { $ref: "#/components/schemas/Id" }
+        - name: before
+          in: query
+          description: Only messages that precede this message.
           schema: { $ref: "#/components/schemas/Id" }
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
@@ -2395,11 +2403,17 @@ components:
         clientId: { $ref: "#/components/schemas/ClientId" }
         problem: { $ref: "#/components/schemas/Problem" }
     ClientFrame:
-      type: object
-      required: [type, data]
-      properties:
-        type: { type: string, enum: ["message:send"] }
-        data: { $ref: "#/components/schemas/MessageInput" }
+      description: >-
+        Each frame gets one reply: pong for ping, and ack or error for message:send. The sender
+        receives message:new before the ack, also for a repeated clientId.
+      x-go-type: json.RawMessage
+      oneOf:
+        - type: object
+          required: [type, data]
+          properties: { type: { type: string, enum: ["message:send"] }, data: { $ref: "#/components/schemas/MessageInput" } }
+        - type: object
+          required: [type]
+          properties: { type: { type: string, enum: [ping] } }
     ServerFrame:
       x-go-type: json.RawMessage
       oneOf:
@@ -2431,6 +2445,9 @@ components:
               type: { type: string, enum: ["notification:new"] },
               data: { $ref: "#/components/schemas/NotificationSignal" },
             }
+        - type: object
+          required: [type]
+          properties: { type: { type: string, enum: [pong] } }
 
     # Notifications
     UnreadCounts:
@@ -2594,6 +2611,10 @@ components:
         targetId: { $ref: "#/components/schemas/Id" }
         reason:
           { type: string, maxLength: 500, description: "Required for reject, hide and suspend." }
+        reportId:
+          type: string
+          format: uuid
+          description: If given, the action applies only while this report is open.
     RecordedActionKind:
       type: string
       enum: [approve, reject, hide, restore, dismiss, suspend, unsuspend, edit, delete]
