@@ -1,0 +1,70 @@
+// Package ratelimit enforces request limits across server processes through Redis.
+package ratelimit
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/go-redis/redis_rate/v10"
+	"github.com/redis/go-redis/v9"
+
+	"vanfolk/server/api"
+	"vanfolk/server/internal/problem"
+)
+
+// Rule allows Count requests at once and restores them evenly over Period.
+type Rule struct {
+	Name   string
+	Count  int
+	Period time.Duration
+	// failsClosed refuses requests while Redis is unreachable. It is set where the limit guards a secret.
+	failsClosed bool
+}
+
+// The request limits.
+var (
+	SignInMailsPerAddress = Rule{"sign-in mails per address", 5, 30 * time.Minute, true}
+	SignInMailsPerIP      = Rule{"sign-in mails per IP address", 60, time.Hour, true}
+	SignInAttempts        = Rule{"sign-in attempts", 10, 15 * time.Minute, true}
+	Uploads               = Rule{"uploads", 100, 30 * time.Minute, false}
+	Messages              = Rule{"messages", 60, time.Minute, false}
+	Posts                 = Rule{"posts", 60, time.Hour, false}
+	Answers               = Rule{"answers", 60, time.Hour, false}
+	Reviews               = Rule{"reviews", 60, time.Hour, false}
+	Submissions           = Rule{"submissions", 60, time.Hour, false}
+	Listings              = Rule{"listings", 60, time.Hour, false}
+	Reports               = Rule{"reports", 60, time.Hour, false}
+	Routes                = Rule{"route requests", 60, time.Minute, false}
+)
+
+// Limiter counts requests.
+type Limiter struct {
+	limiter *redis_rate.Limiter
+	logger  *slog.Logger
+}
+
+// NewLimiter returns a Limiter on redisClient.
+func NewLimiter(redisClient *redis.Client, logger *slog.Logger) *Limiter {
+	return &Limiter{limiter: redis_rate.NewLimiter(redisClient), logger: logger}
+}
+
+// CountRequest counts one request of subject and returns rate_limited if it exceeds rule.
+func (limiter *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) error {
+	limit := redis_rate.Limit{Rate: rule.Count, Burst: rule.Count, Period: rule.Period}
+	result, err := limiter.limiter.Allow(ctx, rule.Name+":"+subject, limit)
+	switch {
+	case err != nil && rule.failsClosed:
+		unavailable := problem.New(api.ProblemCodeServiceUnavailable, "The rate limiter is unavailable")
+		return fmt.Errorf("%w: %w", unavailable, err)
+	case err != nil:
+		limiter.logger.WarnContext(ctx, "rate limit not checked", "rule", rule.Name, "error", err)
+		return nil
+	case result.Allowed == 0:
+		return problem.New(api.ProblemCodeRateLimited, "The limit is %d %s in %.0f min", rule.Count, rule.Name, rule.Period.Minutes()).
+			WithRetryAfter(result.RetryAfter)
+	default:
+		return nil
+	}
+}
