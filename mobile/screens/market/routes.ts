@@ -1,12 +1,19 @@
-import { View } from "react-native";
-
+import type { ListingKind } from "@/lib/market/kinds";
 import type { AreaRoutes } from "@/navigation/types";
+
+import { ListingDetailScreen } from "./detail/ListingDetailScreen";
+import { ListingEditorScreen } from "./editor/ListingEditorScreen";
+import { MarketScreen } from "./feed/MarketScreen";
 
 export type MarketParams = {
   ListingDetail: { id: string };
-  ListingEditor: { id?: string } | undefined;
+  /** `kind` presets a new listing. */
+  ListingEditor: { id?: string; kind?: ListingKind } | undefined;
 };
 
-export const MarketTab = View;
+export const MarketTab = MarketScreen;
 
-export const marketRoutes: AreaRoutes = {};
+export const marketRoutes: AreaRoutes = {
+  ListingDetail: { component: ListingDetailScreen, path: "listings/:id" },
+  ListingEditor: { component: ListingEditorScreen },
+};

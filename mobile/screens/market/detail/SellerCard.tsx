@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { MemberRow } from "@/components/ui/MemberRow";
+import { Tag } from "@/components/ui/Tag";
+import { spacing } from "@/constants/theme";
+import { useFormat } from "@/hooks/useFormat";
+import type { Schemas } from "@/lib/api/types";
+
+export function SellerCard({ seller }: { seller: Schemas["User"] }): ReactElement {
+  const { t } = useTranslation("market");
+  const navigation = useNavigation();
+  const { formatTimestampMonth } = useFormat();
+  return (
+    <Card style={styles.card}>
+      <MemberRow
+        user={seller}
+        subtitle={t("detail.memberSince", { month: formatTimestampMonth(seller.createdAt) })}
+        onPress={() => navigation.navigate("MemberProfile", { id: seller.id })}
+      />
+      <View style={styles.tags}>
+        <Tag icon="hammer-outline" label={t("detail.buildCount", { count: seller.buildCount })} />
+        <Tag
+          icon="checkmark-circle-outline"
+          tone={seller.acceptedAnswerCount > 0 ? "success" : "neutral"}
+          label={t("detail.acceptedAnswerCount", { count: seller.acceptedAnswerCount })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingTop: spacing.sm },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

@@ -1,0 +1,139 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CountryPicker } from "@/components/forms/CountryPicker";
+import { DateRangePicker } from "@/components/forms/DateRangePicker";
+import { Field } from "@/components/forms/Field";
+import { TextInput } from "@/components/forms/TextInput";
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { FilterSheet } from "@/components/ui/FilterSheet";
+import { spacing } from "@/constants/theme";
+import { useAccount } from "@/hooks/useAccount";
+import { getToday } from "@/lib/format/calendarDate";
+import {
+  DEFAULT_FILTERS,
+  resolveCurrency,
+  validatePriceRange,
+  type MarketFilters,
+} from "@/lib/market/filters";
+
+import { CurrencyPicker } from "../CurrencyPicker";
+
+const SORTS = ["newest", "price_asc", "price_desc"] as const;
+
+interface MarketFilterSheetProps {
+  isOpen: boolean;
+  hasDates: boolean;
+  filters: MarketFilters;
+  onApply: (filters: MarketFilters) => void;
+  onClose: () => void;
+}
+
+export function MarketFilterSheet({
+  hasDates,
+  filters,
+  ...sheetProps
+}: MarketFilterSheetProps): ReactElement {
+  const { t } = useTranslation("market");
+  const homeCountry = useAccount()?.country;
+
+  function renderFields(
+    draft: MarketFilters,
+    updateDraft: (changes: Partial<MarketFilters>) => void,
+  ): ReactElement {
+    const currency = resolveCurrency(draft, homeCountry);
+    const { minError, maxError } = validatePriceRange(draft, currency);
+    return (
+      <View style={styles.fields}>
+        <Field label={t("filters.sort")}>
+          <ChipRow isWrapped>
+            {SORTS.map((sort) => (
+              <Chip
+                key={sort}
+                label={t(`sorts.${sort}`)}
+                isSelected={draft.sort === sort}
+                onPress={() => updateDraft({ sort })}
+              />
+            ))}
+          </ChipRow>
+        </Field>
+        <CountryPicker
+          label={t("fields.country")}
+          anyLabel={t("filters.anyCountry")}
+          value={draft.country}
+          onChange={(country) => updateDraft({ country, currency: undefined })}
+        />
+        {hasDates && (
+          <DateRangePicker
+            label={t("filters.dates")}
+            value={draft.dates}
+            minDate={getToday()}
+            onChange={(dates) => updateDraft({ dates })}
+          />
+        )}
+        <View style={styles.range}>
+          <PriceBound
+            label={t("filters.minPrice")}
+            value={draft.minPriceText}
+            error={minError}
+            onChange={(minPriceText) => updateDraft({ minPriceText, currency })}
+          />
+          <PriceBound
+            label={t("filters.maxPrice")}
+            value={draft.maxPriceText}
+            error={maxError}
+            onChange={(maxPriceText) => updateDraft({ maxPriceText, currency })}
+          />
+        </View>
+        <CurrencyPicker
+          value={currency}
+          hint={t("filters.currencyHint")}
+          onChange={(nextCurrency) => updateDraft({ currency: nextCurrency })}
+        />
+      </View>
+    );
+  }
+
+  function isValid(draft: MarketFilters): boolean {
+    const { minError, maxError } = validatePriceRange(draft, resolveCurrency(draft, homeCountry));
+    return !minError && !maxError;
+  }
+
+  return (
+    <FilterSheet {...sheetProps} value={filters} defaultValue={DEFAULT_FILTERS} isValid={isValid}>
+      {renderFields}
+    </FilterSheet>
+  );
+}
+
+interface PriceBoundProps {
+  label: string;
+  value: string;
+  error: string | undefined;
+  onChange: (text: string) => void;
+}
+
+function PriceBound({ label, value, error, onChange }: PriceBoundProps): ReactElement {
+  const { t } = useTranslation("market");
+  return (
+    <Field label={label} error={error} style={styles.bound}>
+      <TextInput
+        aria-label={label}
+        placeholder={t("filters.anyPrice")}
+        inputMode="decimal"
+        enterKeyHint="done"
+        value={value}
+        hasError={Boolean(error)}
+        onChangeText={onChange}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.card },
+  range: { flexDirection: "row", gap: spacing.gap },
+  bound: { flex: 1 },
+});
