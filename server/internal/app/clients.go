@@ -21,8 +21,6 @@ func newRedisClient(redisURL string) (*redis.Client, error) {
 		return nil, errors.New("REDIS_URL is not a redis:// or rediss:// URL")
 	}
 	options.MaxRetries = -1
-	options.DialerRetries = 1
-	options.DialerRetryTimeout = time.Millisecond
 	options.DialTimeout = redisTimeout
 	options.ReadTimeout = redisTimeout
 	return redis.NewClient(options), nil

@@ -81,7 +81,6 @@ func newWorkerClient(options *redis.Options) *redis.Client {
 		Password:        options.Password,
 		DB:              options.DB,
 		TLSConfig:       options.TLSConfig,
-		DialerRetries:   1,
 		MaxRetries:      1,
 		MinRetryBackoff: pollInterval,
 		MaxRetryBackoff: pollInterval,

@@ -2,6 +2,8 @@
 package visibility
 
 import (
+	"fmt"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -63,6 +65,15 @@ func LockByID(table Table, viewer access.Viewer, id uuid.UUID) func(*gorm.DB) *g
 		lock := clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: table.Name}}
 		return FilterByID(table, viewer, id)(db).Clauses(lock)
 	}
+}
+
+// CheckVisible returns gorm.ErrRecordNotFound unless FilterByID keeps the row.
+func CheckVisible(db *gorm.DB, table Table, viewer access.Viewer, id uuid.UUID) error {
+	var isVisible bool
+	if err := db.Table(table.Name).Select("true").Scopes(FilterByID(table, viewer, id)).Take(&isVisible).Error; err != nil {
+		return fmt.Errorf("find %s row %s: %w", table.Name, id, err)
+	}
+	return nil
 }
 
 // ExcludeBlockedUsers is the scope that drops rows whose userColumn is a member the viewer blocked.

@@ -24,9 +24,8 @@ func (s *Service) ListAnswers(
 	ctx context.Context, viewer access.Viewer, postID uuid.UUID, request pagination.Request,
 ) (api.AnswerPage, error) {
 	db := s.DB.WithContext(ctx)
-	err := db.Select("id").Scopes(visibility.FilterByID(visibility.BuildPosts, viewer, postID)).Take(&models.BuildPost{}).Error
-	if err != nil {
-		return api.AnswerPage{}, fmt.Errorf("find post %s: %w", postID, err)
+	if err := visibility.CheckVisible(db, visibility.BuildPosts, viewer, postID); err != nil {
+		return api.AnswerPage{}, err
 	}
 	return findAnswerPage(db, viewer, postID, request)
 }

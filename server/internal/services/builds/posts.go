@@ -76,24 +76,9 @@ func (s *Service) DeleteBuild(ctx context.Context, viewer access.Viewer, id uuid
 	})
 }
 
-// changeOwnPost runs change in a transaction that holds the lock on a post of the viewer.
-func (s *Service) changeOwnPost(
-	ctx context.Context, viewer access.Viewer, id uuid.UUID, change func(*gorm.DB, *models.BuildPost) error,
-) error {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var post models.BuildPost
-		if err := tx.Scopes(visibility.LockByID(visibility.BuildPosts, viewer, id)).Take(&post).Error; err != nil {
-			return err
-		}
-		if err := viewer.CheckOwner(post.AuthorID); err != nil {
-			return err
-		}
-		return change(tx, &post)
-	})
-	if err != nil {
-		return fmt.Errorf("change post %s: %w", id, err)
-	}
-	return nil
+func (s *Service) changeOwnPost(ctx context.Context, viewer access.Viewer, id uuid.UUID, change func(*gorm.DB, *models.BuildPost) error) error {
+	checkAccess := func(post *models.BuildPost) error { return viewer.CheckOwner(post.AuthorID) }
+	return services.ChangeRow(s.DB.WithContext(ctx), visibility.BuildPosts, viewer, id, checkAccess, change)
 }
 
 func applyInput(tx *gorm.DB, viewer access.Viewer, post *models.BuildPost, input api.BuildInput) (err error) {

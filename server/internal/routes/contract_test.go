@@ -1,0 +1,89 @@
+package routes_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"vanfolk/server/api"
+	"vanfolk/server/internal/apitest"
+	"vanfolk/server/internal/models"
+)
+
+func TestInvalidParametersAreNamed(t *testing.T) {
+	guest := apitest.StartServer(t).Guest
+
+	guest.Get("/builds?limit=101").RequireFieldError("limit", api.FieldErrorCodeTooLarge)
+	guest.Get("/builds?limit=many").RequireFieldError("limit", api.FieldErrorCodeInvalid)
+	guest.Get("/builds?q=a%00").RequireFieldError("q", api.FieldErrorCodeInvalid)
+	guest.Get("/builds?q=%ff").RequireFieldError("q", api.FieldErrorCodeInvalid)
+	guest.Get("/builds?q="+strings.Repeat("a", 101)).RequireFieldError("q", api.FieldErrorCodeTooLong)
+	guest.Get("/builds/42").RequireFieldError("id", api.FieldErrorCodeInvalid)
+	guest.Get("/places").RequireFieldError("bbox", api.FieldErrorCodeRequired)
+}
+
+func TestMalformedBodyIsRefused(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	for _, body := range []string{"", "{", "{\"title\": \"\xff\"}"} {
+		member.SendBytes(http.MethodPost, "/builds", nil, []byte(body)).RequireProblem(api.ProblemCodeMalformedRequest)
+	}
+}
+
+func TestBodyAbove256KBIsRefused(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	refusal := member.Post("/builds", apitest.JSON{"body": strings.Repeat("a", 256<<10)}).RequireProblem(api.ProblemCodeBodyTooLarge)
+
+	assert.Contains(t, refusal.Detail, "262144")
+}
+
+func TestPropertyInAnotherCaseIsIgnored(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	build := member.CreateBuild(nil)
+
+	response := member.Patch("/builds/"+build.ID.String(), apitest.JSON{"Title": "x"})
+
+	assert.Equal(t, build.Title, apitest.DecodeBody[api.Build](response).Title)
+}
+
+func TestSuspendedMembersWriteIsRefusedWithTheReason(t *testing.T) {
+	server := apitest.StartServer(t)
+	member := server.CreateMember()
+	server.SuspendMember(member, "Spam")
+
+	refusal := member.Post("/builds", member.NewBuildInput(nil)).RequireProblem(api.ProblemCodeAccountSuspended)
+
+	assert.Equal(t, "Spam", *refusal.Reason)
+}
+
+func TestPublishingRequiresADisplayName(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember(func(user *models.User) { user.DisplayName = "" })
+
+	member.Post("/builds", member.NewBuildInput(nil)).RequireProblem(api.ProblemCodeProfileIncomplete)
+}
+
+func TestSessionExpires180DaysAfterItsLastUse(t *testing.T) {
+	const day = 24 * time.Hour
+	server := apitest.StartServer(t)
+	active, idle := server.CreateMember(), server.CreateMember()
+	server.AdvanceClock(179 * day)
+	active.Get("/builds")
+
+	server.AdvanceClock(2 * day)
+
+	active.Get("/builds").RequireStatus(http.StatusOK)
+	idle.Get("/builds").RequireProblem(api.ProblemCodeUnauthenticated)
+}
+
+func TestTokenWithAnotherSignatureIsRefused(t *testing.T) {
+	server := apitest.StartServer(t)
+	member, other := server.CreateMember(), server.CreateMember()
+
+	member.Token = member.Token[:strings.LastIndex(member.Token, ".")] + other.Token[strings.LastIndex(other.Token, "."):]
+
+	member.Get("/builds").RequireProblem(api.ProblemCodeUnauthenticated)
+}
