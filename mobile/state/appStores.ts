@@ -21,6 +21,8 @@ export interface AppStores {
   getAccountScope: () => AccountScope;
   memberPrompt$: Observable<MemberPrompt>;
   signOutHandlers: Set<SignOutHandler>;
+  /** Ends the session of `scope` and removes everything that the device holds for its account. */
+  eraseAccountData: (scope: AccountScope) => Promise<void>;
 }
 
 /** What is shown in place of a member action that cannot run. */
@@ -41,6 +43,7 @@ export function createAppStores(services: AppServices): AppStores {
   const session = createSessionStore(services.openStorage("session"), services.tokenStore);
   const connectivity = createConnectivityMonitor(services);
   const queryClient = createQueryClient();
+  const signOutHandlers = new Set<SignOutHandler>();
   let scope = createAccountScope(services, session, connectivity);
   let stopPersisting = persistQueryCache(queryClient, scope.cacheStorage);
 
@@ -49,6 +52,18 @@ export function createAppStores(services: AppServices): AppStores {
       scope = createAccountScope(services, session, connectivity);
     }
     return scope;
+  }
+
+  async function eraseAccountData(erasedScope: AccountScope): Promise<void> {
+    const { storage, cacheStorage, directory } = erasedScope;
+    // During an account deletion, a 401 from another request can end the session first.
+    if (erasedScope === getAccountScope()) {
+      for (const handler of signOutHandlers) handler.stopWrites?.();
+      session.endSession();
+    }
+    storage.clearAll();
+    cacheStorage.clearAll();
+    await services.files.removePath(directory);
   }
 
   session.state$.token.onChange(({ getPrevious }) => {
@@ -66,6 +81,7 @@ export function createAppStores(services: AppServices): AppStores {
     queryClient,
     getAccountScope,
     memberPrompt$: observable<MemberPrompt>({ openSheet: null, actionId: null }),
-    signOutHandlers: new Set(),
+    signOutHandlers,
+    eraseAccountData,
   };
 }

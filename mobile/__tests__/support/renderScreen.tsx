@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { renderAsync } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 
+import { OverlayProvider } from "@/components/ui/OverlayProvider";
 import { AccountProviders } from "@/contexts/AccountProviders";
 import { AppProviders } from "@/contexts/AppProviders";
 import type { AppServices } from "@/lib/services";
@@ -13,13 +14,15 @@ const Stack = createNativeStackNavigator();
 export function renderScreen(element: ReactElement, services: AppServices) {
   return renderAsync(
     <AppProviders services={services}>
-      <AccountProviders>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Subject">{() => element}</Stack.Screen>
-          </Stack.Navigator>
-        </NavigationContainer>
-      </AccountProviders>
+      <NavigationContainer>
+        <AccountProviders>
+          <OverlayProvider>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+            </Stack.Navigator>
+          </OverlayProvider>
+        </AccountProviders>
+      </NavigationContainer>
     </AppProviders>,
   );
 }

@@ -1,0 +1,23 @@
+import type { Page } from "@playwright/test";
+
+/** Messages that the browser or a library's web build prints, whatever the app does. */
+const IGNORED_MESSAGES = [
+  // Chromium logs every refused or failed request.
+  /^Failed to load resource/,
+  /^WebSocket connection to .* failed/,
+  /GL Driver Message/,
+  // React Navigation and the sheet library still use these React Native props.
+  /props\.pointerEvents is deprecated/,
+  /"shadow\*" style props are deprecated/,
+  /`useNativeDriver` is not supported/,
+];
+
+/** Appends each console error, console warning and uncaught error of `page` to `messages`. */
+export function collectConsoleMessages(page: Page, messages: string[]): void {
+  page.on("pageerror", (error) => messages.push(error.stack ?? error.message));
+  page.on("console", (message) => {
+    const isProblem = message.type() === "error" || message.type() === "warning";
+    const text = message.text();
+    if (isProblem && !IGNORED_MESSAGES.some((pattern) => pattern.test(text))) messages.push(text);
+  });
+}
