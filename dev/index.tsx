@@ -9,7 +9,7 @@ import { location } from "./browser/location";
 import { network, openSocket } from "./browser/network";
 import { links, sharing } from "./browser/sharing";
 import { openStorage, tokenStore } from "./browser/storage";
-import { FakeMapView } from "./map/FakeMapView";
+import { BrowserMapView } from "./map/BrowserMapView";
 import { TestLogins } from "./TestLogins";
 
 const MAX_PHONE_WIDTH_PX = 520;
@@ -33,7 +33,7 @@ async function startApp(apiUrl: string): Promise<void> {
       playHaptic: () => {},
       getDeviceLocales,
       identity: createIdentityService(apiUrl),
-      MapView: FakeMapView,
+      MapView: BrowserMapView,
       ExtraSignInOptions: TestLogins,
     }),
   );

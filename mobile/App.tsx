@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 
 import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { SyncNotices } from "@/components/sync/SyncNotices";
 import { OverlayProvider } from "@/components/ui/OverlayProvider";
 import { AccountProviders } from "@/contexts/AccountProviders";
 import { AppProviders } from "@/contexts/AppProviders";
@@ -20,6 +21,7 @@ export function createApp(services: AppServices): ComponentType {
               <OverlayProvider>
                 <RootNavigator />
                 <MemberPrompts />
+                <SyncNotices />
               </OverlayProvider>
             </AccountProviders>
           </NavigationProvider>

@@ -1,0 +1,9 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+
+export async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
+}
+
+export async function pressTab(name: string) {
+  await fireEventAsync.press(await screen.findByRole("tab", { name }));
+}
