@@ -14,7 +14,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/redis/go-redis/v9"
-	"github.com/redis/go-redis/v9/logging"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"go.uber.org/goleak"
@@ -23,7 +22,6 @@ import (
 const testTimeout = 20 * time.Second
 
 func TestMain(m *testing.M) {
-	logging.Disable()
 	goleak.VerifyTestMain(m,
 		// go-redis retries a failed dial in a goroutine that notices Close only after a 1 s sleep.
 		goleak.IgnoreAnyFunction("github.com/redis/go-redis/v9/internal/pool.(*ConnPool).tryDial"))
@@ -32,7 +30,7 @@ func TestMain(m *testing.M) {
 // startHub returns a running hub and a function that shuts it down.
 func startHub(t *testing.T, redisAddress string) (*Hub, func()) {
 	t.Helper()
-	client := redis.NewClient(&redis.Options{Addr: redisAddress, MaxRetries: -1, DialerRetries: 1})
+	client := redis.NewClient(&redis.Options{Addr: redisAddress, MaxRetries: -1})
 	hub := NewHub(client, slog.New(slog.DiscardHandler))
 	ctx, cancel := context.WithCancel(context.Background())
 	var running sync.WaitGroup

@@ -25,7 +25,7 @@ var ErrStopped = errors.New("realtime hub is stopped")
 // Frame is one WebSocket message.
 type Frame struct {
 	Type string `json:"type"`
-	Data any    `json:"data"`
+	Data any    `json:"data,omitempty"`
 }
 
 // Hub holds the sockets of this process and exchanges events with other processes through Redis.

@@ -143,6 +143,6 @@ func (r *relay) publishBatch(ctx context.Context, events []event) {
 	}
 	if err != nil && ctx.Err() == nil {
 		r.hasLostEvents.Store(true)
-		r.logger.WarnContext(ctx, "publish realtime events", "event_count", len(events), "error", err)
+		r.logger.WarnContext(ctx, "publish realtime events", "eventCount", len(events), "error", err)
 	}
 }

@@ -1,5 +1,43 @@
 package routes
 
-import "github.com/gin-gonic/gin"
+import (
+	"net/http"
 
-func (h *Handler) registerUnsubscribeRoutes(_ *gin.Engine) {}
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"vanfolk/server/internal/problem"
+	"vanfolk/server/internal/services/messages"
+	"vanfolk/server/internal/webpage"
+)
+
+// registerUnsubscribeRoutes adds the pages that the unread-conversation mail links to.
+func (h *Handler) registerUnsubscribeRoutes(router *gin.Engine) {
+	readMethods := []string{http.MethodGet, http.MethodHead}
+	router.Match(readMethods, messages.OpenPagePath+"/:id", showConversationLink)
+	router.Match(readMethods, messages.UnsubscribePath, showUnsubscribeForm)
+	router.POST(messages.UnsubscribePath, h.unsubscribeMember)
+}
+
+func showConversationLink(c *gin.Context) {
+	id, err := uuid.Parse(c.Param("id"))
+	if err != nil {
+		writeError(c, problem.NewNotFound())
+		return
+	}
+	webpage.Write(c.Writer, http.StatusOK, messages.BuildOpenPage(webpage.GetLanguage(c.Request), id))
+}
+
+func showUnsubscribeForm(c *gin.Context) {
+	webpage.Write(c.Writer, http.StatusOK, messages.BuildUnsubscribeForm(webpage.GetLanguage(c.Request)))
+}
+
+func (h *Handler) unsubscribeMember(c *gin.Context) {
+	status := http.StatusOK
+	err := h.messages.Unsubscribe(c.Request.Context(), c.Query("token"))
+	if err != nil {
+		_ = c.Error(err)
+		status = problem.ConvertError(err).Status
+	}
+	webpage.Write(c.Writer, status, messages.BuildUnsubscribeResult(webpage.GetLanguage(c.Request), err == nil))
+}
