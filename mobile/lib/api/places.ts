@@ -1,6 +1,7 @@
 import type { Bounds } from "@/lib/geo/bounds";
 
 import { type ApiClient, readData } from "./client";
+import { reconcileReplay } from "./replay";
 import type { Schemas } from "./types";
 
 export interface PlaceListRequest {
@@ -45,11 +46,12 @@ export function getPlace(api: ApiClient, id: string): Promise<Schemas["Place"]> 
   return readData(api.GET("/places/{id}", { params: { path: { id } } }));
 }
 
-export function createPlace(
+export async function createPlace(
   api: ApiClient,
   body: Schemas["PlaceInput"],
 ): Promise<Schemas["Place"]> {
-  return readData(api.POST("/places", { body }));
+  const place = await readData(api.POST("/places", { body }));
+  return reconcileReplay(place, body, () => updatePlace(api, place.id, body));
 }
 
 export function updatePlace(

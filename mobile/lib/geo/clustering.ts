@@ -1,9 +1,11 @@
 import { projectPosition, type WorldPoint } from "./mercator";
 import type { Position } from "./position";
 
-const NEIGHBOUR_OFFSETS = [-1, 0, 1];
 /** Exceeds the number of buckets across the world at any zoom that is clustered. */
-const BUCKET_ROW_LENGTH = 2 ** 24;
+const BUCKET_ROW_LENGTH = 2 ** 19;
+const NEIGHBOUR_KEY_OFFSETS = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * BUCKET_ROW_LENGTH + column),
+);
 
 /**
  * Groups `points` that would overlap on screen. A point joins the nearest group whose first point
@@ -21,21 +23,20 @@ export function groupNearbyPoints<Point extends Position>(
     const bucketKey = Math.floor(y / radius) * BUCKET_ROW_LENGTH + Math.floor(x / radius);
     let members: Point[] | undefined;
     let minDistance = radius;
-    for (const rowOffset of NEIGHBOUR_OFFSETS) {
-      for (const columnOffset of NEIGHBOUR_OFFSETS) {
-        for (const group of buckets.get(bucketKey + rowOffset * BUCKET_ROW_LENGTH + columnOffset) ??
-          []) {
-          const distance = Math.hypot(group.x - x, group.y - y);
-          if (distance >= minDistance) continue;
-          minDistance = distance;
-          members = group.members;
-        }
-      }
+    for (const group of buckets.get(bucketKey) ?? []) {
+      const distance = Math.hypot(group.x - x, group.y - y);
+      if (distance >= minDistance) continue;
+      minDistance = distance;
+      members = group.members;
     }
     if (!members) {
       members = [];
       groups.push(members);
-      buckets.set(bucketKey, [...(buckets.get(bucketKey) ?? []), { x, y, members }]);
+      // A group is listed in every bucket that it can reach, so a point reads only its own.
+      for (const offset of NEIGHBOUR_KEY_OFFSETS) {
+        const key = bucketKey + offset;
+        buckets.set(key, [...(buckets.get(key) ?? []), { x, y, members }]);
+      }
     }
     members.push(point);
   }

@@ -27,10 +27,6 @@ export function getCellKey({ column, row }: Cell): number {
   return row * COLUMN_COUNT + column;
 }
 
-export function getCellBounds({ column, row }: Cell): Bounds {
-  return getRangeBounds([column, row, column, row]);
-}
-
 /** Returns the cells that `bounds` touches. */
 export function getCellRange([minLon, minLat, maxLon, maxLat]: Bounds): CellRange {
   const first = getCell({ lat: minLat, lon: minLon });

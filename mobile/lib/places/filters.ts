@@ -31,13 +31,16 @@ export function createPlacePredicate(
   { types, amenities, isFreeOnly, minRating, hasVehicleSizeFilter }: PlaceFilters,
   vehicleDimensions: Schemas["VehicleDimensions"] = {},
 ): PlacePredicate {
-  return (place) =>
-    (!isFreeOnly || place.isFree === true) &&
-    (place.rating ?? 0) >= minRating &&
-    (types.length === 0 || types.includes(place.type)) &&
-    place.amenities.length >= amenities.length &&
-    amenities.every((amenity) => place.amenities.includes(amenity)) &&
-    (!hasVehicleSizeFilter || admitsVehicle(place, vehicleDimensions));
+  // Only active filters become checks, since a rare match makes Nearby test a whole country.
+  const checks: PlacePredicate[] = [];
+  if (minRating > 0) checks.push((place) => (place.rating ?? 0) >= minRating);
+  if (isFreeOnly) checks.push((place) => place.isFree === true);
+  if (amenities.length > 1) checks.push((place) => place.amenities.length >= amenities.length);
+  if (types.length > 0) checks.push((place) => types.includes(place.type));
+  for (const amenity of amenities) checks.push((place) => place.amenities.includes(amenity));
+  if (hasVehicleSizeFilter) checks.push((place) => admitsVehicle(place, vehicleDimensions));
+  if (checks.length === 0) return () => true;
+  return checks.reduceRight((rest, check) => (place) => check(place) && rest(place));
 }
 
 /** An unknown limit or dimension does not exclude the vehicle. */

@@ -4,9 +4,9 @@ import {
   CELL_SIZE_DEG,
   type Cell,
   type CellRange,
+  containsCell,
   getBlockRange,
   getCell,
-  getCellBounds,
   getCellRange,
   getRangeBounds,
   getRangeSpan,
@@ -19,6 +19,7 @@ import type { LoadedCells, PlacePredicate, PlaceSummary } from "./types";
 
 export const INITIAL_NEARBY_RADIUS_M = 15_000;
 export const MAX_NEARBY_RADIUS_M = 3_000_000;
+const MIN_REACH_M = 1_000;
 const SEARCH_RADII_M = [INITIAL_NEARBY_RADIUS_M, 45_000, 400_000, MAX_NEARBY_RADIUS_M];
 
 export interface NearbyPlace {
@@ -59,24 +60,27 @@ export function sortByDistance(places: readonly PlaceSummary[], origin: Position
     .sort(compareDistances);
 }
 
-/** Visits the loaded cells from the nearest outwards, until no further cell can change the result. */
+/** Doubles a circle around `origin` until it holds `limit` matches, visiting each cell once. */
 export function findNearestPlaces(
   cells: LoadedCells,
   { origin, radiusM, limit, predicate }: NearbyQuery,
 ): NearbyPlace[] {
-  const candidates = [...cells.values()]
-    .filter((cell) => cell.places.length > 0)
-    .map((cell) => ({ cell, distanceM: getDistanceToBoundsM(origin, getCellBounds(cell)) }))
-    .sort(compareDistances);
-  let nearest: NearbyPlace[] = [];
-  for (const { cell, distanceM } of candidates) {
-    if (distanceM > (nearest[limit - 1]?.distanceM ?? radiusM)) break;
-    const places = predicate ? cell.places.filter(predicate) : cell.places;
-    if (places.length === 0) continue;
-    const additions = sortByDistance(places, origin).filter((item) => item.distanceM <= radiusM);
-    nearest = [...nearest, ...additions].sort(compareDistances).slice(0, limit);
+  const candidates: NearbyPlace[] = [];
+  const unvisitedCells = new Set(cells.values());
+  for (let reachM = MIN_REACH_M; ; reachM *= 2) {
+    const searchRadiusM = Math.min(reachM, radiusM, MAX_NEARBY_RADIUS_M);
+    const range = getCellRange(getBoundsAround(origin, searchRadiusM));
+    for (const cell of unvisitedCells) {
+      if (!containsCell(range, cell)) continue;
+      unvisitedCells.delete(cell);
+      for (const place of predicate ? cell.places.filter(predicate) : cell.places) {
+        candidates.push({ place, distanceM: getDistanceM(origin, place) });
+      }
+    }
+    const nearest = candidates.filter((candidate) => candidate.distanceM <= searchRadiusM);
+    if (nearest.length >= limit || searchRadiusM < reachM)
+      return nearest.sort(compareDistances).slice(0, limit);
   }
-  return nearest;
 }
 
 /**

@@ -1,13 +1,9 @@
-import { clampNumber, getBoundsAround } from "@/lib/geo/bounds";
+import { getBoundsAround } from "@/lib/geo/bounds";
 import { type Cell, getCellKey, getCellRange, listCells } from "@/lib/geo/grid";
-import {
-  getDistanceM,
-  getLongitudeScale,
-  METRES_PER_DEGREE,
-  type Position,
-} from "@/lib/geo/position";
+import { getDistanceM, METRES_PER_DEGREE, type Position } from "@/lib/geo/position";
+import { projectOntoSegment } from "@/lib/geo/segment";
 
-import type { LoadedCells, PlacePredicate, PlaceSummary } from "./types";
+import type { LoadedCell, LoadedCells, PlacePredicate, PlaceSummary } from "./types";
 
 /** A router's line has a point every few metres; a straight leg may be a thousand kilometres. */
 const MIN_SEGMENT_LENGTH_M = 1_000;
@@ -25,6 +21,8 @@ interface Segment {
 export interface RouteCorridor {
   radiusM: number;
   cells: (Cell & { segments: Segment[] })[];
+  /** Memoises each cell, because the search runs again for every response and filter change. */
+  locatedPlaces: WeakMap<LoadedCell, CorridorPlace[]>;
 }
 
 export interface CorridorPlace {
@@ -45,7 +43,7 @@ export function buildRouteCorridor(geometry: readonly number[][], radiusM: numbe
       cells.set(getCellKey(cell), corridorCell);
     }
   }
-  return { radiusM, cells: [...cells.values()] };
+  return { radiusM, cells: [...cells.values()], locatedPlaces: new WeakMap() };
 }
 
 /** Returns the matching places inside `corridor`, in driving order. */
@@ -54,12 +52,20 @@ export function searchRouteCorridor(
   corridor: RouteCorridor,
   predicate: PlacePredicate,
 ): CorridorPlace[] {
+  const { radiusM, locatedPlaces } = corridor;
   return corridor.cells
-    .flatMap((cell) => {
-      const places = cells.get(getCellKey(cell))?.places.filter(predicate) ?? [];
-      return places.map((place) => locateOnRoute(place, cell.segments));
+    .flatMap((corridorCell) => {
+      const cell = cells.get(getCellKey(corridorCell));
+      if (!cell) return [];
+      const items =
+        locatedPlaces.get(cell) ??
+        cell.places
+          .map((place) => locateOnRoute(place, corridorCell.segments))
+          .filter((item) => item.distanceFromRouteM <= radiusM);
+      locatedPlaces.set(cell, items);
+      return items;
     })
-    .filter((item) => item.distanceFromRouteM <= corridor.radiusM)
+    .filter((item) => predicate(item.place))
     .sort((a, b) => a.distanceAlongRouteM - b.distanceAlongRouteM);
 }
 
@@ -89,33 +95,18 @@ function splitIntoSegments(geometry: readonly number[][]): Segment[] {
   return segments;
 }
 
-/** Projects `place` onto the nearest segment, in a plane that is accurate around the place. */
 function locateOnRoute(place: PlaceSummary, segments: readonly Segment[]): CorridorPlace {
-  const lonScale = getLongitudeScale(place.lat);
   let minSquaredDegrees = Infinity;
   let distanceAlongRouteM = 0;
   for (const { start, end, startM, endM } of segments) {
-    const segmentX = (end.lon - start.lon) * lonScale;
-    const segmentY = end.lat - start.lat;
-    const placeX = (place.lon - start.lon) * lonScale;
-    const placeY = place.lat - start.lat;
-    const squaredLength = segmentX * segmentX + segmentY * segmentY;
-    const fraction =
-      squaredLength === 0
-        ? 0
-        : clampNumber((placeX * segmentX + placeY * segmentY) / squaredLength, 0, 1);
-    const squaredDegrees =
-      (placeX - fraction * segmentX) ** 2 + (placeY - fraction * segmentY) ** 2;
+    const { fraction, squaredDegrees } = projectOntoSegment(place, start, end);
     if (squaredDegrees < minSquaredDegrees) {
       minSquaredDegrees = squaredDegrees;
       distanceAlongRouteM = startM + fraction * (endM - startM);
     }
   }
-  return {
-    place,
-    distanceFromRouteM: Math.sqrt(minSquaredDegrees) * METRES_PER_DEGREE,
-    distanceAlongRouteM,
-  };
+  const distanceFromRouteM = Math.sqrt(minSquaredDegrees) * METRES_PER_DEGREE;
+  return { place, distanceFromRouteM, distanceAlongRouteM };
 }
 
 function interpolatePosition(start: Position, end: Position, fraction: number): Position {

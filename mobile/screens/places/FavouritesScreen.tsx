@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { PlaceRow } from "@/components/map/PlaceRow";
+import { PendingChanges } from "@/components/sync/PendingChanges";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { RowSkeleton } from "@/components/ui/Skeletons";
+import { spacing } from "@/constants/theme";
+import { useIsSyncDelayed } from "@/hooks/useIsSyncDelayed";
+import { useSyncedList } from "@/hooks/useSyncedList";
+import type { ScreenProps } from "@/navigation/types";
+
+import { FavouriteButton } from "./FavouriteButton";
+import { usePlaceArea } from "./usePlace";
+
+export function FavouritesScreen({ navigation }: ScreenProps<"Favourites">): ReactElement {
+  const { t } = useTranslation("places");
+  const query = useSyncedList("favourites");
+  const isSyncDelayed = useIsSyncDelayed();
+  const formatArea = usePlaceArea();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("favourites.title")} />
+      <PagedList
+        query={query}
+        renderItem={({ item: place }) => (
+          <Card style={styles.card}>
+            <PlaceRow
+              place={place}
+              detail={formatArea(place)}
+              trailing={<FavouriteButton hasUndo place={place} />}
+              onPress={() => navigation.navigate("PlaceDetail", { id: place.id })}
+            />
+          </Card>
+        )}
+        header={isSyncDelayed && <PendingChanges />}
+        skeleton={<RowSkeleton />}
+        empty={
+          <EmptyState
+            icon="heart-outline"
+            title={t("favourites.emptyTitle")}
+            message={t("favourites.emptyMessage")}
+            action={{
+              label: t("favourites.openMap"),
+              onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs, paddingLeft: spacing.gap, paddingRight: spacing.xs },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionBar } from "@/components/ui/ActionBar";
+import { Button } from "@/components/ui/Button";
+import { DetailScrollView } from "@/components/ui/DetailScrollView";
+import { DetailView } from "@/components/ui/DetailView";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useAddToTrip } from "@/hooks/useAddToTrip";
+import { useNavigateTo } from "@/hooks/useNavigateTo";
+import { hasErrorCode } from "@/lib/api/errors";
+import type { PlaceSummary } from "@/lib/places/types";
+import type { ScreenProps } from "@/navigation/types";
+
+import { usePlaceQuery, useStoredPlace } from "../usePlace";
+import { PlaceContent } from "./PlaceContent";
+import { PlaceHeaderActions } from "./PlaceHeaderActions";
+
+export function PlaceDetailScreen({ route }: ScreenProps<"PlaceDetail">): ReactElement {
+  const { t } = useTranslation("places");
+  const { id, position } = route.params;
+  const query = usePlaceQuery(id);
+  const storedPlace = useStoredPlace(id, position);
+  const shownPlace = hasErrorCode(query.error, "not_found")
+    ? undefined
+    : (query.data ?? storedPlace);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t("detail.title")}
+        actions={shownPlace && <PlaceHeaderActions place={shownPlace} />}
+      />
+      <DetailView<PlaceSummary> query={query} fallbackData={storedPlace}>
+        {(place) => (
+          <>
+            <DetailScrollView onRefresh={query.refetch}>
+              <PlaceContent place={place} query={query} />
+            </DetailScrollView>
+            <PlaceActionBar place={place} />
+          </>
+        )}
+      </DetailView>
+    </Screen>
+  );
+}
+
+function PlaceActionBar({ place: { id, name, lat, lon } }: { place: PlaceSummary }): ReactElement {
+  const { t } = useTranslation("places");
+  const addToTrip = useAddToTrip();
+  const navigateTo = useNavigateTo();
+  const target = { label: name, lat, lon };
+  return (
+    <ActionBar>
+      <Button
+        isExpanded
+        variant="secondary"
+        icon="add"
+        label={t("detail.addToTrip")}
+        onPress={() => addToTrip({ ...target, refType: "place", refId: id })}
+      />
+      <Button
+        isExpanded
+        icon="navigate"
+        label={t("detail.navigate")}
+        onPress={() => navigateTo(target)}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,176 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ChipsField } from "@/components/forms/ChipsField";
+import { DraftNotice } from "@/components/forms/DraftNotice";
+import { FormCard } from "@/components/forms/FormCard";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { NumberField } from "@/components/forms/NumberField";
+import { TextField } from "@/components/forms/TextField";
+import { amenityIcons, placeTypeIcons } from "@/components/map/placeIcons";
+import { PositionField } from "@/components/map/PositionField";
+import { PhotosField } from "@/components/media/PhotosField";
+import { Text } from "@/components/ui/Text";
+import { spacing } from "@/constants/theme";
+import type { Position } from "@/lib/geo/position";
+import { AMENITIES, type Place, PLACE_TYPES } from "@/lib/places/types";
+import { limits } from "@/lib/validation/limits.gen";
+
+import { DuplicateNotice } from "./DuplicateNotice";
+import { type PlaceFormControl, usePlaceForm } from "./usePlaceForm";
+
+const LIMIT_FIELDS = [
+  { name: "maxHeightM", labelKey: "facts.maxHeight", unit: "m" },
+  { name: "maxWidthM", labelKey: "facts.maxWidth", unit: "m" },
+  { name: "maxLengthM", labelKey: "facts.maxLength", unit: "m" },
+  { name: "maxWeightT", labelKey: "facts.maxWeight", unit: "t" },
+] as const;
+
+/** Edits `place`, or submits a new one without it. */
+export function PlaceForm({
+  place,
+  mapCenter,
+}: {
+  place?: Place;
+  mapCenter?: Position;
+}): ReactElement {
+  const { t } = useTranslation(["places", "common"]);
+  const { control, uploader, submission, isDraftRestored, discardDraft } = usePlaceForm(place);
+  const position = useWatch({ control, name: "position" });
+  return (
+    <FormScreen
+      title={t(place ? "editor.editTitle" : "editor.addTitle")}
+      submitLabel={t(place ? "common:actions.save" : "editor.submit")}
+      {...submission}
+    >
+      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
+      <FormCard>
+        <PositionField
+          control={control}
+          name="position"
+          label={t("editor.position")}
+          mapCenter={mapCenter}
+        />
+        {position && <DuplicateNotice position={position} placeId={place?.id} />}
+      </FormCard>
+      <FormCard>
+        <TextField
+          control={control}
+          name="name"
+          label={t("editor.name")}
+          placeholder={t("editor.namePlaceholder")}
+          maxLength={limits.PlaceInput.name.maxLength}
+        />
+        <ChipsField
+          control={control}
+          name="type"
+          label={t("editor.type")}
+          options={PLACE_TYPES.map((value) => ({
+            value,
+            label: t(`types.${value}`),
+            icon: placeTypeIcons[value],
+          }))}
+        />
+        <TextField
+          control={control}
+          name="description"
+          label={t("editor.description")}
+          placeholder={t("editor.descriptionPlaceholder")}
+          maxLength={limits.PlaceInput.description.maxLength}
+          multiline
+        />
+        <PhotosField
+          control={control}
+          name="photos"
+          label={t("common:photos.title")}
+          uploader={uploader}
+          maxCount={limits.PlaceInput.photoKeys.maxItems}
+        />
+      </FormCard>
+      <FactFields control={control} />
+      <FormCard title={t("editor.limitsTitle")}>
+        <Text variant="label" color="textSecondary">
+          {t("editor.limitsHint")}
+        </Text>
+        <View style={styles.grid}>
+          {LIMIT_FIELDS.map(({ name, labelKey, unit }) => (
+            <View key={name} style={styles.cell}>
+              <NumberField control={control} name={name} label={t(labelKey)} unit={unit} />
+            </View>
+          ))}
+        </View>
+      </FormCard>
+    </FormScreen>
+  );
+}
+
+function FactFields({ control }: { control: PlaceFormControl }): ReactElement {
+  const { t } = useTranslation(["places", "common"]);
+  const isFree = useWatch({ control, name: "isFree" });
+  const unknownOption = { value: null, label: t("common:unknown") };
+  return (
+    <FormCard title={t("editor.factsTitle")}>
+      <ChipsField
+        control={control}
+        name="amenities"
+        label={t("amenitiesTitle")}
+        options={AMENITIES.map((value) => ({
+          value,
+          label: t(`amenities.${value}`),
+          icon: amenityIcons[value],
+        }))}
+      />
+      <ChipsField
+        control={control}
+        name="isOvernightAllowed"
+        label={t("facts.overnight")}
+        options={[
+          { value: true, label: t("facts.allowed") },
+          { value: false, label: t("facts.notAllowed") },
+          unknownOption,
+        ]}
+      />
+      <ChipsField
+        control={control}
+        name="isFree"
+        label={t("facts.price")}
+        options={[
+          { value: true, label: t("facts.free") },
+          { value: false, label: t("facts.paid") },
+          unknownOption,
+        ]}
+      />
+      {!isFree && (
+        <TextField
+          control={control}
+          name="priceText"
+          label={t("editor.priceText")}
+          placeholder={t("editor.pricePlaceholder")}
+          maxLength={limits.PlaceInput.priceText.maxLength}
+        />
+      )}
+      <NumberField
+        isInteger
+        control={control}
+        name="maxStayHours"
+        label={t("facts.maxStay")}
+        unit={t("editor.hoursUnit")}
+      />
+      <TextField
+        control={control}
+        name="url"
+        label={t("detail.website")}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </FormCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
+  cell: { flexGrow: 1, flexBasis: "40%" },
+});

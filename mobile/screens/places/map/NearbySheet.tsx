@@ -1,0 +1,147 @@
+import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { PlaceRow } from "@/components/map/PlaceRow";
+import { Chip } from "@/components/ui/Chip";
+import { SheetBackground, SheetHandle } from "@/components/ui/SheetFrame";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { floatingShadow, MAX_BAR_FONT_SCALE, radii, spacing } from "@/constants/theme";
+import type { DevicePosition } from "@/hooks/useDevicePosition";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { containsPosition } from "@/lib/geo/bounds";
+import type { MapViewport } from "@/lib/geo/mapView";
+import type { NearbyPlace } from "@/lib/places/nearby";
+
+import { NearbyFooter, NearbyNotice } from "./NearbyStates";
+import type { MapFilters } from "./useMapFilters";
+import { useNearbyPlaces } from "./useNearbyPlaces";
+
+/** Shows the heading and the nearest place. */
+const COLLAPSED_HEIGHT = 168;
+
+interface NearbySheetProps {
+  viewport: MapViewport;
+  device: DevicePosition;
+  mapFilters: MapFilters;
+  isEnabled: boolean;
+  /** The expanded sheet leaves this much of the screen's top uncovered. */
+  topInset: number;
+  onRequestPosition: () => void;
+}
+
+export function getCollapsedSheetHeight(fontScale: number): number {
+  return COLLAPSED_HEIGHT * Math.min(Math.max(1, fontScale), MAX_BAR_FONT_SCALE);
+}
+
+export function NearbySheet({
+  viewport,
+  device,
+  mapFilters,
+  isEnabled,
+  topInset,
+  onRequestPosition,
+}: NearbySheetProps): ReactElement {
+  const { t } = useTranslation("places");
+  const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
+  const { fontScale } = useWindowDimensions();
+  const snapPoints = useMemo(
+    () => [getCollapsedSheetHeight(fontScale), "62%", "100%"],
+    [fontScale],
+  );
+  const [snapIndex, setSnapIndex] = useState(0);
+  const [prefersMapCenter, setPrefersMapCenter] = useState(false);
+
+  // A member who has panned away from the van is planning ahead, and may list the places there.
+  const isDeviceOutOfView =
+    device.position !== undefined && !containsPosition(viewport.bounds, device.position);
+  const deviceOrigin = isDeviceOutOfView && prefersMapCenter ? undefined : device.position;
+  const nearby = useNearbyPlaces(deviceOrigin ?? viewport.center, mapFilters, isEnabled);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      snapPoints={snapPoints}
+      topInset={topInset}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      onChange={setSnapIndex}
+      // By default the sheet is one accessibility element, which hides its rows from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+      style={styles.sheet}
+    >
+      <View style={styles.header}>
+        <Touchable
+          aria-expanded={snapIndex > 0}
+          onPress={() => sheetRef.current?.snapToIndex((snapIndex + 1) % snapPoints.length)}
+          style={styles.titles}
+        >
+          <Text variant="section" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t("nearby.title")}
+          </Text>
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t(deviceOrigin ? "nearby.fromDevice" : "nearby.fromMapCenter")}
+          </Text>
+        </Touchable>
+        {device.failure && (
+          <Chip
+            icon="locate"
+            label={t(`location.${device.failure}.prompt`)}
+            onPress={onRequestPosition}
+          />
+        )}
+        {isDeviceOutOfView && (
+          <Chip
+            icon="scan-outline"
+            label={t("nearby.useMapCenter")}
+            isSelected={prefersMapCenter}
+            onPress={() => setPrefersMapCenter(!prefersMapCenter)}
+          />
+        )}
+      </View>
+      <BottomSheetFlatList
+        testID="nearby-list"
+        data={nearby.items}
+        keyExtractor={(item: NearbyPlace) => item.place.id}
+        renderItem={({ item }: { item: NearbyPlace }) => <NearbyRow {...item} />}
+        windowSize={5}
+        ListHeaderComponent={<NearbyNotice nearby={nearby} />}
+        ListFooterComponent={<NearbyFooter nearby={nearby} mapFilters={mapFilters} />}
+        contentContainerStyle={styles.list}
+      />
+    </BottomSheet>
+  );
+}
+
+const NearbyRow = memo(function NearbyRow({ place, distanceM }: NearbyPlace): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <PlaceRow
+      place={place}
+      distanceM={distanceM}
+      onPress={() => navigation.navigate("PlaceDetail", { id: place.id })}
+    />
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  sheet: { borderRadius: radii.sheet, ...floatingShadow },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    marginTop: -spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+  titles: { flex: 1 },
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.section },
+}));

@@ -1,0 +1,101 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { Notice } from "@/components/ui/Notice";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { Text } from "@/components/ui/Text";
+import { radii, spacing } from "@/constants/theme";
+import { useFormat } from "@/hooks/useFormat";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { countSheetFilters } from "@/lib/places/filters";
+
+import type { MapFilters } from "./useMapFilters";
+import type { NearbyPlaces } from "./useNearbyPlaces";
+
+/** Warns above the rows that a failed request may have left out nearer places. */
+export function NearbyNotice({ nearby }: { nearby: NearbyPlaces }): ReactElement | null {
+  const { t } = useTranslation(["places", "common"]);
+  const isOnline = useIsOnline();
+  if (!nearby.isIncomplete || !isOnline) return null;
+  return (
+    <Notice
+      tone="danger"
+      message={t("nearby.failed")}
+      action={{ label: t("common:actions.retry"), onPress: nearby.retry }}
+    />
+  );
+}
+
+/** Says how far the list reaches and offers the next step. It fits the collapsed sheet. */
+export function NearbyFooter({
+  nearby,
+  mapFilters,
+}: {
+  nearby: NearbyPlaces;
+  mapFilters: MapFilters;
+}): ReactElement | null {
+  const { t } = useTranslation(["places", "common"]);
+  const { formatRouteDistance } = useFormat();
+  const isOnline = useIsOnline();
+  const { items, radiusM, isLoading, isIncomplete, extendRadius } = nearby;
+  const { filters, favourites, clearFilters } = mapFilters;
+  const isEmpty = items.length === 0;
+  const isFiltered =
+    favourites !== undefined || filters.types.length + countSheetFilters(filters) > 0;
+
+  function getMessage(): string | undefined {
+    const distance = formatRouteDistance(radiusM);
+    if (favourites) return isEmpty ? t("nearby.noFavourites") : undefined;
+    if (isIncomplete) return t(isEmpty ? "nearby.offlineEmpty" : "nearby.offline");
+    if (isEmpty) return t(isFiltered ? "nearby.noMatches" : "nearby.empty", { distance });
+    return extendRadius && t("nearby.end", { distance });
+  }
+
+  if (isLoading) {
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t("common:states.loading")}
+        style={styles.skeleton}
+      >
+        <Skeleton width={64} height={64} radius={radii.card} />
+        <View style={styles.skeletonLines}>
+          <Skeleton width="70%" height={16} />
+          <Skeleton width="40%" height={14} />
+        </View>
+      </View>
+    );
+  }
+  const message = getMessage();
+  if (!message || (isIncomplete && isOnline)) return null;
+  return (
+    <View style={styles.footer}>
+      <Text variant="label" color="textSecondary">
+        {message}
+      </Text>
+      <ChipRow isWrapped>
+        {extendRadius && (
+          <Chip icon="expand-outline" label={t("nearby.extend")} onPress={extendRadius} />
+        )}
+        {isEmpty && isFiltered && (
+          <Chip icon="close" label={t("common:filters.clear")} onPress={clearFilters} />
+        )}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.gap,
+    paddingVertical: spacing.sm,
+  },
+  skeletonLines: { flex: 1, gap: spacing.sm },
+  footer: { gap: spacing.xs, paddingVertical: spacing.sm },
+});

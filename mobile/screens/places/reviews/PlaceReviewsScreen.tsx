@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { RowSkeleton } from "@/components/ui/Skeletons";
+import { useApi } from "@/hooks/useApi";
+import { usePagedQuery } from "@/hooks/usePagedQuery";
+import { listReviews } from "@/lib/api/places";
+import { placeKeys } from "@/lib/places/queries";
+import type { ScreenProps } from "@/navigation/types";
+
+import { usePlaceQuery } from "../usePlace";
+import { ReviewCard } from "./ReviewCard";
+
+export function PlaceReviewsScreen({ route }: ScreenProps<"PlaceReviews">): ReactElement {
+  const { t } = useTranslation("places");
+  const api = useApi();
+  const { placeId } = route.params;
+  const { data: place } = usePlaceQuery(placeId);
+  const query = usePagedQuery({
+    queryKey: placeKeys.getReviewsKey(placeId),
+    fetchPage: (cursor, signal) => listReviews(api, placeId, cursor, signal),
+  });
+  return (
+    <Screen>
+      <ScreenHeader title={t("reviews.title")} subtitle={place?.name} />
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <ReviewCard review={item} />}
+        skeleton={<RowSkeleton />}
+        empty={
+          <EmptyState icon="star-outline" title={t("reviews.title")} message={t("reviews.empty")} />
+        }
+      />
+    </Screen>
+  );
+}

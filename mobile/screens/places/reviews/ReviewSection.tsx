@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/Button";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { useFormat } from "@/hooks/useFormat";
+import { useMemberAction } from "@/hooks/useMemberAction";
+import type { Place } from "@/lib/places/types";
+
+import { ReviewCard } from "./ReviewCard";
+
+/** The member's own review and the latest ones. Only an approved place can be reviewed. */
+export function ReviewSection({ place }: { place: Place }): ReactElement | null {
+  const { t } = useTranslation("places");
+  const { formatMonth } = useFormat();
+  const navigation = useNavigation();
+  const { id: placeId, ownReview, latestReviews, latestVisitMonth, reviewCount } = place;
+  const openEditor = useMemberAction(() => navigation.navigate("ReviewEditor", { placeId }));
+  if (place.status !== "approved") return null;
+
+  const reviews = ownReview
+    ? [ownReview, ...latestReviews.filter(({ id }) => id !== ownReview.id)]
+    : latestReviews;
+  const showAllAction = {
+    label: t("reviews.showAll"),
+    onPress: () => navigation.navigate("PlaceReviews", { placeId }),
+  };
+  return (
+    <Section
+      title={t("reviews.title")}
+      action={reviewCount > latestReviews.length ? showAllAction : undefined}
+    >
+      <Text color="textSecondary">
+        {latestVisitMonth
+          ? t("reviews.latestVisit", { month: formatMonth(latestVisitMonth) })
+          : t("reviews.empty")}
+      </Text>
+      {reviews.map((review) => (
+        <ReviewCard key={review.id} review={review} />
+      ))}
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        label={t(ownReview ? "reviews.edit" : "reviews.write")}
+        onPress={openEditor}
+      />
+    </Section>
+  );
+}
