@@ -7,6 +7,7 @@ import type { Schemas } from "@/lib/api/types";
 
 import { addAccountRoutes } from "./accountRoutes";
 import { StubAccounts } from "./StubAccounts";
+import { StubChat } from "./StubChat";
 import { StubProblem, type ProblemStatus } from "./StubProblem";
 
 export interface StubRequest<Body = unknown> {
@@ -36,6 +37,7 @@ export class StubServer {
   private readonly failures: { route: string; problem: StubProblem }[] = [];
   private readonly requests: StubRequest[] = [];
   private readonly sockets: Socket[] = [];
+  readonly chat: StubChat = new StubChat(this);
 
   async start(): Promise<void> {
     addAccountRoutes(this);

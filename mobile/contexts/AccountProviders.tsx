@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 
 import { useAccountRefresh } from "@/hooks/useAccountRefresh";
 
+import { ChatProvider } from "./ChatContext";
 import { PlacesProvider } from "./PlacesContext";
 import { SyncProvider } from "./SyncContext";
 
@@ -10,7 +11,9 @@ export function AccountProviders({ children }: PropsWithChildren): ReactElement 
   useAccountRefresh();
   return (
     <SyncProvider>
-      <PlacesProvider>{children}</PlacesProvider>
+      <PlacesProvider>
+        <ChatProvider>{children}</ChatProvider>
+      </PlacesProvider>
     </SyncProvider>
   );
 }

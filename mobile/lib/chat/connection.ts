@@ -1,0 +1,101 @@
+import type { Schemas } from "@/lib/api/types";
+import type { Socket, SocketListener } from "@/lib/services";
+
+/** Applies to the handshake, to an ack and to the answer to a ping. */
+export const REPLY_TIMEOUT_MS = 15_000;
+export const PING_INTERVAL_MS = 30_000;
+export const INITIAL_RECONNECT_DELAY_MS = 1_000;
+export const MAX_RECONNECT_DELAY_MS = 30_000;
+
+const SESSION_ENDED_CLOSE_CODE = 4401;
+
+export interface ConnectionOptions {
+  openSocket: (listener: SocketListener) => Socket;
+  onOpen: () => void;
+  onFrame: (frame: Schemas["ServerFrame"]) => void;
+  /** The handshake failed or the session ended. A socket reports no status; a request does. */
+  onRefused: () => void;
+}
+
+/** A socket that reconnects from `connect` until `disconnect`. */
+export interface Connection {
+  /** Opens a new socket at once, replacing the current one. */
+  connect: () => void;
+  disconnect: () => void;
+  /** Returns `false` if no socket is open. */
+  sendFrame: (frame: Schemas["ClientFrame"]) => boolean;
+}
+
+export function createConnection(options: ConnectionOptions): Connection {
+  let socket: Socket | undefined;
+  let isOpen = false;
+  let failureCount = 0;
+  // Each state has one deadline: the handshake, the next ping, its answer or the next attempt.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function setTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function connect(): void {
+    disconnect();
+    setTimer(scheduleReconnect, REPLY_TIMEOUT_MS);
+    const newSocket = options.openSocket({
+      onOpen: () => socket === newSocket && handleOpen(),
+      onMessage: (text) => socket === newSocket && handleMessage(text),
+      onClose: (code) => socket === newSocket && handleClose(code),
+    });
+    socket = newSocket;
+  }
+
+  function disconnect(): void {
+    const oldSocket = socket;
+    clearTimeout(timer);
+    socket = undefined;
+    isOpen = false;
+    oldSocket?.close();
+  }
+
+  /** Full jitter spreads the clients of a restarted server over the whole interval. */
+  function scheduleReconnect(): void {
+    disconnect();
+    const delayMs = Math.min(
+      INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount,
+      MAX_RECONNECT_DELAY_MS,
+    );
+    failureCount += 1;
+    setTimer(connect, Math.random() * delayMs);
+  }
+
+  function sendFrame(frame: Schemas["ClientFrame"]): boolean {
+    if (isOpen) socket?.send(JSON.stringify(frame));
+    return isOpen;
+  }
+
+  /** A socket that lost its signal reports nothing, so only a missing answer reveals it. */
+  function sendPing(): void {
+    setTimer(scheduleReconnect, REPLY_TIMEOUT_MS);
+    sendFrame({ type: "ping" });
+  }
+
+  function handleOpen(): void {
+    isOpen = true;
+    setTimer(sendPing, PING_INTERVAL_MS);
+    options.onOpen();
+  }
+
+  function handleMessage(text: string): void {
+    failureCount = 0;
+    setTimer(sendPing, PING_INTERVAL_MS);
+    options.onFrame(JSON.parse(text) as Schemas["ServerFrame"]);
+  }
+
+  function handleClose(code: number): void {
+    const isRefused = !isOpen || code === SESSION_ENDED_CLOSE_CODE;
+    scheduleReconnect();
+    if (isRefused) options.onRefused();
+  }
+
+  return { connect, disconnect, sendFrame };
+}

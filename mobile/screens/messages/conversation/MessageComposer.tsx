@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CharacterCounter } from "@/components/forms/CharacterCounter";
+import { TextInput } from "@/components/forms/TextInput";
+import { IconButton } from "@/components/ui/IconButton";
+import { Notice } from "@/components/ui/Notice";
+import { SuspendedNotice } from "@/components/ui/SuspendedNotice";
+import { sizes, spacing } from "@/constants/theme";
+import { useAccount } from "@/hooks/useAccount";
+import { useAccountScope } from "@/hooks/useAccountScope";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { createThemedStyles } from "@/hooks/useTheme";
+import type { Schemas } from "@/lib/api/types";
+import { limits } from "@/lib/validation/limits.gen";
+import { textSchema } from "@/lib/validation/schemas";
+
+const bodySchema = textSchema(limits.MessageInput.body);
+
+interface MessageComposerProps {
+  conversation: Schemas["Conversation"];
+  onSend: (body: string) => void;
+}
+
+/** The message field, or the reason that the member cannot write. */
+export function MessageComposer(props: MessageComposerProps): ReactElement {
+  const { t } = useTranslation("messages");
+  const styles = useStyles();
+  const isSuspended = useAccount()?.status === "suspended";
+
+  function renderContent(): ReactElement {
+    if (!props.conversation.otherMember) return <Notice message={t("composer.memberDeleted")} />;
+    return isSuspended ? <SuspendedNotice /> : <MessageField {...props} />;
+  }
+
+  return <View style={styles.bar}>{renderContent()}</View>;
+}
+
+/** Holds the text itself, so that a keystroke does not render the thread, and stores it as a draft. */
+function MessageField({ conversation, onSend }: MessageComposerProps): ReactElement {
+  const { t } = useTranslation("messages");
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const { storage } = useAccountScope();
+  const draftKey = `draft:message:${conversation.id}`;
+  const [text, setText] = useState(() => storage.getString(draftKey) ?? "");
+  const body = bodySchema.safeParse(text).data;
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    if (nextText) storage.set(draftKey, nextText);
+    else storage.remove(draftKey);
+  }
+
+  function sendText(): void {
+    if (!body) return;
+    onSend(body);
+    changeText("");
+  }
+
+  return (
+    <>
+      <CharacterCounter text={text} maxLength={limits.MessageInput.body.maxLength} />
+      <View style={styles.row}>
+        <TextInput
+          multiline
+          aria-label={t("composer.label")}
+          placeholder={t("composer.label")}
+          value={text}
+          onChangeText={changeText}
+          style={styles.input}
+        />
+        <IconButton
+          variant="filled"
+          icon="arrow-up"
+          label={t("composer.send")}
+          disabled={!body || !isOnline}
+          onPress={sendText}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: 132,
+    paddingHorizontal: spacing.card,
+    // iOS ignores `paddingVertical` on a multiline input.
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderRadius: sizes.touchTarget / 2,
+  },
+}));
