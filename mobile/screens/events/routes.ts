@@ -1,12 +1,20 @@
-import { View } from "react-native";
-
 import type { AreaRoutes } from "@/navigation/types";
+
+import { EventsScreen } from "./calendar/EventsScreen";
+import { AttendeesScreen } from "./detail/AttendeesScreen";
+import { EventDetailScreen } from "./detail/EventDetailScreen";
+import { EventEditorScreen } from "./editor/EventEditorScreen";
 
 export type EventsParams = {
   EventDetail: { id: string };
+  EventAttendees: { id: string };
   EventEditor: { id?: string } | undefined;
 };
 
-export const EventsTab = View;
+export const EventsTab = EventsScreen;
 
-export const eventsRoutes: AreaRoutes = {};
+export const eventsRoutes: AreaRoutes = {
+  EventDetail: { component: EventDetailScreen, path: "events/:id" },
+  EventAttendees: { component: AttendeesScreen },
+  EventEditor: { component: EventEditorScreen, options: { animation: "slide_from_bottom" } },
+};

@@ -1,0 +1,75 @@
+import { ApiError } from "@/lib/api/errors";
+import { getErrorText } from "@/lib/format/errorText";
+import { toFileBaseName } from "@/lib/format/fileName";
+import { createFormatter } from "@/lib/format/formatter";
+import { createTranslator } from "@/lib/i18n/translator";
+
+const translator = createTranslator("en");
+const english = createFormatter("en-GB", translator.getFixedT(null, "common"));
+const german = createFormatter("de-DE", createTranslator("de").getFixedT(null, "common"));
+
+test.each([
+  ["2027-05-01", "2027-05-01", "1 May 2027"],
+  ["2027-08-14", "2027-08-16", "14–16 Aug 2027"],
+  ["2027-07-28", "2027-08-06", "28 Jul – 6 Aug 2027"],
+  ["2027-12-30", "2028-01-02", "30 Dec 2027 – 2 Jan 2028"],
+])("the range from %s to %s is %s", (start, end, expected) => {
+  expect(english.formatDateRange(start, end)).toBe(expected);
+});
+
+test("a range repeats the month in a locale that puts it first", () => {
+  const american = createFormatter("en-US", translator.getFixedT(null, "common"));
+
+  expect(american.formatDateRange("2027-08-14", "2027-08-16")).toBe("Aug 14 – Aug 16, 2027");
+});
+
+test.each([
+  [-5, "just now"],
+  [59, "59 min ago"],
+  [60, "1 h ago"],
+  [24 * 60, "1 day ago"],
+  [30 * 24 * 60, "30 days ago"],
+])("an age of %i minutes is %s", (minuteCount, expected) => {
+  const timestamp = new Date(Date.now() - minuteCount * 60_000).toISOString();
+
+  expect(english.formatRelativeTime(timestamp)).toBe(expected);
+});
+
+test("an old timestamp is a date", () => {
+  expect(english.formatRelativeTime("2020-03-15T12:00:00")).toBe("15 Mar 2020");
+});
+
+test.each([
+  [600, "10 min"],
+  [3590, "1 h"],
+  [95_400, "26 h 30 min"],
+])("a duration of %i s is %s", (durationS, expected) => {
+  expect(english.formatDuration(durationS)).toBe(expected);
+});
+
+test("a distance has one decimal with the locale's separator", () => {
+  expect([english.formatDistance(3000), german.formatDistance(3000)]).toEqual(["3.0 km", "3,0 km"]);
+});
+
+test("a long route is in whole kilometres", () => {
+  expect(english.formatRouteDistance(1_240_400)).toBe("1,240 km");
+});
+
+test("a country has its name in the app's language", () => {
+  expect([english.formatCountry("AT"), german.formatCountry("AT")]).toEqual(["Austria", "Österreich"]);
+});
+
+test("a file name of 100 emoji fits the file system", () => {
+  expect(Buffer.byteLength(`${toFileBaseName("🚐".repeat(100), "event")}.ics`)).toBeLessThanOrEqual(255);
+});
+
+test.each([
+  [{ code: "daily_listing_limit" }, "Daily listing limit reached"],
+  [{ code: "account_suspended", reason: "Spam" }, "Your account is suspended. Reason: Spam"],
+  [{ code: "rate_limited", retryAfterS: 61 }, "That was a lot at once. Try again in 2 minutes."],
+  [{ code: "added_in_a_later_version" }, "Something went wrong. Please try again."],
+])("the problem %j reads %s", (fields, expected) => {
+  const error = new ApiError({ status: 400, detail: "For developers", ...fields } as never);
+
+  expect(getErrorText(error, translator.getFixedT(null, "errors"))).toBe(expected);
+});

@@ -1,0 +1,110 @@
+import { setImmediate } from "node:timers/promises";
+
+import { createFakeServices } from "@dev/fakes/createFakeServices";
+
+import { ApiError } from "@/lib/api/errors";
+import { getPhotoStage, toDraftPhotos, type DraftPhoto } from "@/lib/photos/draftPhoto";
+import { PhotoUploader } from "@/lib/photos/photoUploader";
+
+const NETWORK_ERROR = new ApiError({ status: 0, code: "network_error", detail: "Connection reset" });
+const EXPIRY_ERROR = new ApiError({ status: 422, code: "photo_expired", detail: "Unknown key" });
+
+function createFixture(initialPhotos: DraftPhoto[] = []) {
+  const services = createFakeServices("");
+  const form = { photos: initialPhotos };
+  let uploadCount = 0;
+  const uploadMedia = jest.fn(async () => ({ key: `key${++uploadCount}` }));
+  const uploader = new PhotoUploader({
+    services,
+    directory: "photos",
+    uploadMedia,
+    getPhotos: () => form.photos,
+    setPhotos: (photos) => (form.photos = photos),
+  });
+  return { services, form, uploadMedia, uploader };
+}
+
+function createPickedPhotos(photoCount: number) {
+  return Array.from({ length: photoCount }, (_, index) => ({ uri: `file:///${index}.jpg` }));
+}
+
+test("twelve photos are compressed two at a time", async () => {
+  const { services, uploader } = createFixture();
+  const { compressPhoto } = services.photos;
+  const runningCounts: number[] = [];
+  let runningCount = 0;
+  services.photos.compressPhoto = async (photo, path) => {
+    runningCounts.push(++runningCount);
+    await setImmediate();
+    runningCount -= 1;
+    await compressPhoto(photo, path);
+  };
+
+  uploader.addPhotos(createPickedPhotos(12));
+  await uploader.uploadMissingPhotos();
+
+  expect(runningCounts).toHaveLength(12);
+  expect(Math.max(...runningCounts)).toBe(2);
+});
+
+test("a failed upload marks only its photo", async () => {
+  const { form, uploadMedia, uploader } = createFixture();
+  uploadMedia.mockRejectedValueOnce(NETWORK_ERROR);
+
+  uploader.addPhotos(createPickedPhotos(2));
+  await uploader.uploadMissingPhotos();
+
+  expect(form.photos.map(getPhotoStage)).toEqual(["failed", "uploaded"]);
+});
+
+test("a submit waits for the uploads and keeps the chosen order", async () => {
+  const { form, uploader } = createFixture();
+  uploader.addPhotos(createPickedPhotos(3));
+  uploader.movePhoto(form.photos[2].id, 0);
+
+  const photoKeys = await uploader.submitPhotos(async (keys) => keys);
+
+  expect(photoKeys).toEqual(["key3", "key1", "key2"]);
+});
+
+test("a submit saves nothing while a photo fails", async () => {
+  const { uploadMedia, uploader } = createFixture();
+  const save = jest.fn();
+  uploadMedia.mockRejectedValue(NETWORK_ERROR);
+  uploader.addPhotos(createPickedPhotos(1));
+
+  await expect(uploader.submitPhotos(save)).rejects.toBe(NETWORK_ERROR);
+  expect(save).not.toHaveBeenCalled();
+});
+
+test("expired keys are replaced by new uploads, and attached photos keep theirs", async () => {
+  const { uploader } = createFixture(toDraftPhotos(["attached"]));
+  const save = jest.fn().mockRejectedValueOnce(EXPIRY_ERROR).mockResolvedValue(undefined);
+  uploader.addPhotos(createPickedPhotos(1));
+
+  await uploader.submitPhotos(save);
+
+  expect(save).toHaveBeenLastCalledWith(["attached", "key2"]);
+});
+
+test("the files are deleted only after a successful save", async () => {
+  const { services, uploader } = createFixture();
+  uploader.addPhotos(createPickedPhotos(2));
+
+  await expect(uploader.submitPhotos(() => Promise.reject(NETWORK_ERROR))).rejects.toThrow();
+  expect(services.files.textByPath.size).toBe(2);
+
+  await uploader.submitPhotos(async () => {});
+  expect(services.files.textByPath.size).toBe(0);
+});
+
+test("a photo removed during its compression leaves no file and no upload", async () => {
+  const { services, form, uploadMedia, uploader } = createFixture();
+  uploader.addPhotos(createPickedPhotos(1));
+
+  uploader.removePhoto(form.photos[0].id);
+  await setImmediate();
+
+  expect(services.files.textByPath.size).toBe(0);
+  expect(uploadMedia).not.toHaveBeenCalled();
+});

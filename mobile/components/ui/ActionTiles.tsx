@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/constants/theme";
+
+import { Card } from "./Card";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import type { Action } from "./types";
+
+/** A detail screen's secondary actions, as one row of equal tiles. */
+export function ActionTiles({ actions }: { actions: (Action & { icon: IconName })[] }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {actions.map(({ label, icon, onPress }) => (
+        <Card key={label} label={label} onPress={onPress} style={styles.tile}>
+          <Icon name={icon} size={22} color="accent" />
+          <Text variant="metadataStrong" style={styles.label}>
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.sm },
+  tile: { flex: 1, alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.gap },
+  label: { maxWidth: "100%", textAlign: "center" },
+});
