@@ -32,7 +32,10 @@ export function createStubBuild({ author = OTHER_MEMBER, ...fields }: Partial<Bu
   };
 }
 
-export function addStubAnswer(build: Build, { author = OTHER_MEMBER, ...fields }: Partial<Answer> = {}): Answer {
+export function addStubAnswer(
+  build: Build,
+  { author = OTHER_MEMBER, ...fields }: Partial<Answer> = {},
+): Answer {
   const answer: Answer = {
     id: randomUUID(),
     postId: build.id,
@@ -58,7 +61,9 @@ export function addBuildRoutes(server: StubServer, builds: Build[] = []): void {
 
   addMediaRoutes(server);
   server.addRoute("GET /builds", ({ query: { category, q = "" } }) => ({
-    items: builds.filter((build) => build.title.includes(q) && (!category || build.category === category)),
+    items: builds.filter(
+      (build) => build.title.includes(q) && (!category || build.category === category),
+    ),
     nextCursor: null,
   }));
   server.addRoute<Schemas["BuildInput"]>("POST /builds", ({ body, requireAccount }) => {
@@ -66,7 +71,9 @@ export function addBuildRoutes(server: StubServer, builds: Build[] = []): void {
     return builds[0];
   });
   server.addRoute("GET /builds/:id", ({ params }) => getBuild(params.id));
-  server.addRoute("PATCH /builds/:id", ({ params, body }) => Object.assign(getBuild(params.id), body));
+  server.addRoute("PATCH /builds/:id", ({ params, body }) =>
+    Object.assign(getBuild(params.id), body),
+  );
   server.addRoute("DELETE /builds/:id", ({ params }) => {
     builds.splice(builds.indexOf(getBuild(params.id)), 1);
   });

@@ -29,5 +29,7 @@ export function addEventRoutes(server: StubServer, event: Schemas["Event"]): voi
   server.addRoute("GET /events", () => ({ items: [event], nextCursor: null, spans: [event] }));
   server.addRoute("GET /events/:id", () => event);
   server.addRoute("PATCH /events/:id", ({ body }) => Object.assign(event, body));
-  server.addRoute("PUT /events/:id/attendance", ({ body }) => Object.assign(event, { ownAttendance: body, attendeeCount: 1 }));
+  server.addRoute("PUT /events/:id/attendance", ({ body }) =>
+    Object.assign(event, { ownAttendance: body, attendeeCount: 1 }),
+  );
 }

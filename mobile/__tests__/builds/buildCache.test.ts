@@ -12,9 +12,13 @@ function createFixture() {
   const build = createStubBuild();
   const answer = addStubAnswer(build);
   build.acceptedAnswerId = answer.id;
-  queryClient.setQueryData(buildKeys.list({}), { pages: [{ items: [build], nextCursor: null }], pageParams: [null] });
+  queryClient.setQueryData(buildKeys.list({}), {
+    pages: [{ items: [build], nextCursor: null }],
+    pageParams: [null],
+  });
   storeBuild(queryClient, build);
-  const getCard = () => findListItem<Schemas["BuildSummary"]>(queryClient, buildKeys.lists, build.id);
+  const getCard = () =>
+    findListItem<Schemas["BuildSummary"]>(queryClient, buildKeys.lists, build.id);
   return { queryClient, answer, getCard };
 }
 
@@ -52,7 +56,9 @@ test("an item that two pages contain is listed once", () => {
 });
 
 test("an edit made before retrying a create is saved", async () => {
-  const row = await reconcileReplay({ title: "First" }, { title: "Edited" }, async () => ({ title: "Edited" }));
+  const row = await reconcileReplay({ title: "First" }, { title: "Edited" }, async () => ({
+    title: "Edited",
+  }));
 
   expect(row.title).toBe("Edited");
 });

@@ -8,7 +8,11 @@ const show = createStubEvent({ kind: "show", startDate: "2027-08-28", endDate: "
 
 describe("an event from 28 August to 6 September, with September open", () => {
   test("is within the requested dates", () => {
-    expect(toEventQuery({ filters: {}, month: "2027-09" }, TODAY)).toEqual({ today: TODAY, calendarMonth: "2027-09", from: "2027-09-01" });
+    expect(toEventQuery({ filters: {}, month: "2027-09" }, TODAY)).toEqual({
+      today: TODAY,
+      calendarMonth: "2027-09",
+      from: "2027-09-01",
+    });
   });
 
   test("is listed under September", () => {
@@ -27,15 +31,27 @@ describe("an event from 28 August to 6 September, with September open", () => {
 test("a short event does not interrupt the bar of a longer one", () => {
   const shortShow = { ...show, startDate: "2027-09-02", endDate: "2027-09-02" };
 
-  expect(getBarSegments([shortShow, show], "2027-09-02")[0]).toMatchObject({ isStart: false, isEnd: false });
+  expect(getBarSegments([shortShow, show], "2027-09-02")[0]).toMatchObject({
+    isStart: false,
+    isEnd: false,
+  });
 });
 
 test("a selected day narrows the list and keeps the month's marks", () => {
-  expect(toEventQuery({ filters: {}, day: "2027-07-24" }, TODAY)).toMatchObject({ from: "2027-07-24", to: "2027-07-24", calendarMonth: "2027-07" });
+  expect(toEventQuery({ filters: {}, day: "2027-07-24" }, TODAY)).toMatchObject({
+    from: "2027-07-24",
+    to: "2027-07-24",
+    calendarMonth: "2027-07",
+  });
 });
 
 test("a search keeps the filters and covers all months", () => {
-  const selection = { filters: { country: "PL" }, searchText: "lodz", month: "2027-09", day: "2027-09-02" };
+  const selection = {
+    filters: { country: "PL" },
+    searchText: "lodz",
+    month: "2027-09",
+    day: "2027-09-02",
+  };
 
   expect(toEventQuery(selection, TODAY)).toEqual({ country: "PL", q: "lodz", today: TODAY });
 });

@@ -14,9 +14,12 @@ test("an unedited form gives back the event's fields", () => {
   expect(event).toMatchObject(toEventInput(eventFormSchema.parse(toEventFormValues(event))));
 });
 
-test.each(["solar, off road", " solar;off road, ,solar,", "#solar #off road"])("%j is two keywords", (text) => {
-  expect(parseKeywords(text).data?.keywords).toEqual(["solar", "off road"]);
-});
+test.each(["solar, off road", " solar;off road, ,solar,", "#solar #off road"])(
+  "%j is two keywords",
+  (text) => {
+    expect(parseKeywords(text).data?.keywords).toEqual(["solar", "off road"]);
+  },
+);
 
 test.each([
   ["a,b,c,d,e,f,g,h,i,j,k", "events:editor.tooManyKeywords|10"],
@@ -31,9 +34,12 @@ test.each([
   ["member", true, "approved", false],
   ["member", false, "pending", false],
   ["moderator", false, "approved", true],
-] as const)("a %s (submitter: %s) can change a %s event: %s", (role, isSubmitter, status, expected) => {
-  const account = new StubAccounts().addAccount({ role });
-  const submitterId = isSubmitter ? account.id : undefined;
+] as const)(
+  "a %s (submitter: %s) can change a %s event: %s",
+  (role, isSubmitter, status, expected) => {
+    const account = new StubAccounts().addAccount({ role });
+    const submitterId = isSubmitter ? account.id : undefined;
 
-  expect(canChangeEvent({ ...event, status, submitterId }, account)).toBe(expected);
-});
+    expect(canChangeEvent({ ...event, status, submitterId }, account)).toBe(expected);
+  },
+);

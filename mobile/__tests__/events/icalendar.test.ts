@@ -14,7 +14,9 @@ function parseEvent(text: string) {
 }
 
 test("14 to 16 August ends on the 17th, because DTEND is exclusive", () => {
-  expect(exportEvent({ startDate: "2027-08-14", endDate: "2027-08-16" })).toContain("\r\nDTEND;VALUE=DATE:20270817\r\n");
+  expect(exportEvent({ startDate: "2027-08-14", endDate: "2027-08-16" })).toContain(
+    "\r\nDTEND;VALUE=DATE:20270817\r\n",
+  );
 });
 
 test.each([
@@ -32,7 +34,9 @@ test("ical.js reads the venue with its country", () => {
 });
 
 test("a line break in the text cannot add a property", () => {
-  const event = parseEvent(exportEvent({ name: "Show\r\nDESCRIPTION:other\u000b", description: "" }));
+  const event = parseEvent(
+    exportEvent({ name: "Show\r\nDESCRIPTION:other\u000b", description: "" }),
+  );
 
   expect([event.summary, event.description]).toEqual(["Show\nDESCRIPTION:other", null]);
 });

@@ -1,5 +1,11 @@
 import { solidToneColors, toneColors } from "@/components/ui/tones";
-import { darkTheme, lightTheme, overlayColors, placeTypeFills, type ColorName } from "@/constants/theme";
+import {
+  darkTheme,
+  lightTheme,
+  overlayColors,
+  placeTypeFills,
+  type ColorName,
+} from "@/constants/theme";
 
 const AA_TEXT_RATIO = 4.5;
 const AA_COMPONENT_RATIO = 3;
@@ -23,12 +29,16 @@ function parseChannels(hexColor: string) {
 }
 
 function getLuminance(channels: number[]) {
-  const [red, green, blue] = channels.map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  const [red, green, blue] = channels.map((value) =>
+    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
 function getContrastRatio(...colors: (string | number[])[]) {
-  const luminances = colors.map((color) => getLuminance(Array.isArray(color) ? color : parseChannels(color)));
+  const luminances = colors.map((color) =>
+    getLuminance(Array.isArray(color) ? color : parseChannels(color)),
+  );
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
@@ -42,15 +52,21 @@ describe.each([
 ])("the %s theme", (_name, colors) => {
   test("meets WCAG AA for every pair of text and background", () => {
     const failingPairs = textPairs.filter(
-      ({ foreground, background }) => getContrastRatio(colors[foreground], colors[background]) < AA_TEXT_RATIO,
+      ({ foreground, background }) =>
+        getContrastRatio(colors[foreground], colors[background]) < AA_TEXT_RATIO,
     );
 
     expect(failingPairs).toEqual([]);
   });
 
-  test.each(["background", "surface"] as const)("meets WCAG AA for an input border on %s", (name) => {
-    expect(getContrastRatio(colors.inputBorder, colors[name])).toBeGreaterThanOrEqual(AA_COMPONENT_RATIO);
-  });
+  test.each(["background", "surface"] as const)(
+    "meets WCAG AA for an input border on %s",
+    (name) => {
+      expect(getContrastRatio(colors.inputBorder, colors[name])).toBeGreaterThanOrEqual(
+        AA_COMPONENT_RATIO,
+      );
+    },
+  );
 });
 
 test.each(Object.entries(placeTypeFills))("the %s pin meets WCAG AA", (_type, fill) => {
@@ -60,5 +76,7 @@ test.each(Object.entries(placeTypeFills))("the %s pin meets WCAG AA", (_type, fi
 test("text over the backdrop meets WCAG AA on a white photo", () => {
   const grey = 1 - parseFloat(overlayColors.backdrop.split(",")[3]);
 
-  expect(getContrastRatio(darkTheme.colors.onFill, [grey, grey, grey])).toBeGreaterThanOrEqual(AA_TEXT_RATIO);
+  expect(getContrastRatio(darkTheme.colors.onFill, [grey, grey, grey])).toBeGreaterThanOrEqual(
+    AA_TEXT_RATIO,
+  );
 });

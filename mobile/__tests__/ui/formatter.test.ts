@@ -56,11 +56,16 @@ test("a long route is in whole kilometres", () => {
 });
 
 test("a country has its name in the app's language", () => {
-  expect([english.formatCountry("AT"), german.formatCountry("AT")]).toEqual(["Austria", "Österreich"]);
+  expect([english.formatCountry("AT"), german.formatCountry("AT")]).toEqual([
+    "Austria",
+    "Österreich",
+  ]);
 });
 
 test("a file name of 100 emoji fits the file system", () => {
-  expect(Buffer.byteLength(`${toFileBaseName("🚐".repeat(100), "event")}.ics`)).toBeLessThanOrEqual(255);
+  expect(Buffer.byteLength(`${toFileBaseName("🚐".repeat(100), "event")}.ics`)).toBeLessThanOrEqual(
+    255,
+  );
 });
 
 test.each([

@@ -6,7 +6,11 @@ import { ApiError } from "@/lib/api/errors";
 import { getPhotoStage, toDraftPhotos, type DraftPhoto } from "@/lib/photos/draftPhoto";
 import { PhotoUploader } from "@/lib/photos/photoUploader";
 
-const NETWORK_ERROR = new ApiError({ status: 0, code: "network_error", detail: "Connection reset" });
+const NETWORK_ERROR = new ApiError({
+  status: 0,
+  code: "network_error",
+  detail: "Connection reset",
+});
 const EXPIRY_ERROR = new ApiError({ status: 422, code: "photo_expired", detail: "Unknown key" });
 
 function createFixture(initialPhotos: DraftPhoto[] = []) {

@@ -1,7 +1,13 @@
 import type { ZodMiniType } from "zod/mini";
 
 import { limits } from "@/lib/validation/limits.gen";
-import { choiceSchema, dateRangeSchema, optionalNumberSchema, textSchema, websiteSchema } from "@/lib/validation/schemas";
+import {
+  choiceSchema,
+  dateRangeSchema,
+  optionalNumberSchema,
+  textSchema,
+  websiteSchema,
+} from "@/lib/validation/schemas";
 
 function getFirstMessage(schema: ZodMiniType, input: unknown) {
   return schema.safeParse(input).error?.issues[0].message;
@@ -40,9 +46,12 @@ describe("optionalNumberSchema", () => {
     expect(heightSchema.parse(input)).toBe(expected);
   });
 
-  test.each(["185000", "185.000", "185,000", "185 000", "185'000"])("parses the integer %s", (input) => {
-    expect(mileageSchema.parse(input)).toBe(185_000);
-  });
+  test.each(["185000", "185.000", "185,000", "185 000", "185'000"])(
+    "parses the integer %s",
+    (input) => {
+      expect(mileageSchema.parse(input)).toBe(185_000);
+    },
+  );
 
   test("names the limit that a value exceeds", () => {
     expect(getFirstMessage(heightSchema, "285")).toBe("errors:rules.maximum|5");
@@ -63,9 +72,12 @@ describe("websiteSchema", () => {
     expect(websiteSchema.parse(input)).toBe(expected);
   });
 
-  test.each(["javascript:alert(1)", "ftp://example.org", "mara@example.org", "see the poster"])("refuses %s", (input) => {
-    expect(getFirstMessage(websiteSchema, input)).toBe("errors:rules.website");
-  });
+  test.each(["javascript:alert(1)", "ftp://example.org", "mara@example.org", "see the poster"])(
+    "refuses %s",
+    (input) => {
+      expect(getFirstMessage(websiteSchema, input)).toBe("errors:rules.website");
+    },
+  );
 });
 
 test("a choice is required", () => {

@@ -9,7 +9,11 @@ import { Text } from "./Text";
 import type { Action } from "./types";
 
 /** A detail screen's secondary actions, as one row of equal tiles. */
-export function ActionTiles({ actions }: { actions: (Action & { icon: IconName })[] }): ReactElement {
+export function ActionTiles({
+  actions,
+}: {
+  actions: (Action & { icon: IconName })[];
+}): ReactElement {
   return (
     <View style={styles.row}>
       {actions.map(({ label, icon, onPress }) => (
@@ -26,6 +30,12 @@ export function ActionTiles({ actions }: { actions: (Action & { icon: IconName }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm },
-  tile: { flex: 1, alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.gap },
+  tile: {
+    flex: 1,
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.gap,
+  },
   label: { maxWidth: "100%", textAlign: "center" },
 });

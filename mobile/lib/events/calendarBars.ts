@@ -13,9 +13,14 @@ export interface BarSegment {
  * Returns a day's bar segment for each of `EVENT_KINDS`, or null where it has no such event.
  * Overlapping events of one kind merge into one bar, so any number of events fits a day.
  */
-export function getBarSegments(spans: Schemas["EventSpan"][], date: CalendarDate): (BarSegment | null)[] {
+export function getBarSegments(
+  spans: Schemas["EventSpan"][],
+  date: CalendarDate,
+): (BarSegment | null)[] {
   return EVENT_KINDS.map((kind) => {
-    const daySpans = spans.filter((span) => span.kind === kind && span.startDate <= date && date <= span.endDate);
+    const daySpans = spans.filter(
+      (span) => span.kind === kind && span.startDate <= date && date <= span.endDate,
+    );
     if (daySpans.length === 0) return null;
     return {
       kind,

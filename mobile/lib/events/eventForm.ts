@@ -5,7 +5,14 @@ import { countCharacters, normalizeText } from "@/lib/format/text";
 import type { Position } from "@/lib/geo/position";
 import { limits } from "@/lib/validation/limits.gen";
 import { createMessage } from "@/lib/validation/messages";
-import { choiceSchema, countrySchema, dateRangeSchema, selectionSchema, textSchema, websiteSchema } from "@/lib/validation/schemas";
+import {
+  choiceSchema,
+  countrySchema,
+  dateRangeSchema,
+  selectionSchema,
+  textSchema,
+  websiteSchema,
+} from "@/lib/validation/schemas";
 
 import { EVENT_KINDS } from "./kinds";
 
@@ -40,7 +47,12 @@ export type EventFormValues = z.input<typeof eventFormSchema>;
 export type EventFormOutput = z.output<typeof eventFormSchema>;
 
 /** The form field of each request property that has another name. */
-export const EVENT_FIELD_NAMES = { startDate: "dates", endDate: "dates", lat: "position", lon: "position" } as const;
+export const EVENT_FIELD_NAMES = {
+  startDate: "dates",
+  endDate: "dates",
+  lat: "position",
+  lon: "position",
+} as const;
 
 /** Returns the values of `event`, or empty values for a new event. */
 export function toEventFormValues(event: Schemas["Event"] | undefined): EventFormValues {
@@ -57,6 +69,16 @@ export function toEventFormValues(event: Schemas["Event"] | undefined): EventFor
   };
 }
 
-export function toEventInput({ dates, position, ...fields }: EventFormOutput): Schemas["EventInput"] {
-  return { ...fields, startDate: dates.start, endDate: dates.end, lat: position.lat, lon: position.lon };
+export function toEventInput({
+  dates,
+  position,
+  ...fields
+}: EventFormOutput): Schemas["EventInput"] {
+  return {
+    ...fields,
+    startDate: dates.start,
+    endDate: dates.end,
+    lat: position.lat,
+    lon: position.lon,
+  };
 }

@@ -35,7 +35,11 @@ function toBasicFormat(isoText: string): string {
 }
 
 /** Returns an iCalendar file with `event` as an all-day entry, which has no time zone. */
-export function createICalendar(event: Schemas["EventSummary"] & Partial<Schemas["Event"]>, countryName: string, now: Date): string {
+export function createICalendar(
+  event: Schemas["EventSummary"] & Partial<Schemas["Event"]>,
+  countryName: string,
+  now: Date,
+): string {
   const lines = [
     "BEGIN:VCALENDAR",
     "VERSION:2.0",

@@ -38,7 +38,8 @@ export function formatTimestamp(
 export function formatDateRange({ start, end }: DateRange, locale: string): string {
   const endText = formatCalendarDate(end, locale, "date");
   if (start === end) return endText;
-  if (toCalendarMonth(start) === toCalendarMonth(end)) {
+  const isDayFirst = /^\d{1,2}\D/.test(endText);
+  if (isDayFirst && toCalendarMonth(start) === toCalendarMonth(end)) {
     return `${formatCalendarDate(start, locale, "day")}–${endText}`;
   }
   const isSameYear = start.slice(0, 4) === end.slice(0, 4);

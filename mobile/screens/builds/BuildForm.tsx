@@ -17,7 +17,7 @@ import { useBuildForm } from "./useBuildForm";
 /** Edits `build`, or creates a post without it. */
 export function BuildForm({ build }: { build?: BuildDetail }): ReactElement {
   const { t } = useTranslation(["builds", "common"]);
-  const { control, uploader, submission, isDraftRestored, discardDraft } = useBuildForm(build);
+  const { control, uploader, submission, session } = useBuildForm(build);
   const categoryOptions = BUILD_CATEGORIES.map((value) => ({
     value,
     label: t(`categories.${value}`),
@@ -30,7 +30,7 @@ export function BuildForm({ build }: { build?: BuildDetail }): ReactElement {
       submitLabel={build ? t("common:actions.save") : t("editor.submit")}
       {...submission}
     >
-      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
+      {session.isRestored && <DraftNotice onDiscard={session.discardDraft} />}
       <FormCard>
         <PhotosField
           control={control}

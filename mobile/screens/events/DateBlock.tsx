@@ -30,7 +30,17 @@ export function DateBlock({ event }: { event: Schemas["EventSummary"] }): ReactE
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  block: { minWidth: 54, overflow: "hidden", borderRadius: radii.tag, backgroundColor: colors.background },
-  month: { paddingVertical: 3, textAlign: "center", textTransform: "uppercase", letterSpacing: 0.5 },
+  block: {
+    minWidth: 54,
+    overflow: "hidden",
+    borderRadius: radii.tag,
+    backgroundColor: colors.background,
+  },
+  month: {
+    paddingVertical: 3,
+    textAlign: "center",
+    textTransform: "uppercase",
+    letterSpacing: 0.5,
+  },
   day: { paddingVertical: spacing.xs, textAlign: "center" },
 }));

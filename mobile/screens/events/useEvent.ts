@@ -6,5 +6,8 @@ import type { Schemas } from "@/lib/api/types";
 
 export function useEvent(id: string): UseQueryResult<Schemas["Event"]> {
   const api = useApi();
-  return useQuery({ queryKey: eventKeys.detail(id), queryFn: ({ signal }) => getEvent(api, id, signal) });
+  return useQuery({
+    queryKey: eventKeys.detail(id),
+    queryFn: ({ signal }) => getEvent(api, id, signal),
+  });
 }

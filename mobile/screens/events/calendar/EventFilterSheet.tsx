@@ -25,13 +25,28 @@ export function EventFilterSheet(props: EventFilterSheetProps): ReactElement {
         <>
           <Field label={t("fields.kind")}>
             <ChipRow isWrapped>
-              <Chip label={t("filters.allKinds")} isSelected={!draft.kind} onPress={() => updateDraft({ kind: undefined })} />
+              <Chip
+                label={t("filters.allKinds")}
+                isSelected={!draft.kind}
+                onPress={() => updateDraft({ kind: undefined })}
+              />
               {EVENT_KINDS.map((kind) => (
-                <Chip key={kind} label={t(`kinds.${kind}`)} icon={EVENT_KIND_ICONS[kind]} isSelected={draft.kind === kind} onPress={() => updateDraft({ kind })} />
+                <Chip
+                  key={kind}
+                  label={t(`kinds.${kind}`)}
+                  icon={EVENT_KIND_ICONS[kind]}
+                  isSelected={draft.kind === kind}
+                  onPress={() => updateDraft({ kind })}
+                />
               ))}
             </ChipRow>
           </Field>
-          <CountryPicker label={t("fields.country")} anyLabel={t("filters.allCountries")} value={draft.country} onChange={(country) => updateDraft({ country })} />
+          <CountryPicker
+            label={t("fields.country")}
+            anyLabel={t("filters.allCountries")}
+            value={draft.country}
+            onChange={(country) => updateDraft({ country })}
+          />
           <SwitchRow
             label={t("filters.past")}
             description={t("filters.pastHint")}

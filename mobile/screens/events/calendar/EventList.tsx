@@ -23,7 +23,12 @@ interface EventListProps {
   onSubmitEvent: () => void;
 }
 
-export function EventList({ calendar, scroll: { listRef, handleScroll }, isFiltered, onSubmitEvent }: EventListProps): ReactElement {
+export function EventList({
+  calendar,
+  scroll: { listRef, handleScroll },
+  isFiltered,
+  onSubmitEvent,
+}: EventListProps): ReactElement {
   const { t } = useTranslation("events");
   const { formatDate, formatMonth } = useFormat();
   const { query, searchText, setDay, clearSelection } = calendar;
@@ -34,12 +39,22 @@ export function EventList({ calendar, scroll: { listRef, handleScroll }, isFilte
   function renderEvent(event: Schemas["EventSummary"], index: number): ReactElement {
     const row = <EventRow event={event} />;
     if (day) {
-      return index === 0 ? <Section title={formatDate(day)} action={allDaysAction}>{row}</Section> : row;
+      return index === 0 ? (
+        <Section title={formatDate(day)} action={allDaysAction}>
+          {row}
+        </Section>
+      ) : (
+        row
+      );
     }
     // The header already names the open month.
     const previousMonth = index === 0 ? month : getListMonth(query.items[index - 1], month);
     const eventMonth = getListMonth(event, month);
-    return eventMonth === previousMonth ? row : <Section title={formatMonth(eventMonth)}>{row}</Section>;
+    return eventMonth === previousMonth ? (
+      row
+    ) : (
+      <Section title={formatMonth(eventMonth)}>{row}</Section>
+    );
   }
 
   const empty = day ? (
@@ -60,7 +75,13 @@ export function EventList({ calendar, scroll: { listRef, handleScroll }, isFilte
       query={query}
       renderItem={({ item, index }) => renderEvent(item, index)}
       isHeaderFullBleed
-      header={month && <View style={styles.header}><EventMonthGrid calendar={calendar} /></View>}
+      header={
+        month && (
+          <View style={styles.header}>
+            <EventMonthGrid calendar={calendar} />
+          </View>
+        )
+      }
       skeleton={<RowSkeleton />}
       empty={empty}
       onClearFilters={isFiltered ? clearSelection : undefined}

@@ -23,7 +23,9 @@ export function EventMonthGrid({ calendar }: { calendar: EventCalendar }): React
     const segments = getBarSegments(query.firstPage?.spans ?? [], date);
     return {
       selected: date === day,
-      accessibilityLabel: segments.flatMap((segment) => (segment ? t(`kinds.${segment.kind}`) : [])).join(", "),
+      accessibilityLabel: segments
+        .flatMap((segment) => (segment ? t(`kinds.${segment.kind}`) : []))
+        .join(", "),
       periods: segments.map((segment) => ({
         color: segment ? colors[segment.kind] : overlayColors.transparent,
         startingDay: segment?.isStart,
@@ -37,7 +39,9 @@ export function EventMonthGrid({ calendar }: { calendar: EventCalendar }): React
       <MonthGrid
         month={month}
         minDate={minDate}
-        markings={Object.fromEntries(listDates(getMonthRange(month)).map((date) => [date, createMarking(date)]))}
+        markings={Object.fromEntries(
+          listDates(getMonthRange(month)).map((date) => [date, createMarking(date)]),
+        )}
         onDayPress={(date) => setDay(date === day ? undefined : date)}
       />
       <View aria-hidden style={styles.legend}>
@@ -62,7 +66,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  legend: { flexDirection: "row", justifyContent: "center", gap: spacing.gutter, paddingTop: spacing.sm },
+  legend: {
+    flexDirection: "row",
+    justifyContent: "center",
+    gap: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
   legendEntry: { flexDirection: "row", alignItems: "center", gap: 6 },
   swatch: { width: 16, height: 4, borderRadius: radii.round },
 }));

@@ -13,7 +13,11 @@ import type { Schemas } from "@/lib/api/types";
 
 import { DateBlock } from "../DateBlock";
 
-export const EventRow = memo(function EventRow({ event }: { event: Schemas["EventSummary"] }): ReactElement {
+export const EventRow = memo(function EventRow({
+  event,
+}: {
+  event: Schemas["EventSummary"];
+}): ReactElement {
   const { t } = useTranslation("events");
   const { formatDateRange, formatCountry } = useFormat();
   const navigation = useNavigation();
@@ -35,7 +39,9 @@ export const EventRow = memo(function EventRow({ event }: { event: Schemas["Even
           {event.attendeeCount > 0 && ` · ${t("attendance.count", { count: event.attendeeCount })}`}
         </Text>
         <StatusTag status={event.status} />
-        {event.ownAttendance && <Tag label={t("attendance.going")} tone="success" icon="checkmark" />}
+        {event.ownAttendance && (
+          <Tag label={t("attendance.going")} tone="success" icon="checkmark" />
+        )}
       </View>
     </Card>
   );

@@ -29,8 +29,15 @@ export function EventsScreen(): ReactElement {
     <Screen>
       <TabHeader title={t("title")}>
         <HeaderRow>
-          <SearchField placeholder={t("search")} value={calendar.searchText ?? ""} onSearch={calendar.setSearchText} />
-          <FilterButton activeCount={activeFilterCount} onPress={() => setIsFilterSheetOpen(true)} />
+          <SearchField
+            placeholder={t("search")}
+            value={calendar.searchText ?? ""}
+            onSearch={calendar.setSearchText}
+          />
+          <FilterButton
+            activeCount={activeFilterCount}
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
         </HeaderRow>
         {!calendar.searchText && <MonthBar calendar={calendar} scroll={scroll} />}
       </TabHeader>
@@ -41,7 +48,12 @@ export function EventsScreen(): ReactElement {
         onSubmitEvent={openEditor}
       />
       <FloatingButton icon="add" label={t("submit")} onPress={openEditor} />
-      <EventFilterSheet isOpen={isFilterSheetOpen} value={calendar.filters} onApply={calendar.setFilters} onClose={() => setIsFilterSheetOpen(false)} />
+      <EventFilterSheet
+        isOpen={isFilterSheetOpen}
+        value={calendar.filters}
+        onApply={calendar.setFilters}
+        onClose={() => setIsFilterSheetOpen(false)}
+      />
     </Screen>
   );
 }

@@ -24,10 +24,24 @@ export function MonthBar({ calendar, scroll }: MonthBarProps): ReactElement {
 
   function renderAction(): ReactNode {
     if (isCollapsed) {
-      return <IconButton icon="calendar-outline" color="accent" label={t("calendar.expand")} onPress={expandCalendar} />;
+      return (
+        <IconButton
+          icon="calendar-outline"
+          color="accent"
+          label={t("calendar.expand")}
+          onPress={expandCalendar}
+        />
+      );
     }
     if (calendar.month === currentMonth) return null;
-    return <Button label={t("calendar.today")} variant="ghost" size="small" onPress={() => calendar.setMonth(currentMonth)} />;
+    return (
+      <Button
+        label={t("calendar.today")}
+        variant="ghost"
+        size="small"
+        onPress={() => calendar.setMonth(currentMonth)}
+      />
+    );
   }
 
   return (
@@ -36,12 +50,19 @@ export function MonthBar({ calendar, scroll }: MonthBarProps): ReactElement {
         month={visibleMonth}
         minMonth={calendar.minDate && currentMonth}
         actions={renderAction()}
-        onChange={(month) => (month === calendar.month ? expandCalendar() : calendar.setMonth(month))}
+        onChange={(month) =>
+          month === calendar.month ? expandCalendar() : calendar.setMonth(month)
+        }
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { marginTop: -spacing.xs, marginBottom: -spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.gap },
+  bar: {
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.gap,
+  },
 });

@@ -32,7 +32,9 @@ export function useCalendarScroll({ query, month, listKey }: EventCalendar): Cal
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const isCollapsed = nativeEvent.contentOffset.y > COLLAPSE_OFFSET && query.items.length > 0;
-    const topEvent = isCollapsed ? query.items[listRef.current?.getFirstVisibleIndex() ?? 0] : undefined;
+    const topEvent = isCollapsed
+      ? query.items[listRef.current?.getFirstVisibleIndex() ?? 0]
+      : undefined;
     const topMonth = topEvent && getListMonth(topEvent, month);
     if (!topMonth) setCollapse(undefined);
     else if (topMonth !== collapsedMonth) setCollapse({ listKey, month: topMonth });

@@ -29,7 +29,12 @@ export function AttendanceBar({ event }: { event: Schemas["EventSummary"] }): Re
           icon: isListed ? "eye-off-outline" : "eye-outline",
           onPress: () => mutate({ isListed: !isListed }),
         },
-        { label: t("attendance.withdraw"), icon: "close-circle-outline", isDestructive: true, onPress: () => mutate(null) },
+        {
+          label: t("attendance.withdraw"),
+          icon: "close-circle-outline",
+          isDestructive: true,
+          onPress: () => mutate(null),
+        },
       ],
     });
   }

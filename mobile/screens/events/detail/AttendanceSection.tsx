@@ -22,9 +22,15 @@ export function AttendanceSection({ event }: { event: Schemas["Event"] }): React
   const { id, attendeeCount, attendees, ownAttendance } = event;
   if (attendeeCount === 0) return null;
 
-  const showAllAction = { label: t("attendance.showAll"), onPress: () => navigation.navigate("EventAttendees", { id }) };
+  const showAllAction = {
+    label: t("attendance.showAll"),
+    onPress: () => navigation.navigate("EventAttendees", { id }),
+  };
   return (
-    <Section title={t("attendance.count", { count: attendeeCount })} action={attendees.items.length > PREVIEW_COUNT ? showAllAction : undefined}>
+    <Section
+      title={t("attendance.count", { count: attendeeCount })}
+      action={attendees.items.length > PREVIEW_COUNT ? showAllAction : undefined}
+    >
       {ownAttendance && (
         <RowGroup>
           <SwitchRow

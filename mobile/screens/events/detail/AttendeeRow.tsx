@@ -6,5 +6,7 @@ import type { Schemas } from "@/lib/api/types";
 
 export function AttendeeRow({ user }: { user: Schemas["UserSummary"] }): ReactElement {
   const navigation = useNavigation();
-  return <MemberRow user={user} onPress={() => navigation.navigate("MemberProfile", { id: user.id })} />;
+  return (
+    <MemberRow user={user} onPress={() => navigation.navigate("MemberProfile", { id: user.id })} />
+  );
 }

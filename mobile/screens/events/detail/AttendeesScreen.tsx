@@ -32,7 +32,13 @@ export function AttendeesScreen({ route }: ScreenProps<"EventAttendees">): React
           </RowGroup>
         )}
         skeleton={<RowSkeleton />}
-        empty={<EmptyState icon="people-outline" title={t("attendance.empty")} message={t("attendance.privacy")} />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t("attendance.empty")}
+            message={t("attendance.privacy")}
+          />
+        }
       />
     </Screen>
   );

@@ -15,7 +15,9 @@ export function DatesCard({ event }: { event: Schemas["EventSummary"] }): ReactE
   const { t } = useTranslation("events");
   const { formatDate, formatDateRange } = useFormat();
   const { startDate, endDate } = event;
-  const weekdays = [...new Set([startDate, endDate])].map((date) => formatDate(date, "weekday")).join("–");
+  const weekdays = [...new Set([startDate, endDate])]
+    .map((date) => formatDate(date, "weekday"))
+    .join("–");
 
   function describeTiming(): string {
     const today = getToday();

@@ -26,4 +26,6 @@ export function DescriptionSection({ event }: { event: Schemas["Event"] }): Reac
   );
 }
 
-const styles = StyleSheet.create({ keywords: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm } });
+const styles = StyleSheet.create({
+  keywords: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

@@ -23,13 +23,23 @@ export function EventActions({ event }: { event: Schemas["EventSummary"] }): Rea
 
   function shareICalendar(): void {
     const text = createICalendar(event, formatCountry(event.country), new Date());
-    sharing.shareFile({ name: `${toFileBaseName(event.name, "event")}.ics`, mimeType: "text/calendar", text }).catch(showErrorToast);
+    sharing
+      .shareFile({
+        name: `${toFileBaseName(event.name, "event")}.ics`,
+        mimeType: "text/calendar",
+        text,
+      })
+      .catch(showErrorToast);
   }
 
   return (
     <ActionTiles
       actions={[
-        { label: t("detail.navigate"), icon: "navigate-outline", onPress: () => navigateTo(destination) },
+        {
+          label: t("detail.navigate"),
+          icon: "navigate-outline",
+          onPress: () => navigateTo(destination),
+        },
         {
           label: t("detail.addToTrip"),
           icon: "mci:map-marker-path",

@@ -32,7 +32,8 @@ export function EventDetailScreen({ route }: ScreenProps<"EventDetail">): ReactE
   const queryClient = useQueryClient();
   const query = useEvent(route.params.id);
   const detail = query.data;
-  const summary = detail ?? findListItem<Schemas["EventSummary"]>(queryClient, eventKeys.lists, route.params.id);
+  const summary =
+    detail ?? findListItem<Schemas["EventSummary"]>(queryClient, eventKeys.lists, route.params.id);
   const isRemoved = hasErrorCode(query.error, "not_found");
 
   return (
@@ -47,7 +48,12 @@ export function EventDetailScreen({ route }: ScreenProps<"EventDetail">): ReactE
             <DetailScrollView onRefresh={query.refetch}>
               <StaticMap position={event} name={event.venue} style={styles.map} />
               <DetailBody>
-                {detail && <StatusNotice status={detail.status} reason={detail.hiddenReason ?? detail.rejectReason} />}
+                {detail && (
+                  <StatusNotice
+                    status={detail.status}
+                    reason={detail.hiddenReason ?? detail.rejectReason}
+                  />
+                )}
                 <Text role="heading" variant="title" selectable>
                   {event.name}
                 </Text>

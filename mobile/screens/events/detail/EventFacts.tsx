@@ -30,8 +30,18 @@ export function EventFacts({ event, url }: EventFactsProps): ReactElement {
   return (
     <RowGroup>
       <FactRow icon="location-outline" label={t("fields.venue")} value={event.venue} />
-      <FactRow icon="flag-outline" label={t("fields.country")} value={formatCountry(event.country)} />
-      {position && <FactRow icon="compass-outline" label={t("detail.distance")} value={formatRouteDistance(getDistanceM(position, event))} />}
+      <FactRow
+        icon="flag-outline"
+        label={t("fields.country")}
+        value={formatCountry(event.country)}
+      />
+      {position && (
+        <FactRow
+          icon="compass-outline"
+          label={t("detail.distance")}
+          value={formatRouteDistance(getDistanceM(position, event))}
+        />
+      )}
       {url ? (
         <FactRow
           icon="globe-outline"

@@ -42,11 +42,20 @@ export function EventHeaderActions({ event }: { event: Schemas["Event"] }): Reac
       showToast({ message: t("detail.delete.done") });
     },
   });
-  const actions = [...(canChangeEvent(event, account) ? [editAction, deleteAction] : []), ...(isPublic ? [reportAction] : [])];
+  const actions = [
+    ...(canChangeEvent(event, account) ? [editAction, deleteAction] : []),
+    ...(isPublic ? [reportAction] : []),
+  ];
 
   return (
     <>
-      {isPublic && <IconButton icon="share-outline" label={t("common:actions.share")} onPress={() => shareLink("events", id, event.name)} />}
+      {isPublic && (
+        <IconButton
+          icon="share-outline"
+          label={t("common:actions.share")}
+          onPress={() => shareLink("events", id, event.name)}
+        />
+      )}
       {actions.length > 0 && <MenuButton actions={actions} />}
     </>
   );

@@ -7,7 +7,9 @@ import type { Schemas } from "@/lib/api/types";
 import { reloadLists, updateListItem } from "@/lib/query/pages";
 
 /** The mutation takes the new attendance, or null to remove it. */
-export function useAttendance(id: string): UseMutationResult<Schemas["Event"], Error, Schemas["Attendance"] | null> {
+export function useAttendance(
+  id: string,
+): UseMutationResult<Schemas["Event"], Error, Schemas["Attendance"] | null> {
   const api = useApi();
   const queryClient = useQueryClient();
   const showErrorToast = useErrorToast();
@@ -17,9 +19,12 @@ export function useAttendance(id: string): UseMutationResult<Schemas["Event"], E
       const { attendeeCount, ownAttendance } = event;
       await queryClient.cancelQueries({ queryKey: eventKeys.detail(id) });
       queryClient.setQueryData(eventKeys.detail(id), event);
-      updateListItem<Schemas["EventSummary"]>(queryClient, eventKeys.lists, id, { attendeeCount, ownAttendance });
+      updateListItem<Schemas["EventSummary"]>(queryClient, eventKeys.lists, id, {
+        attendeeCount,
+        ownAttendance,
+      });
       reloadLists(queryClient, eventKeys.attendees(id));
     },
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }

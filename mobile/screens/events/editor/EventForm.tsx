@@ -19,9 +19,13 @@ import { useEventForm } from "./useEventForm";
 /** Edits `event`, or submits a new event without it. */
 export function EventForm({ event }: { event?: Schemas["Event"] }): ReactElement {
   const { t } = useTranslation(["events", "common"]);
-  const { control, submission, draft, applyLocation } = useEventForm(event);
+  const { control, submission, session, applyLocation } = useEventForm(event);
   const isModeratorEdit = useAccount()?.role === "moderator" && event !== undefined;
-  const kindOptions = EVENT_KINDS.map((value) => ({ value, label: t(`kinds.${value}`), icon: EVENT_KIND_ICONS[value] }));
+  const kindOptions = EVENT_KINDS.map((value) => ({
+    value,
+    label: t(`kinds.${value}`),
+    icon: EVENT_KIND_ICONS[value],
+  }));
 
   return (
     <FormScreen
@@ -29,14 +33,25 @@ export function EventForm({ event }: { event?: Schemas["Event"] }): ReactElement
       submitLabel={isModeratorEdit ? t("common:actions.save") : t("editor.submit")}
       {...submission}
     >
-      {draft.isRestored && <DraftNotice onDiscard={draft.discardDraft} />}
+      {session.isRestored && <DraftNotice onDiscard={session.discardDraft} />}
       <FormCard>
-        <TextField control={control} name="name" label={t("fields.name")} maxLength={limits.EventInput.name.maxLength} autoCapitalize="words" />
+        <TextField
+          control={control}
+          name="name"
+          label={t("fields.name")}
+          maxLength={limits.EventInput.name.maxLength}
+          autoCapitalize="words"
+        />
         <ChipsField control={control} name="kind" label={t("fields.kind")} options={kindOptions} />
         <DateRangeField control={control} name="dates" label={t("fields.dates")} />
       </FormCard>
       <FormCard title={t("editor.locationTitle")}>
-        <PositionField control={control} name="position" label={t("fields.position")} onPick={applyLocation} />
+        <PositionField
+          control={control}
+          name="position"
+          label={t("fields.position")}
+          onPick={applyLocation}
+        />
         <TextField
           control={control}
           name="venue"
@@ -56,8 +71,22 @@ export function EventForm({ event }: { event?: Schemas["Event"] }): ReactElement
           maxLength={limits.EventInput.description.maxLength}
           multiline
         />
-        <TextField control={control} name="url" label={t("fields.url")} placeholder="www.example.org" inputMode="url" autoCapitalize="none" autoCorrect={false} />
-        <TextField control={control} name="keywords" label={t("fields.keywords")} hint={t("editor.keywordsHint")} autoCapitalize="none" />
+        <TextField
+          control={control}
+          name="url"
+          label={t("fields.url")}
+          placeholder="www.example.org"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="keywords"
+          label={t("fields.keywords")}
+          hint={t("editor.keywordsHint")}
+          autoCapitalize="none"
+        />
       </FormCard>
     </FormScreen>
   );
