@@ -1,0 +1,56 @@
+package account
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"vanfolk/server/internal/access"
+	"vanfolk/server/internal/models"
+	"vanfolk/server/internal/services/auth"
+)
+
+// deletionStatements do what the foreign keys to users cannot express, then delete the row.
+// Triggers correct the counts, and the media clean-up job removes the files.
+var deletionStatements = []string{
+	"DELETE FROM events WHERE submitter_id = @user AND status <> 'approved'",
+	"DELETE FROM places WHERE submitter_id = @user AND status <> 'approved'",
+	`UPDATE places SET (photo_keys, cover_blurhash) = (
+		SELECT coalesce(array_agg(key ORDER BY position), '{}'), coalesce((array_agg(blurhash ORDER BY position))[1], '')
+		FROM unnest(places.photo_keys) WITH ORDINALITY AS photos (key, position) JOIN media USING (key)
+		WHERE owner_id <> @user
+	)
+	WHERE id IN (
+		SELECT target_id FROM media JOIN media_attachments ON media_key = key WHERE owner_id = @user AND target_type = 'place'
+	)`,
+	"UPDATE moderation_actions SET title = '' WHERE owner_id = @user",
+	"DELETE FROM users WHERE id = @user",
+}
+
+// DeleteAccount deletes the viewer's account and closes its sockets.
+func (s *Service) DeleteAccount(ctx context.Context, viewer access.Viewer) error {
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		var user models.User
+		// This lock blocks inserts that reference the user, so the statements below miss no row.
+		if err := tx.Clauses(clause.Locking{Strength: "UPDATE"}).Take(&user, "id = ?", viewer.ID).Error; err != nil {
+			return err
+		}
+		if err := auth.RetainSuspension(tx, s.Config.SessionSecret, user); err != nil {
+			return err
+		}
+		for _, statement := range deletionStatements {
+			if err := tx.Exec(statement, sql.Named("user", user.ID)).Error; err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+	if err != nil {
+		return fmt.Errorf("delete user %s: %w", viewer.ID, err)
+	}
+	s.Hub.CloseUser(viewer.ID)
+	return nil
+}

@@ -1,0 +1,136 @@
+package moderation
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"vanfolk/server/api"
+	"vanfolk/server/internal/access"
+	"vanfolk/server/internal/models"
+	"vanfolk/server/internal/problem"
+	"vanfolk/server/internal/services/notifications"
+)
+
+var actionsWithReason = []api.ModerationActionKind{
+	api.ModerationActionKindReject, api.ModerationActionKindHide, api.ModerationActionKindSuspend,
+}
+
+// targetTypesByAction omits the actions that apply to every target type.
+var targetTypesByAction = map[api.ModerationActionKind][]api.TargetType{
+	api.ModerationActionKindApprove:   {api.TargetTypeEvent, api.TargetTypePlace},
+	api.ModerationActionKindReject:    {api.TargetTypeEvent, api.TargetTypePlace},
+	api.ModerationActionKindSuspend:   {api.TargetTypeUser},
+	api.ModerationActionKindUnsuspend: {api.TargetTypeUser},
+}
+
+// CreateAction applies and records a moderator's action, and notifies the target's owner.
+func (s *Service) CreateAction(ctx context.Context, viewer access.Viewer, input api.ModerationActionInput) (api.ModerationAction, error) {
+	if err := validateAction(viewer, input); err != nil {
+		return api.ModerationAction{}, err
+	}
+	var action models.ModerationAction
+	var change transition
+	db := s.DB.WithContext(ctx)
+	err := db.Transaction(func(tx *gorm.DB) error {
+		target, err := lockTarget(tx, viewer, input.TargetType, input.TargetID)
+		if err != nil {
+			return err
+		}
+		change = getTransition(input.Action, target, input.Reason, tx.NowFunc())
+		if !change.isAllowed || isResolvedReport(target, input.ReportID) {
+			return problem.New(api.ProblemCodeAlreadyModerated, "The %s is not in the state that %s expects", input.TargetType, input.Action)
+		}
+		action = newAction(api.RecordedActionKind(input.Action), target, &viewer.ID)
+		action.Reason = lo.EmptyableToPtr(lo.FromPtr(input.Reason))
+		return applyTransition(tx, target, change, action)
+	})
+	if err != nil {
+		return api.ModerationAction{}, fmt.Errorf("%s %s %s: %w", input.Action, input.TargetType, input.TargetID, err)
+	}
+	s.signalOwner(ctx, action, change)
+	return findLogEntry(db, action.ID)
+}
+
+// RecordChange logs a moderator's edit or deletion. Call it after an edit and before a deletion.
+// It does nothing for a viewer who is not a moderator.
+func RecordChange(tx *gorm.DB, viewer access.Viewer, kind api.RecordedActionKind, targetType api.TargetType, id uuid.UUID) error {
+	if !viewer.IsModerator() {
+		return nil
+	}
+	target, err := lockTarget(tx, viewer, targetType, id)
+	if err != nil {
+		return err
+	}
+	return tx.Create(new(newAction(kind, target, &viewer.ID))).Error
+}
+
+func validateAction(viewer access.Viewer, input api.ModerationActionInput) error {
+	targetTypes, isRestricted := targetTypesByAction[input.Action]
+	switch {
+	case isRestricted && !slices.Contains(targetTypes, input.TargetType):
+		return problem.NewFieldError("targetType", api.FieldErrorCodeInvalid, "%s expects a targetType in %v", input.Action, targetTypes)
+	case slices.Contains(actionsWithReason, input.Action) && lo.FromPtr(input.Reason) == "":
+		return problem.NewFieldError("reason", api.FieldErrorCodeRequired, "%s requires a reason", input.Action)
+	case input.Action == api.ModerationActionKindSuspend && input.TargetID == viewer.ID:
+		return problem.NewFieldError("targetId", api.FieldErrorCodeInvalid, "targetId is the caller's own id")
+	default:
+		return nil
+	}
+}
+
+func isResolvedReport(target lockedTarget, reportID *uuid.UUID) bool {
+	return reportID != nil && lo.NoneBy(target.openReports, func(report models.Report) bool { return report.ID == *reportID })
+}
+
+// newAction returns an automatic action if moderatorID is nil.
+func newAction(kind api.RecordedActionKind, target lockedTarget, moderatorID *uuid.UUID) models.ModerationAction {
+	return models.ModerationAction{
+		ID:          models.NewID(),
+		Action:      kind,
+		TargetType:  target.TargetType,
+		TargetID:    target.TargetID,
+		Title:       target.Title,
+		OwnerID:     target.OwnerID,
+		ModeratorID: moderatorID,
+		IsAutomatic: moderatorID == nil,
+	}
+}
+
+func applyTransition(tx *gorm.DB, target lockedTarget, change transition, action models.ModerationAction) error {
+	if change.columns != nil {
+		table := tablesByTargetType[target.TargetType]
+		if err := tx.Table(table.Name).Where("id = ?", target.TargetID).Updates(change.columns).Error; err != nil {
+			return err
+		}
+	}
+	if change.resolvesReports && len(target.openReports) > 0 {
+		if err := tx.Model(&target.openReports).Update("status", api.ReportStatusResolved).Error; err != nil {
+			return err
+		}
+	}
+	if err := tx.Create(&action).Error; err != nil || change.notification == "" || target.OwnerID == nil {
+		return err
+	}
+	return notifications.StoreNotification(tx, models.Notification{
+		UserID:      *target.OwnerID,
+		Kind:        change.notification,
+		TargetType:  target.TargetType,
+		TargetID:    target.TargetID,
+		ParentID:    target.ParentID,
+		Title:       target.Title,
+		Reason:      action.Reason,
+		IsAutomatic: action.IsAutomatic,
+	})
+}
+
+// signalOwner announces the notification that applyTransition stored, if any. Call it after the commit.
+func (s *Service) signalOwner(ctx context.Context, action models.ModerationAction, change transition) {
+	if change.notification != "" && action.OwnerID != nil {
+		notifications.PublishSignal(ctx, s.Hub, *action.OwnerID, change.notification)
+	}
+}
