@@ -13,15 +13,13 @@ const (
 	localSpeedKmh     = 40
 	// maxLocalLegM is the longest leg that can stay off the main roads although they are near.
 	maxLocalLegM = 10_000
-	// maxAccessM separates a remote valley from the open sea or another continent.
-	maxAccessM = 75_000
 )
 
 // estimateLeg drives from each stop to its nearest main road, and between those over the network.
 func estimateLeg(graph *roadGraph, from, to orb.Point) (Leg, error) {
-	start, end := graph.snapToRoad(from), graph.snapToRoad(to)
-	startAccessM, endAccessM := geo.DistanceHaversine(from, start.point), geo.DistanceHaversine(end.point, to)
-	if max(startAccessM, endAccessM) > maxAccessM {
+	start, hasStart := graph.snapToRoad(from)
+	end, hasEnd := graph.snapToRoad(to)
+	if !hasStart || !hasEnd {
 		return Leg{}, fmt.Errorf("%w: a stop is over %d m from the main roads", ErrUnavailable, maxAccessM)
 	}
 
@@ -32,7 +30,8 @@ func estimateLeg(graph *roadGraph, from, to orb.Point) (Leg, error) {
 		leg.Geometry = append(leg.Geometry, section.Geometry[1:]...)
 	}
 
-	isShort := geo.DistanceHaversine(from, to) <= max(maxLocalLegM, startAccessM+endAccessM)
+	accessM := geo.DistanceHaversine(from, start.point) + geo.DistanceHaversine(end.point, to)
+	isShort := geo.DistanceHaversine(from, to) <= max(maxLocalLegM, accessM)
 	if localLeg := estimateLocalLeg(from, to); isShort && localLeg.DurationS <= leg.DurationS {
 		return localLeg, nil
 	}

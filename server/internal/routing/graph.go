@@ -1,6 +1,7 @@
 package routing
 
 import (
+	"math"
 	"sync"
 
 	"github.com/paulmach/orb"
@@ -25,18 +26,28 @@ var speedsKmh = map[geodata.RoadClass]float64{
 type roadEdge struct {
 	geodata.RoadEdge
 	durationS float64
-	bound     orb.Bound
+}
+
+// roadArc is one direction of an edge. It repeats what the search reads, to avoid cache misses.
+type roadArc struct {
+	targetID  int
+	durationS float64
+	edge      *roadEdge
 }
 
 type roadNode struct {
 	position orb.Point
-	edges    []*roadEdge
+	arcs     []roadArc
 }
+
+// gridCell is one degree of longitude by one degree of latitude.
+type gridCell struct{ lon, lat float64 }
 
 // roadGraph is the main-road network with adjacency lists. It is shared and read-only.
 type roadGraph struct {
 	nodes []roadNode
-	edges []roadEdge
+	// roadsByCell holds the edges, except ferries, whose bounding box touches each cell.
+	roadsByCell map[gridCell][]*roadEdge
 }
 
 var loadRoadGraph = sync.OnceValue(func() *roadGraph {
@@ -44,14 +55,16 @@ var loadRoadGraph = sync.OnceValue(func() *roadGraph {
 })
 
 func newRoadGraph(network geodata.RoadNetwork) *roadGraph {
-	graph := &roadGraph{nodes: make([]roadNode, network.NodeCount), edges: make([]roadEdge, len(network.Edges))}
-	for index, source := range network.Edges {
-		durationS := source.LengthM / (speedsKmh[source.Class] * metersPerSecondPerKmh)
-		if source.Class == geodata.RoadClassFerry {
-			durationS += ferryBoardingS
+	graph := &roadGraph{nodes: make([]roadNode, network.NodeCount), roadsByCell: map[gridCell][]*roadEdge{}}
+	for _, source := range network.Edges {
+		edge := &roadEdge{RoadEdge: source, durationS: source.LengthM / (speedsKmh[source.Class] * metersPerSecondPerKmh)}
+		if edge.Class == geodata.RoadClassFerry {
+			edge.durationS += ferryBoardingS
+		} else {
+			for _, cell := range listGridCells(edge.Geometry.Bound()) {
+				graph.roadsByCell[cell] = append(graph.roadsByCell[cell], edge)
+			}
 		}
-		edge := &graph.edges[index]
-		*edge = roadEdge{RoadEdge: source, durationS: durationS, bound: source.Geometry.Bound()}
 		graph.attachEdge(edge, edge.From, edge.Geometry[0])
 		graph.attachEdge(edge, edge.To, edge.Geometry[len(edge.Geometry)-1])
 	}
@@ -59,7 +72,18 @@ func newRoadGraph(network geodata.RoadNetwork) *roadGraph {
 }
 
 func (graph *roadGraph) attachEdge(edge *roadEdge, nodeID int, position orb.Point) {
-	graph.nodes[nodeID] = roadNode{position: position, edges: append(graph.nodes[nodeID].edges, edge)}
+	arc := roadArc{targetID: edge.getOppositeNode(nodeID), durationS: edge.durationS, edge: edge}
+	graph.nodes[nodeID] = roadNode{position: position, arcs: append(graph.nodes[nodeID].arcs, arc)}
+}
+
+func listGridCells(bound orb.Bound) []gridCell {
+	var cells []gridCell
+	for lon := math.Floor(bound.Min.Lon()); lon <= bound.Max.Lon(); lon++ {
+		for lat := math.Floor(bound.Min.Lat()); lat <= bound.Max.Lat(); lat++ {
+			cells = append(cells, gridCell{lon, lat})
+		}
+	}
+	return cells
 }
 
 func (edge *roadEdge) getOppositeNode(nodeID int) int {

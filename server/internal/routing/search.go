@@ -44,12 +44,12 @@ func (graph *roadGraph) findFastestPath(start, end edgePosition) []Leg {
 		if entry.durationS > labels[entry.nodeID].durationS {
 			continue
 		}
-		for _, edge := range graph.nodes[entry.nodeID].edges {
-			if edge == end.edge {
-				totalS := entry.durationS + edge.getNodePosition(entry.nodeID).getDurationS(end)
+		for _, arc := range graph.nodes[entry.nodeID].arcs {
+			if arc.edge == end.edge {
+				totalS := entry.durationS + end.edge.getNodePosition(entry.nodeID).getDurationS(end)
 				heap.Push(frontier, searchEntry{nodeID: entry.nodeID, minTotalS: totalS, isComplete: true})
 			}
-			relaxNode(edge.getOppositeNode(entry.nodeID), entry.durationS+edge.durationS, edge)
+			relaxNode(arc.targetID, entry.durationS+arc.durationS, arc.edge)
 		}
 	}
 }

@@ -7,9 +7,10 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
 	"github.com/samber/lo"
-
-	"vanfolk/server/internal/geodata"
 )
+
+// maxAccessM separates a remote valley from the open sea or another continent.
+const maxAccessM = 75_000
 
 // edgePosition is a point on an edge.
 type edgePosition struct {
@@ -21,18 +22,15 @@ type edgePosition struct {
 	fraction float64
 }
 
-// snapToRoad returns the position on a road, not on a ferry, that is nearest to stop.
-// Comparing every edge's bounding box takes under a millisecond, so there is no spatial index.
-func (graph *roadGraph) snapToRoad(stop orb.Point) edgePosition {
+// snapToRoad returns the position on a road that is nearest to stop, or false if there is none
+// within maxAccessM.
+func (graph *roadGraph) snapToRoad(stop orb.Point) (edgePosition, bool) {
+	cells := listGridCells(geo.NewBoundAroundPoint(stop, maxAccessM))
+	candidates := lo.FlatMap(cells, func(cell gridCell, _ int) []*roadEdge { return graph.roadsByCell[cell] })
 	plane := localPlane{origin: stop, lonScale: math.Cos(stop.Lat() * math.Pi / 180)}
 	var nearest edgePosition
 	minSquaredDistance := math.Inf(1)
-	for index := range graph.edges {
-		edge := &graph.edges[index]
-		if plane.getSquaredDistance(plane.projectOntoBound(edge.bound)) >= minSquaredDistance ||
-			edge.Class == geodata.RoadClassFerry {
-			continue
-		}
+	for _, edge := range candidates {
 		for segmentIndex, end := range edge.Geometry[1:] {
 			point := plane.projectOntoSegment(edge.Geometry[segmentIndex], end)
 			if squaredDistance := plane.getSquaredDistance(point); squaredDistance < minSquaredDistance {
@@ -41,10 +39,13 @@ func (graph *roadGraph) snapToRoad(stop orb.Point) edgePosition {
 			}
 		}
 	}
+	if nearest.edge == nil || geo.DistanceHaversine(stop, nearest.point) > maxAccessM {
+		return edgePosition{}, false
+	}
 
 	lineFromStart := slices.Concat(nearest.edge.Geometry[:nearest.segmentIndex+1], orb.LineString{nearest.point})
 	nearest.fraction = min(1, geo.LengthHaversine(lineFromStart)/max(nearest.edge.LengthM, 1))
-	return nearest
+	return nearest, true
 }
 
 // getNodePosition returns the end of the edge at nodeID.
@@ -88,13 +89,6 @@ func (plane localPlane) getOffset(from, to orb.Point) (x, y float64) {
 func (plane localPlane) getSquaredDistance(point orb.Point) float64 {
 	x, y := plane.getOffset(plane.origin, point)
 	return x*x + y*y
-}
-
-func (plane localPlane) projectOntoBound(bound orb.Bound) orb.Point {
-	return orb.Point{
-		lo.Clamp(plane.origin.Lon(), bound.Min.Lon(), bound.Max.Lon()),
-		lo.Clamp(plane.origin.Lat(), bound.Min.Lat(), bound.Max.Lat()),
-	}
 }
 
 func (plane localPlane) projectOntoSegment(start, end orb.Point) orb.Point {
