@@ -36,7 +36,6 @@ type TownMatch struct {
 	Town *Town
 	// Name is Town.Name or one of its alternate names: "München" for the query "munch".
 	Name      string
-	IsExact   bool
 	Relevance float64
 }
 
@@ -124,11 +123,16 @@ func SearchSimilarTowns(query string) []TownMatch {
 	return collectMatches(entries, key)
 }
 
+// FindTownsByName returns each town that is called name in any language, in no particular order.
+func FindTownsByName(name string) []TownMatch {
+	key := BuildSearchKey(name)
+	entries := findEntriesByPrefix(key)
+	return collectMatches(entries[:sort.Search(len(entries), func(index int) bool { return entries[index].key != key })], key)
+}
+
 // FindTown returns the most relevant town of country that is called name in any language.
 func FindTown(name, country string) (Town, bool) {
-	matches := slices.DeleteFunc(SearchTowns(name), func(match TownMatch) bool {
-		return !match.IsExact || match.Town.Country != country
-	})
+	matches := slices.DeleteFunc(FindTownsByName(name), func(match TownMatch) bool { return match.Town.Country != country })
 	if len(matches) == 0 {
 		return Town{}, false
 	}
@@ -148,10 +152,9 @@ func collectMatches(entries []nameEntry, queryKey string) []TownMatch {
 		match := TownMatch{
 			Town:      entry.town,
 			Name:      entry.name,
-			IsExact:   entry.key == queryKey,
 			Relevance: math.Log10(float64(max(entry.town.Population, minPopulation))),
 		}
-		if match.IsExact {
+		if entry.key == queryKey {
 			match.Relevance += exactMatchBonus
 		}
 		if entry.name != entry.town.Name {

@@ -1,0 +1,164 @@
+package geocoding_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"vanfolk/server/api"
+	"vanfolk/server/internal/apitest"
+)
+
+func searchLabels(client *apitest.Client, text string, parameters ...string) []string {
+	return lo.Map(client.SearchLocations(text, parameters...), func(location api.Location, _ int) string { return location.Label })
+}
+
+func findBest(client *apitest.Client, text string, parameters ...string) api.Location {
+	return lo.FirstOrEmpty(client.SearchLocations(text, parameters...))
+}
+
+func createAddress(server *apitest.Server, name string, lat, lon float64) {
+	row := apitest.JSON{"import_key": uuid.NewString(), "name": name, "town": "", "country": "DE", "lat": lat, "lon": lon}
+	require.NoError(server.T, server.DB.Table("addresses").Create(row).Error)
+}
+
+func createEvent(server *apitest.Server, name, status string, endDate time.Time) {
+	require.NoError(server.T, server.DB.Table("events").Create(apitest.JSON{
+		"id": uuid.New(), "name": name, "status": status, "start_date": endDate, "end_date": endDate, "lat": 48, "lon": 8,
+		"kind": "meetup", "country": "DE", "venue": "Field", "keywords": "{}", "description": "", "created_at": endDate,
+	}).Error)
+}
+
+func TestSearchIgnoresCaseAndAccents(t *testing.T) {
+	server := apitest.StartServer(t)
+	createAddress(server, "Lange Straße", 48, 8)
+
+	for text, expected := range map[string]string{"lodz": "Łódź", "tromso": "Tromsø", "DUSSELDORF": "Düsseldorf", "lange strasse": "Lange Straße"} {
+		assert.Equal(t, expected, findBest(server.Guest, text).Label)
+	}
+}
+
+func TestSearchMatchesWildcardsAsText(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	names := []string{"Qx 100% quiet", "Qx_a", "Qx'a", `Qx\a`}
+	for _, name := range append([]string{"Qx 1000 quiet", "Qxza"}, names...) {
+		member.CreateApprovedPlace(apitest.JSON{"name": name})
+	}
+
+	for _, name := range names {
+		assert.Equal(t, []string{name}, searchLabels(member, name))
+	}
+}
+
+func TestSearchWithoutAWordFindsNothing(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	member.CreateApprovedPlace(nil)
+
+	for _, text := range []string{"%", "_", "'", `\`, ", ,", "🚐", "c"} {
+		assert.Empty(t, searchLabels(member, text), text)
+	}
+}
+
+func TestSearchPrefersResultsNearTheBiasPosition(t *testing.T) {
+	guest := apitest.StartServer(t).Guest
+
+	assert.Equal(t, new("NO"), findBest(guest, "bergen").Country)
+	assert.Equal(t, new("NL"), findBest(guest, "bergen", "lat=52.6", "lon=4.7").Country)
+}
+
+func TestSearchFiltersByCountryAndKind(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	member.CreateApprovedPlace(apitest.JSON{"name": "Sagres fort"})
+
+	assert.Equal(t, []string{"Sagres"}, searchLabels(member, "sagres", "kind=town"))
+	assert.Equal(t, []string{"Sagres fort"}, searchLabels(member, "sagres", "kind=place"))
+	assert.Empty(t, searchLabels(member, "sagres", "country=IS"))
+}
+
+func TestTownPrecedesThePlacesNamedAfterIt(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	member.CreateApprovedPlace(apitest.JSON{"name": "Sagres"})
+
+	assert.Equal(t, api.LocationKindTown, findBest(member, "sagres").Kind)
+}
+
+func TestSearchFindsOnlyPublicPlaces(t *testing.T) {
+	server := apitest.StartServer(t)
+	member := server.CreateMember()
+	approved := member.CreateApprovedPlace(nil)
+	member.CreatePlace(nil)
+	server.HideRow("places", member.CreateApprovedPlace(nil).ID)
+
+	assert.Equal(t, []api.Location{{
+		Kind: api.LocationKindPlace, RefID: &approved.ID, Label: approved.Name,
+		Area: new("Sagres"), Country: new("PT"), Lat: approved.Lat, Lon: approved.Lon,
+	}}, member.SearchLocations("clifftop"))
+}
+
+func TestSearchFindsOnlyApprovedEventsThatHaveNotEnded(t *testing.T) {
+	server := apitest.StartServer(t)
+	createEvent(server, "Vanfest upcoming", "approved", server.GetTime().AddDate(0, 1, 0))
+	createEvent(server, "Vanfest pending", "pending", server.GetTime().AddDate(0, 1, 0))
+	createEvent(server, "Vanfest past", "approved", server.GetTime().AddDate(0, -1, 0))
+
+	assert.Equal(t, []string{"Vanfest upcoming"}, searchLabels(server.Guest, "vanfest"))
+}
+
+func TestSearchFindsAnAddressAsPeopleWriteIt(t *testing.T) {
+	server := apitest.StartServer(t)
+	createAddress(server, "Leopoldstraße 52", 48.14, 11.58)
+	createAddress(server, "Leopoldstraße 5", 48.15, 11.58)
+	createAddress(server, "Leopoldstraße 5", 47.26, 11.39)
+
+	for _, text := range []string{
+		"Leopoldstraße 5, 80802 München, Deutschland", "leopoldstr. 5 munich", "5 Leopoldstrasse, Munich", "Leopoldstraße, 5, München",
+	} {
+		assert.InDelta(t, 48.15, findBest(server.Guest, text).Lat, 0, text)
+	}
+}
+
+func TestSearchFallsBackToALikelyTown(t *testing.T) {
+	guest := apitest.StartServer(t).Guest
+
+	for text, expected := range map[string]string{"amstredam": "Amsterdam", "Sagres, Portugal": "Sagres", "5 rue de Paris, Lille": "Lille"} {
+		assert.Equal(t, expected, findBest(guest, text).Label, text)
+	}
+}
+
+func TestSearchAcceptsPastedCoordinates(t *testing.T) {
+	locations := apitest.StartServer(t).Guest.SearchLocations("37,0077, -8,9449")
+
+	assert.Equal(t, []api.Location{{
+		Kind: api.LocationKindCoordinates, Label: "37.00770, -8.94490", Area: new("Sagres"), Country: new("PT"), Lat: 37.0077, Lon: -8.9449,
+	}}, locations)
+}
+
+func TestSearchAcceptsAnyBiasPosition(t *testing.T) {
+	guest := apitest.StartServer(t).Guest
+
+	for _, position := range []string{"lat=90&lon=0", "lat=0&lon=180", "lat=-90&lon=-180"} {
+		assert.Equal(t, "Sagres", findBest(guest, "sagres", position).Label, position)
+	}
+}
+
+func TestReverseGeocodingNamesTheNearestTown(t *testing.T) {
+	town := apitest.DecodeBody[api.Location](apitest.StartServer(t).Guest.Get("/geocode/reverse?lat=37.02&lon=-8.98"))
+
+	assert.Equal(t, "Sagres", town.Label)
+	assert.Equal(t, new("Faro"), town.Area)
+}
+
+func TestReverseGeocodingTakesTheCountryFromThePosition(t *testing.T) {
+	town := apitest.DecodeBody[api.Location](apitest.StartServer(t).Guest.Get("/geocode/reverse?lat=48.573&lon=7.795"))
+
+	assert.Equal(t, "Kehl", town.Label)
+	assert.Equal(t, new("FR"), town.Country)
+}
+
+func TestReverseGeocodingFindsNothingOnTheOpenSea(t *testing.T) {
+	apitest.StartServer(t).Guest.Get("/geocode/reverse?lat=50&lon=-20").RequireProblem(api.ProblemCodeNotFound)
+}
