@@ -36,7 +36,7 @@ async function findViolations(page: Page): Promise<string[]> {
     // A phone scrolls by touch and by screen-reader gestures, not by keyboard focus.
     .disableRules(["scrollable-region-focusable"])
     .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
+  return violations.flatMap(({ help, nodes }) =>
+    nodes.map(({ html }) => `${help}: ${html.replaceAll(/ class="[^"]*"/g, "")}`),
   );
 }

@@ -6,6 +6,8 @@ const IGNORED_MESSAGES = [
   /^Failed to load resource/,
   /^WebSocket connection to .* failed/,
   /GL Driver Message/,
+  // The tests turn this setting on.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
   // React Navigation and the sheet library still use these React Native props.
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
