@@ -1,6 +1,7 @@
 package demo
 
 import (
+	"context"
 	"math/rand/v2"
 	"time"
 
@@ -27,6 +28,8 @@ type dataset struct {
 	places              table[models.Place]
 	reviews             []models.Review
 	favourites          []models.Favourite
+	trips               []models.Trip
+	tripMutations       []models.TripMutation
 	listings            table[models.Listing]
 	conversations       []models.Conversation
 	conversationMembers []models.ConversationMember
@@ -35,7 +38,7 @@ type dataset struct {
 }
 
 // buildDataset panics on a mistake in the embedded files, which the package's tests detect.
-func buildDataset(now time.Time) *dataset {
+func buildDataset(ctx context.Context, now time.Time) (*dataset, error) {
 	data := &dataset{
 		now:        now.UTC().Truncate(time.Second),
 		random:     rand.New(rand.NewPCG(1, 1)), //nolint:gosec // A fixed seed makes the content repeatable.
@@ -50,14 +53,17 @@ func buildDataset(now time.Time) *dataset {
 	data.addFavourites()
 	data.addListings()
 	data.addConversations()
-	return data
+	if err := data.addTrips(ctx); err != nil {
+		return nil, err
+	}
+	return data, nil
 }
 
 // listContentRows returns a slice of rows for each table, in the order of the foreign keys.
 func (d *dataset) listContentRows() []any {
 	return []any{
 		d.posts.rows, d.answers.rows, d.events.rows, d.attendances,
-		d.places.rows, d.reviews, d.favourites, d.listings.rows,
+		d.places.rows, d.reviews, d.favourites, d.trips, d.tripMutations, d.listings.rows,
 		d.conversations, d.messages, d.conversationMembers, d.notifications,
 	}
 }

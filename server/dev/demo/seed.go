@@ -42,7 +42,10 @@ func Seed(ctx context.Context, db *gorm.DB, bucket *blob.Bucket, now time.Time) 
 		return nil
 	}
 
-	data := buildDataset(now)
+	data, err := buildDataset(ctx, now)
+	if err != nil {
+		return err
+	}
 	mediaRows, err := data.media.storeFiles(ctx, bucket, data.now)
 	if err != nil {
 		return err
