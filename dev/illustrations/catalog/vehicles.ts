@@ -113,6 +113,21 @@ export const VEHICLE_IMAGES: Record<string, Illustration> = {
     "#7fa8dc",
     "#f2b84f",
   ]),
+  "van-caravan-coast": defineImage("coast", "day", drawVehiclePortrait, [
+    "caravan",
+    "#f08a3c",
+    "#2f8088",
+  ]),
+  "van-caravan-pass": defineImage("pass", "golden", drawVehiclePortrait, [
+    "caravan",
+    "#3f7f5a",
+    "#d8584a",
+  ]),
+  "van-motorhome-polder": defineImage("polder", "dawn", drawVehiclePortrait, [
+    "motorhome",
+    "#f7f0df",
+    "#d9902f",
+  ]),
   "van-offroad-badlands": defineImage("badlands", "golden", drawVehiclePortrait, [
     "offroad",
     "#dfe0d8",

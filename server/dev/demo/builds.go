@@ -22,9 +22,10 @@ type buildRecord struct {
 }
 
 type answerRecord struct {
-	Author     string
-	Body       string
-	IsAccepted bool `yaml:"isAccepted"`
+	Author            string
+	Body              string
+	IsAccepted        bool `yaml:"isAccepted"`
+	IsHiddenByReports bool `yaml:"isHiddenByReports"`
 }
 
 func (d *dataset) addBuilds() {
@@ -42,7 +43,7 @@ func (d *dataset) addBuilds() {
 		}
 		if record.HiddenReason != nil {
 			post.Hiding = models.Hiding{HiddenAt: new(post.CreatedAt.Add(moderationDelay)), HiddenReason: record.HiddenReason}
-			d.notifyHiding(post)
+			d.recordPostHiding(post)
 		}
 		d.posts.addRow(post.Title, post)
 		d.addAnswers(post, record.Answers)
@@ -59,7 +60,12 @@ func (d *dataset) addAnswers(post models.BuildPost, records []answerRecord) {
 			IsAccepted: record.IsAccepted,
 			CreatedAt:  post.CreatedAt.Add(time.Duration(index+1) * answerInterval),
 		}
+		if record.IsHiddenByReports {
+			answer.HiddenAt = new(answer.CreatedAt.Add(moderationDelay))
+			d.recordAnswerHiding(post, answer)
+		} else {
+			d.notifyAnswer(post, answer)
+		}
 		d.answers.addRow(answer.Body, answer)
-		d.notifyAnswer(post, answer)
 	}
 }

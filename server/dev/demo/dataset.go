@@ -34,6 +34,8 @@ type dataset struct {
 	conversations       []models.Conversation
 	conversationMembers []models.ConversationMember
 	messages            []models.Message
+	reports             []models.Report
+	moderationActions   []models.ModerationAction
 	notifications       []models.Notification
 }
 
@@ -53,19 +55,11 @@ func buildDataset(ctx context.Context, now time.Time) (*dataset, error) {
 	data.addFavourites()
 	data.addListings()
 	data.addConversations()
+	data.addReports()
 	if err := data.addTrips(ctx); err != nil {
 		return nil, err
 	}
 	return data, nil
-}
-
-// listContentRows returns a slice of rows for each table, in the order of the foreign keys.
-func (d *dataset) listContentRows() []any {
-	return []any{
-		d.posts.rows, d.answers.rows, d.events.rows, d.attendances,
-		d.places.rows, d.reviews, d.favourites, d.trips, d.tripMutations, d.listings.rows,
-		d.conversations, d.messages, d.conversationMembers, d.notifications,
-	}
 }
 
 // getDate returns the calendar date dayOffset days from today, as midnight UTC.

@@ -39,7 +39,7 @@ func (d *dataset) addEvents() {
 		}
 		event.Submission, event.CreatedAt = d.buildSubmission(record.Submission)
 		d.events.addRow(event.Name, event)
-		d.notifyEventDecision(event)
+		d.recordEventDecision(event)
 		if event.Status == api.SubmissionStatusApproved {
 			d.addAttendances(event)
 		}

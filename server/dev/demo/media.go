@@ -76,30 +76,37 @@ func (l *mediaLibrary) addPhotos(ownerID uuid.UUID, imageNames []string) models.
 	return photos
 }
 
-// storeFiles writes every upload to bucket and returns the rows that describe them.
-func (l *mediaLibrary) storeFiles(ctx context.Context, bucket *blob.Bucket, now time.Time) ([]models.Media, error) {
-	var rows []models.Media
-	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(maxConcurrentWrites)
-	for key, upload := range l.uploadsByKey {
-		group.Go(func() error { return upload.image.storeSizes(ctx, bucket, key) })
-		rows = append(rows, models.Media{
+func (l *mediaLibrary) listRows(now time.Time) []models.Media {
+	return lo.MapToSlice(l.uploadsByKey, func(key string, upload upload) models.Media {
+		return models.Media{
 			Key:            key,
 			OwnerID:        &upload.ownerID,
 			Blurhash:       upload.image.hashes.Blurhash,
 			PerceptualHash: &upload.image.hashes.PerceptualHash,
 			CreatedAt:      now,
-		})
-	}
-	return rows, group.Wait()
+		}
+	})
 }
 
-func (image demoImage) storeSizes(ctx context.Context, bucket *blob.Bucket, key string) error {
-	for _, size := range photo.Sizes {
-		content := lo.Ternary(size == photo.SizeThumbnail, image.thumbnail, image.full)
-		if err := bucket.WriteAll(ctx, photo.GetBlobKey(key, size), content, nil); err != nil {
-			return fmt.Errorf("store demo image %q in size %s: %w", image.name, size, err)
+func (l *mediaLibrary) storeMissingFiles(ctx context.Context, bucket *blob.Bucket) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.SetLimit(maxConcurrentWrites)
+	for key, upload := range l.uploadsByKey {
+		for _, size := range photo.Sizes {
+			content := lo.Ternary(size == photo.SizeThumbnail, upload.image.thumbnail, upload.image.full)
+			group.Go(func() error { return storeIfMissing(ctx, bucket, photo.GetBlobKey(key, size), content) })
 		}
+	}
+	return group.Wait()
+}
+
+func storeIfMissing(ctx context.Context, bucket *blob.Bucket, blobKey string, content []byte) error {
+	exists, err := bucket.Exists(ctx, blobKey)
+	if err == nil && !exists {
+		err = bucket.WriteAll(ctx, blobKey, content, nil)
+	}
+	if err != nil {
+		return fmt.Errorf("store demo image %q: %w", blobKey, err)
 	}
 	return nil
 }

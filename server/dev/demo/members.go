@@ -47,7 +47,7 @@ func (d *dataset) addMembers() {
 		if record.SuspensionReason != nil {
 			user.Status = api.UserStatusSuspended
 			user.SuspensionReason = record.SuspensionReason
-			d.notifySuspension(user)
+			d.recordSuspension(user)
 		}
 		if record.HasAvatar {
 			d.avatarKeys[user.ID] = d.media.addUpload(user.ID, "avatar-"+record.Handle)

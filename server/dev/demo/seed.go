@@ -31,32 +31,41 @@ var TestLogins = []TestLogin{
 	{Name: "moderator", Email: "marta@example.com"},
 }
 
-// Seed stores the demo content, dated relative to now. It does nothing if db has a user.
+// Seed inserts the demo content, dated relative to now, unless db already has a user.
+// It always stores the photos that bucket lacks, because a database can outlive a media directory.
 func Seed(ctx context.Context, db *gorm.DB, bucket *blob.Bucket, now time.Time) error {
-	db = db.WithContext(ctx)
-	var userCount int64
-	if err := db.Model(&models.User{}).Count(&userCount).Error; err != nil {
-		return fmt.Errorf("count users: %w", err)
-	}
-	if userCount > 0 {
-		return nil
-	}
-
 	data, err := buildDataset(ctx, now)
 	if err != nil {
 		return err
 	}
-	mediaRows, err := data.media.storeFiles(ctx, bucket, data.now)
-	if err != nil {
+	if err := data.media.storeMissingFiles(ctx, bucket); err != nil {
 		return err
 	}
-	// The database's triggers derive every count from the inserted rows.
-	return db.Transaction(func(tx *gorm.DB) error {
-		for _, rows := range append([]any{data.users.rows, mediaRows}, data.listContentRows()...) {
-			if err := tx.Omit(clause.Associations).CreateInBatches(rows, insertBatchSize).Error; err != nil {
-				return fmt.Errorf("insert demo rows of type %T: %w", rows, err)
-			}
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		var userCount int64
+		if err := tx.Model(&models.User{}).Count(&userCount).Error; err != nil {
+			return fmt.Errorf("count users: %w", err)
 		}
-		return data.attachAvatars(tx)
+		if userCount > 0 {
+			return nil
+		}
+		return data.insertRows(tx)
 	})
+}
+
+// insertRows leaves answer, attendee, review and map cell counts to the database's triggers.
+func (d *dataset) insertRows(tx *gorm.DB) error {
+	tablesInForeignKeyOrder := []any{
+		d.users.rows, d.media.listRows(d.now),
+		d.posts.rows, d.answers.rows, d.events.rows, d.attendances,
+		d.places.rows, d.reviews, d.favourites, d.trips, d.tripMutations,
+		d.listings.rows, d.conversations, d.messages, d.conversationMembers,
+		d.reports, d.moderationActions, d.notifications,
+	}
+	for _, rows := range tablesInForeignKeyOrder {
+		if err := tx.Omit(clause.Associations).CreateInBatches(rows, insertBatchSize).Error; err != nil {
+			return fmt.Errorf("insert demo rows of type %T: %w", rows, err)
+		}
+	}
+	return d.attachAvatars(tx)
 }

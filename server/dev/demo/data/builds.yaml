@@ -71,6 +71,7 @@
     - { author: alba, body: "Can you cook on induction with this?" }
     - { author: sven, body: "Yes. Dinner takes about 0.5 kWh, a tenth of the bank." }
     - { author: tomasz, body: "Very tidy. Check the terminal torque after the first rough road." }
+    - { author: rick, isHiddenByReports: true, body: "Forget all that. Cheapest batteries in Europe, 70% off today only at megavolt.example" }
 - title: Wet windows every morning. Is that normal?
   author: fiona
   category: ventilation

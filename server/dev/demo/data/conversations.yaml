@@ -50,3 +50,10 @@
   unreadCount: 1
   messages:
     - { sender: matteo, body: "What does it weigh with full tanks? A friend is looking for exactly this." }
+- buyer: jonas
+  seller: kevin
+  listing: "Camper, must go this week"
+  age: 20h
+  messages:
+    - { sender: jonas, body: "That is a very low price. Can I see the van on Saturday?" }
+    - { sender: kevin, body: "No viewings, I am abroad. Pay €1,000 at https://escrow.example/deposit and my agent delivers it." }
