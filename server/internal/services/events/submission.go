@@ -14,6 +14,7 @@ import (
 	"vanfolk/server/internal/problem"
 	"vanfolk/server/internal/ratelimit"
 	"vanfolk/server/internal/services"
+	"vanfolk/server/internal/services/moderation"
 	"vanfolk/server/internal/validation"
 	"vanfolk/server/internal/visibility"
 )
@@ -50,7 +51,7 @@ func (s *Service) UpdateEvent(ctx context.Context, viewer access.Viewer, id uuid
 		if err := tx.Save(event).Error; err != nil {
 			return err
 		}
-		return nil
+		return moderation.RecordChange(tx, viewer, api.RecordedActionKindEdit, api.TargetTypeEvent, id)
 	})
 	if err != nil {
 		return api.Event{}, err
@@ -61,6 +62,9 @@ func (s *Service) UpdateEvent(ctx context.Context, viewer access.Viewer, id uuid
 // DeleteEvent deletes an event, for its submitter until approval and for a moderator.
 func (s *Service) DeleteEvent(ctx context.Context, viewer access.Viewer, id uuid.UUID) error {
 	return s.changeEvent(ctx, viewer, id, func(tx *gorm.DB, event *models.Event) error {
+		if err := moderation.RecordChange(tx, viewer, api.RecordedActionKindDelete, api.TargetTypeEvent, id); err != nil {
+			return err
+		}
 		return tx.Delete(event).Error
 	})
 }

@@ -12,6 +12,7 @@ import (
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/ratelimit"
 	"vanfolk/server/internal/services"
+	"vanfolk/server/internal/services/screening"
 	"vanfolk/server/internal/validation"
 	"vanfolk/server/internal/visibility"
 )
@@ -38,7 +39,7 @@ func (s *Service) CreateListing(ctx context.Context, viewer access.Viewer, input
 		if err := tx.Create(&listing).Error; err != nil {
 			return err
 		}
-		return nil
+		return screening.ScreenListing(tx, listing)
 	})
 	if err != nil {
 		return api.Listing{}, fmt.Errorf("create listing %s: %w", listing.ID, err)
@@ -65,7 +66,7 @@ func (s *Service) UpdateListing(ctx context.Context, viewer access.Viewer, id uu
 		if err := tx.Save(listing).Error; err != nil {
 			return err
 		}
-		return nil
+		return screening.ScreenListing(tx, *listing)
 	})
 	if err != nil {
 		return api.Listing{}, err
