@@ -25,7 +25,12 @@ type Sink struct {
 
 // StartSink listens on a free loopback port.
 func StartSink() (*Sink, error) {
-	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	return StartSinkAt("127.0.0.1:0")
+}
+
+// StartSinkAt listens on address, so that a test can restart a sink on the same port.
+func StartSinkAt(address string) (*Sink, error) {
+	listener, err := net.Listen("tcp", address)
 	if err != nil {
 		return nil, fmt.Errorf("start SMTP sink: %w", err)
 	}

@@ -12,6 +12,7 @@ import (
 	"vanfolk/server/internal/access"
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/pagination"
+	"vanfolk/server/internal/services/messages"
 )
 
 var inboxOrder = pagination.Order[models.Notification]{
@@ -37,7 +38,8 @@ func (s *Service) GetUnreadCounts(ctx context.Context, viewer access.Viewer) (ap
 	if err := s.queryInbox(ctx, viewer).Where("NOT is_read").Count(&count).Error; err != nil {
 		return api.UnreadCounts{}, fmt.Errorf("count unread notifications of user %s: %w", viewer.ID, err)
 	}
-	return api.UnreadCounts{NotificationCount: int(count)}, nil
+	messageCount, err := messages.CountUnreadMessages(ctx, s.DB, viewer)
+	return api.UnreadCounts{MessageCount: messageCount, NotificationCount: int(count)}, err
 }
 
 // MarkRead marks the notifications created at or before until, so that one that the app has not

@@ -64,9 +64,11 @@ func (b Builder) BuildErrorPage(status int) webpage.Page {
 }
 
 func (b Builder) buildLegalPage(page webpage.Page) webpage.Page {
+	placeholders := strings.NewReplacer("{contactEmail}", b.Config.ContactEmail)
 	page.IsIndexable = true
+	page.Paragraphs = lo.Map(page.Paragraphs, func(text string, _ int) string { return placeholders.Replace(text) })
 	page.Sections = lo.Map(page.Sections, func(section webpage.Section, _ int) webpage.Section {
-		section.Text = strings.ReplaceAll(section.Text, "{contactEmail}", b.Config.ContactEmail)
+		section.Text = placeholders.Replace(section.Text)
 		return section
 	})
 	return b.addFooter(page)

@@ -1,0 +1,63 @@
+package media_test
+
+import (
+	"bytes"
+	"image/jpeg"
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"vanfolk/server/api"
+	"vanfolk/server/internal/apitest"
+	"vanfolk/server/internal/photo/phototest"
+)
+
+func padJPEG(byteCount int) []byte {
+	file := phototest.GenerateJPEG(1, 16, 12)
+	return append(file, make([]byte, byteCount-len(file))...)
+}
+
+func TestUploadIsServedUprightAndWithoutMetadataInEverySize(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	file := phototest.AddMetadata(phototest.GenerateJPEG(1, 1000, 500), 6)
+
+	upload := apitest.DecodeBody[api.Media](member.UploadFile("file", file))
+
+	for query, expectedHeight := range map[string]int{"": 1000, "?size=card": 840, "?size=thumbnail": 400} {
+		served := member.Get("/media/" + upload.Key + query).RequireStatus(http.StatusOK).Body
+		config, err := jpeg.DecodeConfig(bytes.NewReader(served))
+		require.NoError(t, err)
+		assert.Equal(t, expectedHeight, config.Height)
+		assert.NotRegexp(t, "Exif|GPSLatitude", string(served))
+	}
+}
+
+func TestUploadLimitIsFiveMegabytes(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	member.UploadFile("file", padJPEG(5<<20)).RequireStatus(http.StatusCreated)
+	member.UploadFile("file", padJPEG(5<<20+1)).RequireProblem(api.ProblemCodePhotoTooLarge)
+}
+
+func TestUploadRefusesAFileThatIsNoImage(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	member.UploadFile("file", []byte("%PDF-1.7")).RequireProblem(api.ProblemCodePhotoUnsupported)
+}
+
+func TestUploadNamesTheMissingPart(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	member.UploadFile("photo", []byte("content")).RequireFieldError("file", api.FieldErrorCodeRequired)
+}
+
+func TestUploadRefusesATruncatedForm(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	header := http.Header{"Content-Type": {"multipart/form-data; boundary=b"}}
+
+	for _, body := range []string{"text", "--b\r\nContent-Disposition: form-data; name=\"file\"\r\n\r\ncontent"} {
+		member.SendBytes(http.MethodPost, "/media", header, []byte(body)).RequireProblem(api.ProblemCodeMalformedRequest)
+	}
+}

@@ -1,0 +1,103 @@
+package moderation_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"vanfolk/server/api"
+	"vanfolk/server/internal/apitest"
+)
+
+func TestPendingQueuesCarryTheContentAndAllCounts(t *testing.T) {
+	f := startFixture(t)
+	f.markSubmissionsPending()
+	f.addReports("post", 2)
+
+	events, places := f.moderator.GetModerationQueue("events"), f.moderator.GetModerationQueue("places")
+
+	assert.Equal(t, api.ModerationCounts{EventCount: 1, PlaceCount: 1, ReportedItemCount: 1}, events.Counts)
+	assert.Equal(t, "Fairground", events.Items[0].Event.Venue)
+	assert.Equal(t, api.PlaceTypeSleep, places.Items[0].Place.Type)
+}
+
+func TestReportsAreGroupedByItemOldestFirstAcrossPages(t *testing.T) {
+	f := startFixture(t)
+	f.addReports("answer", 1)
+	f.addReports("listing", 1)
+	f.addReports("answer", 1)
+
+	first := f.moderator.GetModerationQueue("reports?limit=1")
+	second := f.moderator.GetModerationQueue("reports?limit=1&cursor=" + *first.NextCursor)
+
+	assert.Equal(t, new(f.ids["post"]), first.Items[0].ParentID)
+	assert.Len(t, first.Items[0].Reports, 2)
+	assert.Equal(t, f.ids["listing"], second.Items[0].TargetID)
+	assert.Nil(t, second.NextCursor)
+}
+
+func TestAuthorHistoryCountsOnlyModeratorsDecisions(t *testing.T) {
+	f := startFixture(t)
+	f.markSubmissionsPending()
+	f.addReports("post", 3)
+	for action, targetType := range map[api.ModerationActionKind]api.TargetType{
+		"approve": "event", "reject": "place", "hide": "answer", "suspend": "user",
+	} {
+		f.applyAction(action, targetType)
+	}
+
+	author := *f.moderator.GetModerationQueue("reports").Items[0].Author
+
+	assert.Equal(t, api.AuthorHistory{
+		User: api.UserSummary{ID: f.owner.ID, DisplayName: title}, Status: "suspended", CreatedAt: f.owner.GetAccount().CreatedAt,
+		ApprovedCount: 1, RejectedCount: 1, HiddenCount: 1, SuspensionCount: 1,
+	}, author)
+}
+
+func TestPlaceWithoutASubmitterIsQueuedWithoutAnAuthor(t *testing.T) {
+	f := startFixture(t)
+	f.UpdateRow("places", f.ids["place"], apitest.JSON{"submitter_id": nil})
+
+	f.addReports("place", 3)
+
+	assert.Nil(t, f.moderator.GetModerationQueue("reports").Items[0].Author)
+}
+
+func TestDeletedItemLeavesTheQueue(t *testing.T) {
+	f := startFixture(t)
+	f.addReports("answer", 1)
+
+	f.owner.Delete("/builds/" + f.ids["post"].String()).RequireStatus(http.StatusNoContent)
+
+	assert.Zero(t, f.moderator.GetModerationQueue("reports").Counts.ReportedItemCount)
+}
+
+func TestOnlyTheHidingInForceIsReversible(t *testing.T) {
+	f := startFixture(t)
+	f.applyAction("hide", "post")
+	f.applyAction("restore", "post")
+	f.applyAction("suspend", "user")
+	f.applyAction("unsuspend", "user")
+
+	expected := f.applyAction("hide", "post")
+
+	reversible := lo.Filter(f.listActions(), func(action api.ModerationAction, _ int) bool { return action.IsReversible })
+	require.Equal(t, []api.ModerationAction{expected}, reversible)
+	assert.Equal(t, f.moderator.ID, expected.Moderator.ID)
+}
+
+func TestModeratorsEditAndDeletionAreRecorded(t *testing.T) {
+	f := startFixture(t)
+	f.markSubmissionsPending()
+	path := "/events/" + f.ids["event"].String()
+
+	f.owner.Patch(path, apitest.JSON{"venue": "Field"}).RequireStatus(http.StatusOK)
+	f.moderator.Patch(path, apitest.JSON{"venue": "Hall"}).RequireStatus(http.StatusOK)
+	f.moderator.Delete(path).RequireStatus(http.StatusNoContent)
+
+	kinds := lo.Map(f.listActions(), func(action api.ModerationAction, _ int) api.RecordedActionKind { return action.Action })
+	assert.Equal(t, []api.RecordedActionKind{"delete", "edit"}, kinds)
+}
