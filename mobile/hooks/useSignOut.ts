@@ -7,13 +7,13 @@ import { useAccountScope } from "./useAccountScope";
 import { useConfirm } from "./useOverlays";
 
 /** Returns a function that asks first, and names the changes that would be lost. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(): () => void {
   const { t } = useTranslation("auth");
   const { signOutHandlers, eraseAccountData } = useAppStores();
   const scope = useAccountScope();
   const confirm = useConfirm();
 
-  return async () => {
+  async function confirmSignOut(): Promise<void> {
     const count = [...signOutHandlers].reduce(
       (sum, handler) => sum + (handler.countUnsyncedChanges?.() ?? 0),
       0,
@@ -28,5 +28,7 @@ export function useSignOut(): () => Promise<void> {
     // Offline, the token cannot be revoked, but the device forgets it either way.
     revokeSession(scope.api).catch(() => {});
     await eraseAccountData(scope);
-  };
+  }
+
+  return () => void confirmSignOut();
 }

@@ -10,14 +10,15 @@ import type { AppServices } from "@/lib/services";
 
 const Stack = createNativeStackNavigator();
 
-/** Renders `element` as the only screen under the app's providers, without loading the others. */
+/** Renders `element` above an empty screen under the app's providers, without the other screens. */
 export function renderScreen(element: ReactElement, services: AppServices) {
   return renderAsync(
     <AppProviders services={services}>
-      <NavigationContainer>
+      <NavigationContainer initialState={{ routes: [{ name: "Previous" }, { name: "Subject" }] }}>
         <AccountProviders>
           <OverlayProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Previous">{() => null}</Stack.Screen>
               <Stack.Screen name="Subject">{() => element}</Stack.Screen>
             </Stack.Navigator>
           </OverlayProvider>

@@ -26,7 +26,7 @@ export function ProfileSetupScreen(): ReactElement {
     defaultValues: { displayName: "", country: null, vanType: null },
   });
   // An account without a profile can do nothing, so going back means signing out.
-  usePreventRemove(true, () => void signOut());
+  usePreventRemove(true, signOut);
 
   return (
     <Screen>

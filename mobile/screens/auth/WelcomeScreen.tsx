@@ -19,6 +19,8 @@ import { SignInChoices } from "./SignInChoices";
 // The illustration fades to the dark background, so this screen is dark in both themes.
 const { colors } = darkTheme;
 const FADE_COLORS = [`${colors.background}00`, colors.background] as const;
+/** A short screen crops some sky, so that the van stays in view. */
+const SCENE_POSITION = { top: "22%", left: "50%" };
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation("auth");
@@ -30,12 +32,17 @@ export function WelcomeScreen(): ReactElement {
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
       {isFocused && <StatusBar style="light" />}
       <View style={styles.illustration}>
-        <Image source={welcomeImage} alt="" contentPosition="top" style={StyleSheet.absoluteFill} />
+        <Image
+          source={welcomeImage}
+          accessibilityLabel=""
+          contentPosition={SCENE_POSITION}
+          style={StyleSheet.absoluteFill}
+        />
         <LinearGradient colors={FADE_COLORS} style={styles.fade} />
       </View>
       <View style={[styles.body, { paddingBottom: bottom + spacing.sm }]}>
         <View style={styles.brand}>
-          <Image source={markImage} alt="" style={styles.mark} />
+          <Image source={markImage} accessibilityLabel="" style={styles.mark} />
           <Text role="heading" variant="screenTitle" style={styles.name}>
             Vanfolk
           </Text>

@@ -1,6 +1,11 @@
-import { View } from "react-native";
-
 import type { AreaRoutes } from "@/navigation/types";
+
+import { BlockedMembersScreen } from "./BlockedMembersScreen";
+import { CreditsScreen } from "./CreditsScreen";
+import { MemberProfileScreen } from "./MemberProfileScreen";
+import { OwnProfileScreen } from "./OwnProfileScreen";
+import { ProfileEditorScreen } from "./ProfileEditorScreen";
+import { SettingsScreen } from "./SettingsScreen";
 
 export type ProfileParams = {
   MemberProfile: { id: string };
@@ -11,6 +16,12 @@ export type ProfileParams = {
   Credits: undefined;
 };
 
-export const ProfileTab = View;
+export const ProfileTab = OwnProfileScreen;
 
-export const profileRoutes: AreaRoutes = {};
+export const profileRoutes: AreaRoutes = {
+  MemberProfile: { component: MemberProfileScreen, path: "members/:id" },
+  ProfileEditor: { component: ProfileEditorScreen, options: { animation: "slide_from_bottom" } },
+  Settings: { component: SettingsScreen, path: "settings" },
+  BlockedMembers: { component: BlockedMembersScreen },
+  Credits: { component: CreditsScreen },
+};

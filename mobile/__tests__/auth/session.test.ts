@@ -1,0 +1,101 @@
+import { createAppStores } from "@/state/appStores";
+
+import { createDevice } from "../support/createDevice";
+import { startStubServer } from "../support/stubServer";
+
+async function startSignedIn() {
+  const server = await startStubServer();
+  const account = server.accounts.addAccount();
+  const device = createDevice(server, account);
+  const stores = createAppStores(device);
+  const scope = stores.getAccountScope();
+  const requestAccount = () => scope.api.GET("/me").catch(() => {});
+  const getState = () => stores.session.state$.peek();
+  return { server, account, device, stores, scope, requestAccount, getState };
+}
+
+test("a 401 ends the session and deletes the token", async () => {
+  const { server, device, requestAccount, getState } = await startSignedIn();
+  server.failNext("GET /me", 401);
+
+  await requestAccount();
+
+  expect(getState().account).toBeNull();
+  expect(device.tokenStore.getToken()).toBeNull();
+});
+
+test("a 401 keeps the account's storage for its next sign-in", async () => {
+  const { server, account, stores, scope, requestAccount } = await startSignedIn();
+  scope.storage.set("queue", "unsent");
+  server.failNext("GET /me", 401);
+  await requestAccount();
+
+  stores.session.startSession(server.accounts.createSession(account));
+
+  expect(stores.getAccountScope().storage.getString("queue")).toBe("unsent");
+});
+
+test("the next account sees neither the storage nor the cache of the previous one", async () => {
+  const { server, stores, scope } = await startSignedIn();
+  scope.storage.set("queue", "unsent");
+  stores.queryClient.setQueryData(["conversations"], ["private"]);
+  stores.session.endSession();
+
+  stores.session.startSession(server.accounts.createSession(server.accounts.addAccount()));
+
+  expect(stores.getAccountScope().storage.getAllKeys()).toEqual([]);
+  expect(stores.queryClient.getQueryData(["conversations"])).toBeUndefined();
+});
+
+test("a late 401 for an old token leaves the new session alone", async () => {
+  const { server, account, stores, requestAccount, getState } = await startSignedIn();
+  const newSession = server.accounts.createSession(account);
+  stores.session.endSession();
+  stores.session.startSession(newSession);
+  server.failNext("GET /me", 401);
+
+  await requestAccount();
+
+  expect(getState().token).toBe(newSession.token);
+});
+
+test.each(["unreachable", "captive_portal"] as const)(
+  "server mode %s keeps the session",
+  async (mode) => {
+    const { server, account, requestAccount, getState } = await startSignedIn();
+    server.mode = mode;
+
+    await requestAccount();
+
+    expect(getState().account).toEqual(account);
+  },
+);
+
+test("a 403 for a suspension stores its reason", async () => {
+  const { server, requestAccount, getState } = await startSignedIn();
+  server.failNext("GET /me", 403, { code: "account_suspended", reason: "Spam" });
+
+  await requestAccount();
+
+  expect(getState().account).toMatchObject({ status: "suspended", suspensionReason: "Spam" });
+});
+
+test("a token that the keychain kept through an uninstall does not sign in", async () => {
+  const { device } = await startSignedIn();
+  device.openStorage("session").clearAll();
+
+  expect(createAppStores(device).getAccountScope().token).toBeNull();
+});
+
+test("eraseAccountData removes the account's storage, cache and files", async () => {
+  const { device, stores, scope } = await startSignedIn();
+  scope.storage.set("draft", "text");
+  stores.queryClient.setQueryData(["conversations"], ["private"]);
+  await device.files.writeText(`${scope.directory}/photos/1.jpg`, "photo");
+
+  await stores.eraseAccountData(scope);
+
+  expect(scope.storage.getAllKeys()).toEqual([]);
+  expect(scope.cacheStorage.getAllKeys()).toEqual([]);
+  expect(device.files.textByPath.size).toBe(0);
+});
