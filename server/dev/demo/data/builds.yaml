@@ -367,6 +367,6 @@
   author: lena
   category: other
   age: 140h
-  photos: [part-window]
+  photos: [other-aisle]
   body: I have three oak offcuts and a spare window left from the kitchen. Collection in Freiburg.
   hiddenReason: Items for sale belong in the Market. You are welcome to list them there.
