@@ -2,7 +2,6 @@
 package routes
 
 import (
-	"vanfolk/server/api"
 	"vanfolk/server/internal/services"
 	"vanfolk/server/internal/services/account"
 	"vanfolk/server/internal/services/auth"
@@ -24,8 +23,6 @@ import (
 // Handler implements the operations of the contract.
 // The generated server ignores a response that is returned together with an error.
 type Handler struct {
-	api.StrictServerInterface
-
 	dependencies  services.Dependencies
 	account       *account.Service
 	auth          *auth.Service
