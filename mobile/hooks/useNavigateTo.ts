@@ -2,13 +2,13 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
 import type { Position } from "@/lib/geo/position";
-import { buildDirectionsUrl, MAP_APP_NAMES, type MapApp } from "@/lib/trips/mapAppLinks";
+import { buildDirectionsUrl, MAP_APP_NAMES, MAP_APPS, type MapApp } from "@/lib/trips/mapAppLinks";
 
 import { MAP_APP_ICONS, useMapApps } from "./useMapApps";
 import { useActionSheet } from "./useOverlays";
 
-const NAVIGATION_APPS: MapApp[] =
-  Platform.OS === "android" ? ["google", "waze"] : ["apple", "google", "waze"];
+/** Apple's web page shows a route but gives no turn-by-turn guidance. */
+const NAVIGATION_APPS = MAP_APPS.filter((app) => app !== "apple" || Platform.OS !== "android");
 
 /** Returns a function that offers the map apps for driving from the device's position to a target. */
 export function useNavigateTo(): (destination: Position & { label: string }) => void {

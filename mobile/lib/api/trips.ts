@@ -30,8 +30,16 @@ export async function deleteTrip(api: ApiClient, id: string, version: number): P
 export function computeRoute(
   api: ApiClient,
   stops: Position[],
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<Schemas["Route"]> {
   const body = { stops: stops.map(({ lat, lon }) => ({ lat, lon })) };
   return readData(api.POST("/route", { body, signal }));
+}
+
+export async function listUpcomingEvents(
+  api: ApiClient,
+  limit: number,
+  signal: AbortSignal,
+): Promise<Schemas["EventSummary"][]> {
+  return (await readData(api.GET("/events", { params: { query: { limit } }, signal }))).items;
 }

@@ -1,5 +1,7 @@
 import XMLBuilder from "fast-xml-builder";
 
+import { toFileBaseName } from "@/lib/format/fileName";
+
 import type { Trip } from "./trip";
 
 export const GPX_MIME_TYPE = "application/gpx+xml";
@@ -9,7 +11,6 @@ const COORDINATE_DECIMALS = 7;
 const MAX_LONGITUDE = 179.9999999;
 /** Everything outside the `Char` production of XML 1.0. */
 const ILLEGAL_XML_CHARACTERS = /[^\t\n\r -\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
-const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%\p{Cc}]+/gu;
 
 /** Serialises a trip as GPX 1.1, with one `rtept` per stop. */
 export function serializeGpx({ name, stops }: Pick<Trip, "name" | "stops">): string {
@@ -33,8 +34,7 @@ export function serializeGpx({ name, stops }: Pick<Trip, "name" | "stops">): str
 
 /** Returns the trip's name plus ".gpx", without characters that a path or a file URL reserves. */
 export function getGpxFileName(tripName: string): string {
-  const baseName = tripName.replace(UNSAFE_FILE_NAME_CHARACTERS, "-");
-  return `${baseName.replace(/^[\s.-]+|[\s.-]+$/g, "") || "trip"}.gpx`;
+  return `${toFileBaseName(tripName, "trip")}.gpx`;
 }
 
 function removeIllegalCharacters(text: string): string {

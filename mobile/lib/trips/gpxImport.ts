@@ -27,10 +27,13 @@ export interface GpxPoint extends Position {
   name?: string;
 }
 
-export interface GpxTrip {
+export interface GpxTrip extends GpxImportReport {
   name: string;
   points: GpxPoint[];
-  /** Exceeds `points.length` if the points were reduced to the stop limit. */
+}
+
+export interface GpxImportReport {
+  /** Exceeds `MAX_STOP_COUNT` if the points were reduced. */
   sourcePointCount: number;
   /** The file is not UTF-8, and a name has lost letters as a result. */
   hasUndecodedText: boolean;

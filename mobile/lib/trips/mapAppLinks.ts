@@ -1,6 +1,8 @@
 import type { Position } from "@/lib/geo/position";
 
-export type MapApp = "apple" | "google" | "waze";
+export const MAP_APPS = ["apple", "google", "waze"] as const;
+
+export type MapApp = (typeof MAP_APPS)[number];
 
 export const MAP_APP_NAMES: Record<MapApp, string> = {
   apple: "Apple Maps",

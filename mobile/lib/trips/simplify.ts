@@ -1,5 +1,5 @@
-import { clampNumber } from "@/lib/geo/bounds";
-import { getLongitudeScale, type Position } from "@/lib/geo/position";
+import type { Position } from "@/lib/geo/position";
+import { projectOntoSegment } from "@/lib/geo/segment";
 
 /** A run of points between two kept points, with the one that deviates most from their chord. */
 interface Span {
@@ -42,25 +42,11 @@ function createSpans(points: Position[], startIndex: number, endIndex: number): 
   const splitIndex = Math.floor((startIndex + endIndex) / 2);
   const span = { startIndex, endIndex, splitIndex, squaredDeviation: 0 };
   points.slice(startIndex + 1, endIndex).forEach((point, offset) => {
-    const squaredDeviation = getSquaredDistanceToSegment(point, start, end);
+    const squaredDeviation = projectOntoSegment(point, start, end).squaredDegrees;
     if (squaredDeviation > span.squaredDeviation) {
       span.splitIndex = startIndex + 1 + offset;
       span.squaredDeviation = squaredDeviation;
     }
   });
   return [span];
-}
-
-function getSquaredDistanceToSegment(point: Position, start: Position, end: Position): number {
-  const scale = getLongitudeScale(point.lat);
-  const segmentX = (end.lon - start.lon) * scale;
-  const segmentY = end.lat - start.lat;
-  const pointX = (point.lon - start.lon) * scale;
-  const pointY = point.lat - start.lat;
-  const squaredLength = segmentX ** 2 + segmentY ** 2;
-  const fraction =
-    squaredLength === 0
-      ? 0
-      : clampNumber((pointX * segmentX + pointY * segmentY) / squaredLength, 0, 1);
-  return (pointX - fraction * segmentX) ** 2 + (pointY - fraction * segmentY) ** 2;
 }

@@ -1,6 +1,26 @@
+import type { Schemas } from "@/lib/api/types";
 import { getDistanceM, type Position } from "@/lib/geo/position";
 
 import type { Route, Stop } from "./trip";
+
+/** The line that a trip follows, with the index of the point at which each leg ends. */
+export interface TripPath {
+  geometry: Route["geometry"];
+  legs: { endIndex: number }[];
+}
+
+export function createPlaceStop({ id, name, lat, lon }: Schemas["PlaceSummary"]): Stop {
+  return { label: name, lat, lon, refType: "place", refId: id };
+}
+
+/** Returns list keys that survive a reorder, also for a round trip that repeats a stop. */
+export function getStopKeys(stops: Stop[]): string[] {
+  const positionKeys = stops.map((stop) => getRouteKey([stop]));
+  return positionKeys.map((key, index) => {
+    const occurrence = positionKeys.slice(0, index).filter((other) => other === key).length;
+    return `${key}#${occurrence}`;
+  });
+}
 
 /** Identifies the positions that a route was computed for. */
 export function getRouteKey(stops: Position[]): string {
@@ -29,7 +49,7 @@ export function toPositions(geometry: Route["geometry"]): Position[] {
 
 /** Returns the stop index for a place that lies `distanceAlongRouteM` along the route's line. */
 export function getInsertionIndex(
-  { geometry, legs }: Pick<Route, "geometry"> & { legs: { endIndex: number }[] },
+  { geometry, legs }: TripPath,
   distanceAlongRouteM: number,
 ): number {
   const positions = toPositions(geometry);

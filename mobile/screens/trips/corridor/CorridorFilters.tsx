@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { PlaceFilterSheet } from "@/components/map/PlaceFilterSheet";
+import { placeTypeIcons } from "@/components/map/placeIcons";
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { FilterButton } from "@/components/ui/FilterButton";
+import { spacing } from "@/constants/theme";
+import { useActionSheet } from "@/hooks/useOverlays";
+import { createThemedStyles } from "@/hooks/useTheme";
+import {
+  countSheetFilters,
+  EMPTY_PLACE_FILTERS,
+  type PlaceFilters,
+  toggleItem,
+} from "@/lib/places/filters";
+import { PLACE_TYPES } from "@/lib/places/types";
+
+export interface CorridorSearch {
+  filters: PlaceFilters;
+  radiusKm: number;
+}
+
+export interface CorridorSearchProps {
+  search: CorridorSearch;
+  onChange: (search: CorridorSearch) => void;
+}
+
+export const CORRIDOR_RADII_KM = [2, 5, 10, 25];
+
+export const DEFAULT_CORRIDOR_SEARCH: CorridorSearch = {
+  filters: { ...EMPTY_PLACE_FILTERS, types: ["sleep"] },
+  radiusKm: 10,
+};
+
+export function CorridorFilters({ search, onChange }: CorridorSearchProps): ReactElement {
+  const { t } = useTranslation(["trips", "places"]);
+  const styles = useStyles();
+  const showActionSheet = useActionSheet();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { filters } = search;
+  const setFilters = (nextFilters: PlaceFilters): void =>
+    onChange({ ...search, filters: nextFilters });
+
+  function chooseRadius(): void {
+    showActionSheet({
+      title: t("corridor.radiusTitle"),
+      actions: CORRIDOR_RADII_KM.map((radiusKm) => ({
+        label: t("corridor.radius", { radiusKm }),
+        icon: radiusKm === search.radiusKm ? "radio-button-on" : "radio-button-off",
+        onPress: () => onChange({ ...search, radiusKm }),
+      })),
+    });
+  }
+
+  return (
+    <View style={styles.band}>
+      <View style={styles.chips}>
+        <ChipRow>
+          <Chip
+            icon="chevron-down"
+            label={t("corridor.radius", { radiusKm: search.radiusKm })}
+            onPress={chooseRadius}
+          />
+          {PLACE_TYPES.map((type) => (
+            <Chip
+              key={type}
+              label={t(`places:types.${type}`)}
+              icon={placeTypeIcons[type]}
+              isSelected={filters.types.includes(type)}
+              onPress={() => setFilters({ ...filters, types: toggleItem(filters.types, type) })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <FilterButton activeCount={countSheetFilters(filters)} onPress={() => setIsSheetOpen(true)} />
+      <PlaceFilterSheet
+        isOpen={isSheetOpen}
+        filters={filters}
+        onApply={setFilters}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  band: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.gutter,
+    backgroundColor: colors.surface,
+  },
+  chips: { flex: 1 },
+}));

@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Notice } from "@/components/ui/Notice";
+import { RowSkeleton } from "@/components/ui/Skeletons";
+import { Text } from "@/components/ui/Text";
+import { spacing } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import type { useRouteCorridor } from "@/hooks/useRouteCorridor";
+import type { CorridorPlace } from "@/lib/places/routeCorridor";
+import type { Trip } from "@/lib/trips/trip";
+
+import { CorridorRow } from "./CorridorRow";
+
+const VIEWABILITY = { itemVisiblePercentThreshold: 60 };
+
+interface CorridorListProps {
+  ref: Ref<FlashListRef<CorridorPlace>>;
+  trip: Trip;
+  corridor: ReturnType<typeof useRouteCorridor>;
+  empty: ReactElement;
+  onAdd: (item: CorridorPlace) => void;
+  onFirstVisibleChange: (item: CorridorPlace | undefined) => void;
+}
+
+export function CorridorList({
+  ref,
+  trip,
+  corridor,
+  empty,
+  onAdd,
+  onFirstVisibleChange,
+}: CorridorListProps): ReactElement {
+  const { t } = useTranslation(["trips", "common"]);
+  const isOnline = useIsOnline();
+  const paddingBottom = useBottomInset() + spacing.gutter;
+  const { items, isLoading, isIncomplete, retry } = corridor;
+
+  const header = (
+    <View style={styles.header}>
+      {!trip.route && <Notice message={t("corridor.straightLine")} />}
+      {isIncomplete && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={t("corridor.incomplete")}
+          action={isOnline ? { label: t("common:actions.retry"), onPress: retry } : undefined}
+        />
+      )}
+      {items.length > 0 && (
+        <Text aria-live="polite" variant="label" color="textSecondary">
+          {t("corridor.count", { count: items.length })}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={ref}
+      data={items}
+      keyExtractor={({ place }) => place.id}
+      renderItem={({ item }) => (
+        <CorridorRow
+          item={item}
+          isStop={trip.stops.some(({ refId }) => refId === item.place.id)}
+          onAdd={onAdd}
+        />
+      )}
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={({ viewableItems }) =>
+        onFirstVisibleChange(viewableItems.at(0)?.item)
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={isLoading || isIncomplete ? null : empty}
+      ListFooterComponent={isLoading ? <RowSkeleton /> : null}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter },
+  header: { gap: spacing.gap, paddingTop: spacing.gap },
+});

@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PlaceRow } from "@/components/map/PlaceRow";
+import { IconButton } from "@/components/ui/IconButton";
+import { useFormat } from "@/hooks/useFormat";
+import type { CorridorPlace } from "@/lib/places/routeCorridor";
+
+interface CorridorRowProps {
+  item: CorridorPlace;
+  isStop: boolean;
+  onAdd: (item: CorridorPlace) => void;
+}
+
+export function CorridorRow({ item, isStop, onAdd }: CorridorRowProps): ReactElement {
+  const { t } = useTranslation("trips");
+  const navigation = useNavigation();
+  const { formatRouteDistance } = useFormat();
+  const { place } = item;
+
+  return (
+    <PlaceRow
+      place={place}
+      detail={t("corridor.detail", {
+        along: formatRouteDistance(item.distanceAlongRouteM),
+        offset: formatRouteDistance(item.distanceFromRouteM),
+      })}
+      trailing={
+        <IconButton
+          variant={isStop ? "plain" : "filled"}
+          icon={isStop ? "checkmark" : "add"}
+          label={t(isStop ? "corridor.isStop" : "corridor.add", { name: place.name })}
+          disabled={isStop}
+          onPress={() => onAdd(item)}
+        />
+      }
+      onPress={() => navigation.navigate("PlaceDetail", { id: place.id })}
+    />
+  );
+}

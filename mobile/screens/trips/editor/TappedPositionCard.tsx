@@ -1,0 +1,73 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { floatingShadow, spacing } from "@/constants/theme";
+import { useApi } from "@/hooks/useApi";
+import { describePosition } from "@/lib/api/geocoding";
+import { formatPosition, type Position } from "@/lib/geo/position";
+import type { Stop } from "@/lib/trips/trip";
+
+interface TappedPositionCardProps {
+  position: Position;
+  onAdd: (stop: Stop) => void;
+  /** Also called after `onAdd`. */
+  onClose: () => void;
+}
+
+/** Asks before a tap on the map becomes a stop, since a pan often ends in an unintended tap. */
+export function TappedPositionCard({
+  position,
+  onAdd,
+  onClose,
+}: TappedPositionCardProps): ReactElement {
+  const { t } = useTranslation(["trips", "common"]);
+  const api = useApi();
+  const { data: location } = useQuery({
+    queryKey: ["positionLabel", position],
+    queryFn: () => describePosition(api, position),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+  const label = location?.label ?? formatPosition(position);
+
+  function addStop(): void {
+    onAdd({ ...position, label, refType: "pin" });
+    onClose();
+  }
+
+  return (
+    <Card style={styles.card}>
+      <IconButton
+        icon="close"
+        color="textSecondary"
+        label={t("common:actions.cancel")}
+        onPress={onClose}
+      />
+      <Text variant="bodyStrong" numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      <Button size="small" label={t("editor.addHere")} onPress={addStop} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: "absolute",
+    left: spacing.gap,
+    right: spacing.gap,
+    bottom: spacing.gap,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    padding: spacing.xs,
+    ...floatingShadow,
+  },
+  label: { flex: 1 },
+});

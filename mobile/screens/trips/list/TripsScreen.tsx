@@ -1,0 +1,80 @@
+import type { ListRenderItemInfo } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PendingChanges } from "@/components/sync/PendingChanges";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { IconButton } from "@/components/ui/IconButton";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useAccount } from "@/hooks/useAccount";
+import { useIsSyncDelayed } from "@/hooks/useIsSyncDelayed";
+import { useMemberAction } from "@/hooks/useMemberAction";
+import { useSyncedList } from "@/hooks/useSyncedList";
+import type { Trip } from "@/lib/trips/trip";
+import type { ScreenProps } from "@/navigation/types";
+
+import { TripCard, TripCardSkeleton } from "./TripCard";
+import { useGpxImport } from "./useGpxImport";
+
+function renderTrip({ item }: ListRenderItemInfo<Trip>): ReactElement {
+  return <TripCard trip={item} />;
+}
+
+export function TripsScreen({ navigation }: ScreenProps<"Trips">): ReactElement {
+  const { t } = useTranslation("trips");
+  const account = useAccount();
+  const query = useSyncedList("trips");
+  const isSyncDelayed = useIsSyncDelayed();
+  const { importGpx, isImporting } = useGpxImport();
+  if (!account) return <GuestTripsScreen />;
+
+  const openNewTrip = (): void => navigation.navigate("TripEditor", {});
+  const importAction = { label: t("import.action"), isLoading: isImporting, onPress: importGpx };
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t("title")}
+        actions={<IconButton icon="mci:file-import-outline" {...importAction} />}
+      />
+      <PagedList
+        hasFloatingButton
+        query={query}
+        renderItem={renderTrip}
+        header={isSyncDelayed && <PendingChanges />}
+        skeleton={<TripCardSkeleton />}
+        empty={
+          <EmptyState
+            icon="mci:map-marker-path"
+            title={t("list.empty.title")}
+            message={t("list.empty.message")}
+            action={{ label: t("list.empty.action"), onPress: openNewTrip }}
+          />
+        }
+      />
+      {query.items.length > 0 && (
+        <FloatingButton icon="add" label={t("newTrip")} onPress={openNewTrip} />
+      )}
+    </Screen>
+  );
+}
+
+function GuestTripsScreen(): ReactElement {
+  const { t } = useTranslation("trips");
+  const requestSignIn = useMemberAction(() => {}, { isPrivate: true });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("title")} />
+      <EmptyState
+        icon="mci:map-marker-path"
+        title={t("list.guest.title")}
+        message={t("list.guest.message")}
+        action={{ label: t("list.guest.action"), onPress: requestSignIn }}
+      />
+    </Screen>
+  );
+}
