@@ -1,7 +1,11 @@
 import type { AreaRoutes } from "@/navigation/types";
 
+import { NotificationsScreen } from "./NotificationsScreen";
+
 export type NotificationsParams = {
   Notifications: undefined;
 };
 
-export const notificationsRoutes: AreaRoutes = {};
+export const notificationsRoutes: AreaRoutes = {
+  Notifications: { component: NotificationsScreen, path: "notifications" },
+};
