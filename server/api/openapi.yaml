@@ -13,6 +13,7 @@ info:
 
     A write needs a completed profile and an active account, unless it is marked `x-private-write`.
     `x-moderator-only` marks the operations that need the moderator role.
+    An operation fails with 503 after 10 seconds, unless it is marked `x-long-running`.
 
     The WebSocket at `/ws` takes the bearer header and carries `ClientFrame` and `ServerFrame`.
 security:
@@ -167,6 +168,7 @@ paths:
         default: { $ref: "#/components/responses/ProblemResponse" }
     delete:
       operationId: deleteAccount
+      x-long-running: true
       tags: [account]
       summary: Delete the caller's account and content.
       x-private-write: true
@@ -176,6 +178,7 @@ paths:
   /me/export:
     get:
       operationId: exportAccount
+      x-long-running: true
       tags: [account]
       summary: Export all data stored about the caller.
       responses:
@@ -284,6 +287,7 @@ paths:
   /media:
     post:
       operationId: uploadMedia
+      x-long-running: true
       tags: [media]
       summary: Upload a JPEG, PNG or WebP photo of at most 5 MB and 25 megapixels.
       requestBody:
@@ -305,6 +309,7 @@ paths:
   /media/{key}:
     get:
       operationId: getMedia
+      x-long-running: true
       tags: [media]
       summary: Download a photo.
       security: [{}, { session: [] }]
@@ -1036,6 +1041,7 @@ paths:
   /route:
     post:
       operationId: computeRoute
+      x-long-running: true
       tags: [trips]
       summary: Route through the stops with the caller's vehicle dimensions.
       description: >-
@@ -2586,6 +2592,7 @@ components:
         place: { $ref: "#/components/schemas/PlaceSummary" }
         author: { $ref: "#/components/schemas/AuthorHistory" }
         reports: { type: array, items: { $ref: "#/components/schemas/Report" } }
+        revision: { type: string, description: Changes with the content of a pending item. }
     ModerationCounts:
       type: object
       required: [eventCount, placeCount, reportedItemCount]
@@ -2615,6 +2622,10 @@ components:
           type: string
           format: uuid
           description: If given, the action applies only while this report is open.
+        revision:
+          type: string
+          maxLength: 64
+          description: If given, the action applies only while the item has this revision.
     RecordedActionKind:
       type: string
       enum: [approve, reject, hide, restore, dismiss, suspend, unsuspend, edit, delete]

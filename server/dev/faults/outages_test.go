@@ -125,3 +125,13 @@ func TestRequestsInProgressGet503WhenPostgresStops(t *testing.T) {
 
 	assert.Equal(t, []int{http.StatusServiceUnavailable}, lo.Uniq(failureStatuses))
 }
+
+func TestRequestGets503WhenAStatementHangs(t *testing.T) {
+	cluster := startCluster(t)
+	blocker := cluster.first.DB.Begin()
+	defer blocker.Rollback()
+
+	require.NoError(t, blocker.Exec("LOCK build_posts").Error)
+
+	cluster.first.Guest.Get("/builds").RequireProblem(api.ProblemCodeServiceUnavailable)
+}

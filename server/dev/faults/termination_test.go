@@ -134,7 +134,9 @@ func TestSIGTERMFinishesTheRequestInProgress(t *testing.T) {
 	postID := member.CreateBuild(nil).ID
 	blocker := cluster.first.DB.Begin()
 	require.NoError(t, blocker.Exec("LOCK answers").Error)
-	isAcknowledged := lo.Async(func() bool { return postAnswer(cluster.first.URL, member, api.AnswerInput{PostID: postID, Body: "Answer"}) })
+	isAcknowledged := lo.Async(func() bool {
+		return postAnswer(cluster.first.URL, member, api.AnswerInput{PostID: postID, Body: "Answer"})
+	})
 	waitUntil(t, func() bool { return cluster.first.DB.Exec("SELECT FROM pg_locks WHERE NOT granted").RowsAffected > 0 })
 
 	exitCode := lo.Async(func() int { return cluster.first.process.Stop(syscall.SIGTERM) })

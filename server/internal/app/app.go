@@ -57,7 +57,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 	config, logger := options.Config, options.Logger
 	mailSender, err := mail.NewSender(config.SMTPURL, config.MailFrom)
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("apply SMTP_URL and MAIL_FROM: %w", err)
 	}
 	redisClient, err := newRedisClient(config.RedisURL)
 	if err != nil {

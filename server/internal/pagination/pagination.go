@@ -2,6 +2,7 @@
 package pagination
 
 import (
+	"bytes"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
@@ -72,7 +73,8 @@ func (order Order[Row]) decodeCursor(cursor string) ([]any, error) {
 	var row Row
 	key := order.GetKey(&row)
 	encoded, err := base64.RawURLEncoding.DecodeString(cursor)
-	if err != nil || json.Unmarshal(encoded, &key) != nil || len(key) != len(order.Columns) {
+	hasNullCharacter := bytes.Contains(encoded, []byte(`\u0000`))
+	if err != nil || hasNullCharacter || json.Unmarshal(encoded, &key) != nil || len(key) != len(order.Columns) {
 		return nil, problem.NewFieldError("cursor", api.FieldErrorCodeInvalid, "cursor is not a nextCursor of this list")
 	}
 	return order.GetKey(&row), nil

@@ -2,10 +2,12 @@ package routes
 
 import (
 	"bytes"
+	"context"
 	"fmt"
 	"io"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -15,18 +17,34 @@ import (
 	"vanfolk/server/internal/validation"
 )
 
+// operationTimeout ends a request before the app's 15 s timeout if PostgreSQL stops answering.
+const operationTimeout = 10 * time.Second
+
 // enforceContract applies the security and the schemas that the contract declares for the route.
 // The generated server enforces neither.
 func (h *Handler) enforceContract(c *gin.Context) {
 	declared := getOperations()[routeKey{c.Request.Method, c.FullPath()}]
+	// The body arrives before the timeout starts, because it can be slow on a weak signal.
+	body, err := readJSONBody(c, declared)
+	if err != nil {
+		writeError(c, err)
+		return
+	}
+	if !declared.isLongRunning {
+		ctx, cancel := context.WithTimeout(c.Request.Context(), operationTimeout)
+		defer cancel()
+		c.Request = c.Request.WithContext(ctx)
+	}
 	viewer, err := h.authorizeRequest(c.Request, declared)
 	if err == nil {
-		c.Request = c.Request.WithContext(access.WithViewer(c.Request.Context(), viewer))
-		err = validateRequest(c, declared)
+		err = normalizeRequest(c, declared, body)
 	}
 	if err != nil {
 		writeError(c, err)
+		return
 	}
+	c.Request = c.Request.WithContext(access.WithViewer(c.Request.Context(), viewer))
+	c.Next()
 }
 
 func (h *Handler) authorizeRequest(request *http.Request, declared operation) (access.Viewer, error) {
@@ -55,29 +73,32 @@ func (h *Handler) authenticateRequest(request *http.Request) (access.Viewer, err
 	return h.sessions.AuthenticateToken(request.Context(), token)
 }
 
-// validateRequest replaces the query and the JSON body with their normalised forms.
-func validateRequest(c *gin.Context, declared operation) error {
-	request := c.Request
-	if request.ContentLength > declared.maxBodyBytes {
-		return &http.MaxBytesError{Limit: declared.maxBodyBytes}
+// readJSONBody limits the body of every operation, and reads it if the operation takes JSON.
+func readJSONBody(c *gin.Context, declared operation) ([]byte, error) {
+	if c.Request.ContentLength > declared.maxBodyBytes {
+		return nil, &http.MaxBytesError{Limit: declared.maxBodyBytes}
 	}
-	request.Body = http.MaxBytesReader(c.Writer, request.Body, declared.maxBodyBytes)
+	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, declared.maxBodyBytes)
+	if declared.bodySchema == nil {
+		return nil, nil
+	}
+	body, err := io.ReadAll(c.Request.Body)
+	if err != nil {
+		return nil, fmt.Errorf("read request body: %w", err)
+	}
+	return body, nil
+}
 
+// normalizeRequest validates the parameters and the JSON body and replaces them with their normalised forms.
+func normalizeRequest(c *gin.Context, declared operation, body []byte) error {
 	pathValues := make(map[string]string, len(c.Params))
 	for _, parameter := range c.Params {
 		pathValues[parameter.Key] = parameter.Value
 	}
-	if err := validation.NormalizeParameters(request, pathValues, declared.parameters); err != nil || declared.bodySchema == nil {
+	if err := validation.NormalizeParameters(c.Request, pathValues, declared.parameters); err != nil || declared.bodySchema == nil {
 		return err
 	}
-
-	body, err := io.ReadAll(request.Body)
-	if err != nil {
-		return fmt.Errorf("read request body: %w", err)
-	}
-	if body, err = validation.NormalizeJSON(declared.bodySchema, body); err != nil {
-		return err
-	}
-	request.Body = io.NopCloser(bytes.NewReader(body))
-	return nil
+	normalized, err := validation.NormalizeJSON(declared.bodySchema, body)
+	c.Request.Body = io.NopCloser(bytes.NewReader(normalized))
+	return err
 }

@@ -1,6 +1,7 @@
 package routes_test
 
 import (
+	"encoding/base64"
 	"net/http"
 	"strings"
 	"testing"
@@ -23,6 +24,15 @@ func TestInvalidParametersAreNamed(t *testing.T) {
 	guest.Get("/builds?q="+strings.Repeat("a", 101)).RequireFieldError("q", api.FieldErrorCodeTooLong)
 	guest.Get("/builds/42").RequireFieldError("id", api.FieldErrorCodeInvalid)
 	guest.Get("/places").RequireFieldError("bbox", api.FieldErrorCodeRequired)
+}
+
+func TestCursorWithANullCharacterIsRefused(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	cursor := base64.RawURLEncoding.EncodeToString([]byte(`["\u0000","` + member.ID.String() + `"]`))
+
+	response := member.Get("/places/" + member.CreateApprovedPlace(nil).ID.String() + "/reviews?cursor=" + cursor)
+
+	response.RequireFieldError("cursor", api.FieldErrorCodeInvalid)
 }
 
 func TestMalformedBodyIsRefused(t *testing.T) {

@@ -113,12 +113,11 @@ func (generator valueGenerator) generateRequest(path string, operation *openapi3
 
 func createGenerator(caller, other *apitest.Client) valueGenerator {
 	postID := caller.CreateBuild(nil).ID
-	place := caller.Post("/places", apitest.JSON{"name": "Harbour", "type": "park", "lat": 47.66, "lon": 9.17})
 	return valueGenerator{rand.New(rand.NewPCG(1, 2)), map[string]uuid.UUID{
 		"builds":        postID,
 		"answers":       caller.CreateAnswer(postID, "Answer").ID,
 		"events":        other.CreateApprovedEvent(nil).ID,
-		"places":        apitest.DecodeBody[api.Place](place).ID,
+		"places":        caller.CreatePlace(nil).ID,
 		"listings":      caller.CreateListing(nil).ID,
 		"conversations": caller.OpenConversation(other),
 		"users":         other.ID,

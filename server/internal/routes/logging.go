@@ -11,7 +11,7 @@ import (
 // logRequests logs the route pattern of each request. A URL can hold a code or a search term.
 func logRequests(logger *slog.Logger) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		start := time.Now()
+		ctx, start := c.Request.Context(), time.Now()
 		c.Next()
 
 		level := slog.LevelInfo
@@ -21,11 +21,11 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 			slog.Int("status", c.Writer.Status()),
 			slog.Int64("durationUs", time.Since(start).Microseconds()),
 		}
-		isClientConnected := c.Request.Context().Err() == nil
+		isClientConnected := ctx.Err() == nil
 		if err := c.Errors.Last(); err != nil && isClientConnected && c.Writer.Status() >= http.StatusInternalServerError {
 			level = slog.LevelError
 			attributes = append(attributes, slog.String("error", err.Error()))
 		}
-		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+		logger.LogAttrs(ctx, level, "request", attributes...)
 	}
 }

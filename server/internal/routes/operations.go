@@ -27,6 +27,7 @@ type operation struct {
 	requiresSession bool
 	isModeratorOnly bool
 	isPublicWrite   bool
+	isLongRunning   bool
 	parameters      openapi3.Parameters
 	// bodySchema is nil unless the operation takes JSON.
 	bodySchema   *openapi3.Schema
@@ -53,6 +54,7 @@ func parseOperation(method string, declared *openapi3.Operation) operation {
 		requiresSession: requiresSession,
 		isModeratorOnly: declared.Extensions["x-moderator-only"] == true,
 		isPublicWrite:   requiresSession && method != http.MethodGet && declared.Extensions["x-private-write"] != true,
+		isLongRunning:   declared.Extensions["x-long-running"] == true,
 		parameters:      declared.Parameters,
 		maxBodyBytes:    maxJSONBodyBytes,
 	}

@@ -55,6 +55,8 @@ func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
 	}
 }
 
+// setSecurityHeaders keeps responses out of HTTP caches, unless a handler sets its own Cache-Control.
 func setSecurityHeaders(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
 	c.Header("X-Content-Type-Options", "nosniff")
 }

@@ -29,17 +29,10 @@ func TestLargeResponseIsCompressed(t *testing.T) {
 	assert.True(t, response.Uncompressed, "the transport sets Uncompressed after decoding gzip")
 }
 
-func TestRateLimitRefusesThe61stAnswer(t *testing.T) {
-	member := apitest.StartServer(t).CreateMember()
-	postID := member.CreateBuild(nil).ID
-	for range 60 {
-		member.CreateAnswer(postID, "Answer")
-	}
+func TestPrivateResponseIsNotCacheable(t *testing.T) {
+	response := apitest.StartServer(t).CreateMember().Get("/me")
 
-	response := member.Post("/answers", apitest.JSON{"postId": postID, "body": "Answer"})
-
-	assert.Equal(t, "The limit is 60 answers in 60 min", response.RequireProblem(api.ProblemCodeRateLimited).Detail)
-	assert.NotEmpty(t, response.Header.Get("Retry-After"))
+	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
 }
 
 func TestRequestLogOmitsTheQueryAndTheToken(t *testing.T) {

@@ -43,7 +43,6 @@ func checkDailyLimit(tx *gorm.DB, viewer access.Viewer) error {
 }
 
 // findCountedCreationTimes lists, newest first, the listings that count towards the daily limit.
-// A hidden listing counts, so that having spam hidden makes no room for more.
 func findCountedCreationTimes(db *gorm.DB, viewer access.Viewer) ([]time.Time, error) {
 	var creationTimes []time.Time
 	err := db.Model(&models.Listing{}).

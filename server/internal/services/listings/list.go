@@ -35,7 +35,8 @@ func (s *Service) ListListings(ctx context.Context, viewer access.Viewer, params
 		query = query.Where("seller_id = ?", *params.SellerID)
 	}
 	if params.SellerID == nil || *params.SellerID != viewer.ID {
-		query = query.Where("status = 'active' AND hidden_at IS NULL")
+		query = query.Where("status = 'active' AND hidden_at IS NULL").
+			Where("available_to IS NULL OR available_to >= ?", s.DB.NowFunc())
 	}
 	if params.Kind != nil {
 		query = query.Where("kind = ?", *params.Kind)
