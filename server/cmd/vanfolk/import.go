@@ -8,6 +8,7 @@ import (
 	"os"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/schollz/progressbar/v3"
 	"github.com/spf13/cobra"
@@ -47,18 +48,26 @@ func importFile(command *cobra.Command, dataset imports.Dataset, path string) er
 		return err
 	}
 	return runWithDatabase(command.Context(), func(db *gorm.DB) error {
-		// A pipe has no size, for which the bar takes -1.
-		progress := progressbar.DefaultBytes(cmp.Or(info.Size(), -1), "Reading")
+		progress := newProgressBar(command.ErrOrStderr(), info.Size())
 		summary, err := dataset.Import(command.Context(), db, io.TeeReader(file, progress))
-		if !progress.IsFinished() {
-			_ = progress.Exit()
-		}
+		command.PrintErrln()
 		if err != nil {
 			return fmt.Errorf("nothing was imported from %s: %w", path, err)
 		}
 		_, err = fmt.Fprintln(command.OutOrStdout(), formatSummary(summary))
 		return err
 	})
+}
+
+func newProgressBar(output io.Writer, byteCount int64) *progressbar.ProgressBar {
+	// A pipe has no size, for which the bar takes -1.
+	return progressbar.NewOptions64(cmp.Or(byteCount, -1),
+		progressbar.OptionSetWriter(output),
+		progressbar.OptionSetDescription("Reading"),
+		progressbar.OptionShowBytes(true),
+		progressbar.OptionThrottle(200*time.Millisecond),
+		progressbar.OptionOnCompletion(func() { _, _ = fmt.Fprint(output, "\nSaving") }),
+	)
 }
 
 func formatSummary(summary imports.Summary) string {

@@ -29,8 +29,16 @@ type Town struct {
 	Country    string
 	Point      orb.Point
 	Population int
-	// AlternateNames are the town's names in other languages.
-	AlternateNames []string
+	// alternateNames is tab-separated, which saves a string header per name.
+	alternateNames string
+}
+
+// ListNames returns the town's own name, followed by its names in other languages.
+func (town *Town) ListNames() []string {
+	if town.alternateNames == "" {
+		return []string{town.Name}
+	}
+	return strings.Split(town.Name+"\t"+town.alternateNames, "\t")
 }
 
 // LoadTowns returns every town, ordered by latitude. The caller must not modify the result.
@@ -57,7 +65,7 @@ func mustParseTown(line string) Town {
 	}
 	town := Town{Name: fields[0], Region: fields[1], Country: fields[2], Point: orb.Point{lon, lat}, Population: population}
 	if len(fields) > 6 {
-		town.AlternateNames = strings.Split(fields[6], "\t")
+		town.alternateNames = fields[6]
 	}
 	return town
 }

@@ -20,7 +20,7 @@ func TestFindNearestTownReturnsTheTownWithItsAttributes(t *testing.T) {
 	assert.Equal(t, "Faro", town.Region)
 	assert.Equal(t, "PT", town.Country)
 	assert.Positive(t, town.Population)
-	assert.Contains(t, town.AlternateNames, "Сагреш")
+	assert.Contains(t, town.ListNames(), "Сагреш")
 }
 
 func TestFindNearestTownFindsNothingFarFromLand(t *testing.T) {

@@ -1,6 +1,8 @@
 package osm
 
 import (
+	"bytes"
+	"errors"
 	"fmt"
 	"regexp"
 	"strconv"
@@ -29,10 +31,26 @@ type Feature struct {
 }
 
 type rawFeature struct {
-	Type       string            `json:"type"`
-	ID         any               `json:"id"`
-	Geometry   *geojson.Geometry `json:"geometry"`
-	Properties map[string]any    `json:"properties"`
+	Type       string         `json:"type"`
+	ID         any            `json:"id"`
+	Geometry   *rawGeometry   `json:"geometry"`
+	Properties map[string]any `json:"properties"`
+}
+
+// rawGeometry refuses a null coordinate, which encoding/json would leave at 0.
+type rawGeometry struct {
+	decoded geojson.Geometry
+}
+
+// UnmarshalJSON implements json.Unmarshaler.
+func (g *rawGeometry) UnmarshalJSON(content []byte) error {
+	if bytes.Contains(content, []byte("null")) {
+		return errors.New("invalid geometry: it contains null")
+	}
+	if err := g.decoded.UnmarshalJSON(content); err != nil {
+		return fmt.Errorf("invalid geometry: %w", err)
+	}
+	return nil
 }
 
 func newFeature(object rawFeature) Feature {
@@ -42,7 +60,7 @@ func newFeature(object rawFeature) Feature {
 	}
 	feature := Feature{Tags: tags, ID: parseID(formatValue(object.ID), tags["@id"], tags["@type"]+"/"+tags["@id"])}
 	if object.Geometry != nil {
-		feature.Geometry = object.Geometry.Geometry()
+		feature.Geometry = object.Geometry.decoded.Geometry()
 	}
 	return feature
 }

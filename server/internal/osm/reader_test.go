@@ -55,6 +55,7 @@ func TestReadFeaturesNamesThePositionOfAnError(t *testing.T) {
 		"truncated array":   start,
 		"not a feature":     start + `{"type":"Point"}]}`,
 		"geometry":          start + strings.Replace(pointFeature, "[7,48]", `"7,48"`, 1) + ",\n" + pointFeature + "]}",
+		"null coordinate":   start + strings.Replace(pointFeature, "[7,", "[null,", 1) + "]}",
 		"Latin-1":           start + strings.Replace(pointFeature, "ü", "\xfc", 1) + "]}",
 	} {
 		_, err := readAll(document)

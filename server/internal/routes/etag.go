@@ -4,19 +4,43 @@ import (
 	"crypto/sha256"
 	"encoding/json"
 	"fmt"
+	"net/http"
 	"strings"
+
+	"github.com/samber/lo"
 )
 
-// computeETag hashes body. The tag is weak because compression changes the bytes that are sent.
-func computeETag(body any) (string, error) {
-	hash := sha256.New()
-	if err := json.NewEncoder(hash).Encode(body); err != nil {
-		return "", fmt.Errorf("hash %T: %w", body, err)
-	}
-	return fmt.Sprintf(`W/"%.12x"`, hash.Sum(nil)), nil
+// taggedResponse is a JSON body with its hash as the ETag, or 304 if the caller has that body.
+// It replaces the generated response types, which would encode the body a second time.
+type taggedResponse struct {
+	body        []byte
+	ifNoneMatch string
 }
 
-// matchesETag applies the weak comparison of RFC 9110 to the tags that ifNoneMatch lists.
-func matchesETag(ifNoneMatch *string, etag string) bool {
-	return ifNoneMatch != nil && strings.Contains(*ifNoneMatch, strings.TrimPrefix(etag, "W/"))
+func newTaggedResponse(value any, ifNoneMatch *string) (taggedResponse, error) {
+	body, err := json.Marshal(value)
+	return taggedResponse{body: body, ifNoneMatch: lo.FromPtr(ifNoneMatch)}, err
+}
+
+// VisitListPlacesResponse implements api.ListPlacesResponseObject.
+func (response taggedResponse) VisitListPlacesResponse(writer http.ResponseWriter) error {
+	return response.writeTo(writer)
+}
+
+// VisitListPlaceDetailsResponse implements api.ListPlaceDetailsResponseObject.
+func (response taggedResponse) VisitListPlaceDetailsResponse(writer http.ResponseWriter) error {
+	return response.writeTo(writer)
+}
+
+func (response taggedResponse) writeTo(writer http.ResponseWriter) error {
+	tag := fmt.Sprintf(`"%.12x"`, sha256.Sum256(response.body))
+	// The ETag is weak because compression changes the bytes that are sent.
+	writer.Header().Set("ETag", "W/"+tag)
+	if strings.Contains(response.ifNoneMatch, tag) {
+		writer.WriteHeader(http.StatusNotModified)
+		return nil
+	}
+	writer.Header().Set("Content-Type", "application/json")
+	_, err := writer.Write(response.body)
+	return err
 }

@@ -14,11 +14,7 @@ func (h *Handler) ListPlaces(ctx context.Context, request api.ListPlacesRequestO
 	if err != nil {
 		return nil, err
 	}
-	etag, err := computeETag(places)
-	if matchesETag(request.Params.IfNoneMatch, etag) {
-		return api.ListPlaces304Response{}, err
-	}
-	return api.ListPlaces200JSONResponse{Body: places, Headers: api.ListPlaces200ResponseHeaders{ETag: etag}}, err
+	return newTaggedResponse(places, request.Params.IfNoneMatch)
 }
 
 // ListPlaceDetails handles GET /places/details.
@@ -27,11 +23,7 @@ func (h *Handler) ListPlaceDetails(ctx context.Context, request api.ListPlaceDet
 	if err != nil {
 		return nil, err
 	}
-	etag, err := computeETag(places)
-	if matchesETag(request.Params.IfNoneMatch, etag) {
-		return api.ListPlaceDetails304Response{}, err
-	}
-	return api.ListPlaceDetails200JSONResponse{Body: places, Headers: api.ListPlaceDetails200ResponseHeaders{ETag: etag}}, err
+	return newTaggedResponse(places, request.Params.IfNoneMatch)
 }
 
 // ListPlaceClusters handles GET /places/clusters.

@@ -2,7 +2,6 @@ package geocoding_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -24,13 +23,6 @@ func findBest(client *apitest.Client, text string, parameters ...string) api.Loc
 func createAddress(server *apitest.Server, name string, lat, lon float64) {
 	row := apitest.JSON{"import_key": uuid.NewString(), "name": name, "town": "", "country": "DE", "lat": lat, "lon": lon}
 	require.NoError(server.T, server.DB.Table("addresses").Create(row).Error)
-}
-
-func createEvent(server *apitest.Server, name, status string, endDate time.Time) {
-	require.NoError(server.T, server.DB.Table("events").Create(apitest.JSON{
-		"id": uuid.New(), "name": name, "status": status, "start_date": endDate, "end_date": endDate, "lat": 48, "lon": 8,
-		"kind": "meetup", "country": "DE", "venue": "Field", "keywords": "{}", "description": "", "created_at": endDate,
-	}).Error)
 }
 
 func TestSearchIgnoresCaseAndAccents(t *testing.T) {
@@ -101,9 +93,11 @@ func TestSearchFindsOnlyPublicPlaces(t *testing.T) {
 
 func TestSearchFindsOnlyApprovedEventsThatHaveNotEnded(t *testing.T) {
 	server := apitest.StartServer(t)
-	createEvent(server, "Vanfest upcoming", "approved", server.GetTime().AddDate(0, 1, 0))
-	createEvent(server, "Vanfest pending", "pending", server.GetTime().AddDate(0, 1, 0))
-	createEvent(server, "Vanfest past", "approved", server.GetTime().AddDate(0, -1, 0))
+	member := server.CreateMember()
+	member.CreateApprovedEvent(apitest.JSON{"name": "Vanfest upcoming"})
+	member.SubmitEvent(apitest.JSON{"name": "Vanfest pending"})
+	past := member.CreateApprovedEvent(apitest.JSON{"name": "Vanfest past"})
+	server.UpdateRow("events", past.ID, apitest.JSON{"start_date": "2020-05-01", "end_date": "2020-05-02"})
 
 	assert.Equal(t, []string{"Vanfest upcoming"}, searchLabels(server.Guest, "vanfest"))
 }

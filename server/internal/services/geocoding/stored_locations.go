@@ -21,7 +21,7 @@ import (
 
 const (
 	townSearchRadiusM = 15_000
-	biasSearchRadiusM = 40_000
+	biasSearchRadiusM = 30_000
 	// sampleSize bounds the work for a common word: only this many matches of a scope are ranked.
 	sampleSize = 300
 )
@@ -95,8 +95,14 @@ func listScopes(query searchQuery, address parsedAddress) []searchScope {
 func (source source) buildSubquery(db *gorm.DB, query searchQuery, scope searchScope) *gorm.DB {
 	sample := source.selectRows(db).Clauses(pagination.LiteralLimit(sampleSize)).
 		Select("?::text AS kind, "+source.refIDSQL+" AS ref_id, name::text AS label, country, lat, lon", source.kind)
+	textColumn := "search_text"
+	if scope.bound != nil && source.kind == api.LocationKindPlace {
+		// A bound holds a few thousand places. Filtering them is faster than reading a common
+		// word's entries in the trigram index, which this expression keeps the planner from using.
+		textColumn = "search_text || ''"
+	}
 	for _, word := range scope.words {
-		sample = sample.Where("search_text LIKE build_search_pattern(?)", word)
+		sample = sample.Where(textColumn+" LIKE build_search_pattern(?)", word)
 	}
 	if query.country != "" {
 		sample = sample.Where("country = ?", query.country)

@@ -20,20 +20,12 @@ const latestReviewCount = 3
 // GetPlace returns a place with its latest reviews.
 func (s *Service) GetPlace(ctx context.Context, viewer access.Viewer, id uuid.UUID) (api.Place, error) {
 	db := s.DB.WithContext(ctx)
-	place, err := findPlace(db, viewer, id)
-	if err != nil {
-		return api.Place{}, err
+	var place models.Place
+	if err := db.Scopes(visibility.FilterByID(visibility.Places, viewer, id)).Take(&place).Error; err != nil {
+		return api.Place{}, fmt.Errorf("find place %s: %w", id, err)
 	}
 	details, err := loadDetails(db, viewer, []models.Place{place})
 	return lo.FirstOrEmpty(details), err
-}
-
-func findPlace(db *gorm.DB, viewer access.Viewer, id uuid.UUID) (models.Place, error) {
-	var place models.Place
-	if err := db.Scopes(visibility.FilterByID(visibility.Places, viewer, id)).Take(&place).Error; err != nil {
-		return place, fmt.Errorf("find place %s: %w", id, err)
-	}
-	return place, nil
 }
 
 // loadDetails converts places, and reads their latest reviews and the viewer's own in one statement.

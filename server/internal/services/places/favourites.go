@@ -43,7 +43,7 @@ func (s *Service) ListFavourites(ctx context.Context, viewer access.Viewer, requ
 // AddFavourite saves a place for the viewer. A repeated call changes nothing.
 func (s *Service) AddFavourite(ctx context.Context, viewer access.Viewer, placeID uuid.UUID) error {
 	db := s.DB.WithContext(ctx)
-	if _, err := findPlace(db, viewer, placeID); err != nil {
+	if err := visibility.CheckVisible(db, visibility.Places, viewer, placeID); err != nil {
 		return err
 	}
 	favourite := models.Favourite{UserID: viewer.ID, PlaceID: placeID}

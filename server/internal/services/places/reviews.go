@@ -33,7 +33,7 @@ func (s *Service) ListReviews(
 	ctx context.Context, viewer access.Viewer, placeID uuid.UUID, request pagination.Request,
 ) (api.ReviewPage, error) {
 	db := s.DB.WithContext(ctx)
-	if _, err := findPlace(db, viewer, placeID); err != nil {
+	if err := visibility.CheckVisible(db, visibility.Places, viewer, placeID); err != nil {
 		return api.ReviewPage{}, err
 	}
 	query := db.InnerJoins("Author").Where("place_id = ?", placeID).Scopes(visibility.FilterRows(visibility.Reviews, viewer))
@@ -50,7 +50,7 @@ func (s *Service) SaveReview(ctx context.Context, viewer access.Viewer, placeID 
 	if err := s.Limiter.CountRequest(ctx, ratelimit.Reviews, viewer.ID.String()); err != nil {
 		return api.Place{}, err
 	}
-	if _, err := findPlace(db, viewer, placeID); err != nil {
+	if err := visibility.CheckVisible(db, visibility.Places, viewer, placeID); err != nil {
 		return api.Place{}, err
 	}
 	err := db.Clauses(clause.OnConflict{

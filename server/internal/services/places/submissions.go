@@ -17,6 +17,7 @@ import (
 	"vanfolk/server/internal/ratelimit"
 	"vanfolk/server/internal/services"
 	"vanfolk/server/internal/services/media"
+	"vanfolk/server/internal/services/moderation"
 	"vanfolk/server/internal/validation"
 	"vanfolk/server/internal/visibility"
 )
@@ -51,7 +52,10 @@ func (s *Service) UpdatePlace(ctx context.Context, viewer access.Viewer, id uuid
 		}
 		viewer.ResubmitIfRejected(&place.Submission)
 		place.EditedAt = new(tx.NowFunc())
-		return tx.Save(place).Error
+		if err := tx.Save(place).Error; err != nil {
+			return err
+		}
+		return moderation.RecordChange(tx, viewer, api.RecordedActionKindEdit, api.TargetTypePlace, id)
 	})
 	if err != nil {
 		return api.Place{}, err
@@ -63,6 +67,9 @@ func (s *Service) UpdatePlace(ctx context.Context, viewer access.Viewer, id uuid
 // Its reviews and favourites are deleted by cascade.
 func (s *Service) DeletePlace(ctx context.Context, viewer access.Viewer, id uuid.UUID) error {
 	return s.changePlace(ctx, viewer, id, func(tx *gorm.DB, place *models.Place) error {
+		if err := moderation.RecordChange(tx, viewer, api.RecordedActionKindDelete, api.TargetTypePlace, id); err != nil {
+			return err
+		}
 		return tx.Delete(place).Error
 	})
 }
@@ -71,20 +78,8 @@ func (s *Service) DeletePlace(ctx context.Context, viewer access.Viewer, id uuid
 func (s *Service) changePlace(
 	ctx context.Context, viewer access.Viewer, id uuid.UUID, change func(*gorm.DB, *models.Place) error,
 ) error {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var place models.Place
-		if err := tx.Scopes(visibility.LockByID(visibility.Places, viewer, id)).Take(&place).Error; err != nil {
-			return err
-		}
-		if err := viewer.CheckCanChangeSubmission(place.Submission); err != nil {
-			return err
-		}
-		return change(tx, &place)
-	})
-	if err != nil {
-		return fmt.Errorf("change place %s: %w", id, err)
-	}
-	return nil
+	checkAccess := func(place *models.Place) error { return viewer.CheckCanChangeSubmission(place.Submission) }
+	return services.ChangeRow(s.DB.WithContext(ctx), visibility.Places, viewer, id, checkAccess, change)
 }
 
 func applyInput(tx *gorm.DB, viewer access.Viewer, place *models.Place, input api.PlaceInput) (err error) {
