@@ -1,0 +1,66 @@
+import { readFile } from "node:fs/promises";
+
+import { getTrip } from "@/lib/api/trips";
+
+import { expect, test } from "./support/fixtures";
+import { createMember } from "./support/members";
+import { addStopBySearch, ALPINE_TOWNS, createTrip } from "./support/trips";
+
+test("acceptance 9: a trip with 3 stops exports 3 rtept elements in stop order", async ({
+  openApp,
+}) => {
+  const page = await openApp(await createMember(), { path: "/trips" });
+  await page.getByRole("button", { name: "Plan a trip" }).click();
+  for (const town of ["Innsbruck", "Salzburg", "Graz"]) await addStopBySearch(page, town);
+  await expect(page.getByText(/^about \d+\skm$/)).toBeVisible();
+
+  await page.getByRole("button", { name: "Open in…" }).click();
+  const downloadEvent = page.waitForEvent("download");
+  await page.getByRole("button", { name: "GPX file" }).click();
+
+  const download = await downloadEvent;
+  const gpx = await readFile(await download.path(), "utf8");
+  const names = [...gpx.matchAll(/<rtept lat=".+" lon=".+">\s*<name>(.*)<\/name>/g)].map(
+    ([, name]) => name,
+  );
+  expect(names).toEqual(["Innsbruck", "Salzburg", "Graz"]);
+  expect(download.suggestedFilename()).toBe("Innsbruck trip.gpx");
+});
+
+test("acceptance 10: with routing unreachable, a new stop gives straight lines and a message", async ({
+  openApp,
+}) => {
+  const member = await createMember();
+  const tripId = await createTrip(member, "Alps", ALPINE_TOWNS.slice(0, 2));
+  const page = await openApp(member, { path: `/trips/${tripId}` });
+  await expect(page.getByText("Driving time")).toBeVisible();
+  await page.route("**/route", (route) => route.abort());
+
+  await addStopBySearch(page, "Salzburg");
+
+  await expect(page.getByText("Route unavailable")).toBeVisible();
+  await expect(
+    page.getByLabel("Map of the trip, with straight lines between the stops"),
+  ).toBeVisible();
+  await expect(page.getByText("Driving time")).toBeHidden();
+  await expect(page.getByRole("button", { name: "Open in…" })).toBeEnabled();
+});
+
+test("dragging a stop's handle reorders the saved trip", async ({ openApp }) => {
+  const member = await createMember();
+  const tripId = await createTrip(member, "Alps", ALPINE_TOWNS.slice(0, 3));
+  const page = await openApp(member, { path: `/trips/${tripId}` });
+  const handles = page.getByTestId("drag-handle");
+  await handles.first().hover();
+  const target = (await handles.nth(1).boundingBox())!;
+
+  await page.mouse.down();
+  // The legs are hidden during a drag.
+  await expect(page.getByText(/km · /)).toHaveCount(0);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 10 });
+  await page.mouse.up();
+
+  await expect
+    .poll(async () => (await getTrip(member.api, tripId)).stops.map(({ label }) => label))
+    .toEqual(["Innsbruck", "München", "Bolzano"]);
+});
