@@ -13,6 +13,8 @@ const darkColors = {
   success: "#7DDC96",
   warning: "#FFC107",
   danger: "#FF7D7D",
+  /** For rating icons, not for text. */
+  star: "#FFC107",
   // A tint is the background for text in the colour that it is named after.
   accentTint: "#281E46",
   successTint: "#1B3327",
@@ -46,6 +48,7 @@ const lightColors: ThemeColors = {
   success: "#17702F",
   warning: "#855A00",
   danger: "#C22536",
+  star: "#C77C00",
   accentTint: "#EEE8FC",
   successTint: "#E0F3E5",
   warningTint: "#FCF1D3",
@@ -113,7 +116,10 @@ export const aspectRatios = { photoCard: 3 / 2, gallery: 4 / 3 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 
-export const floatingShadow = { boxShadow: "0 4px 14px rgba(0, 0, 0, 0.3)" } as const;
+/** The ring separates a floating element from a dark map, where a shadow is invisible. */
+export const floatingShadow = {
+  boxShadow: "0 0 0 1px rgba(138, 148, 163, 0.22), 0 1px 4px rgba(0, 0, 0, 0.3)",
+} as const;
 
 export const ANIMATION_DURATION_MS = 200;
 

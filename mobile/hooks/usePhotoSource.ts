@@ -43,8 +43,7 @@ export function usePhotoSource(): (maxCount: number) => Promise<PickedPhoto[]> {
     if (!source) return [];
     try {
       const result = await photos.pickPhotos(source, maxCount);
-      // Some Android pickers ignore the selection limit.
-      if (result.status === "picked") return result.photos.slice(0, maxCount);
+      if (result.status === "picked") return result.photos;
       if (result.status === "denied") await offerSettings(source);
     } catch (error) {
       showErrorToast(error);

@@ -1,5 +1,5 @@
 import { addBuildRoutes, addStubAnswer, createStubBuild } from "@dev/stubServer/buildRoutes";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { createDevice } from "../support/createDevice";
 import { enterText } from "../support/enterText";
@@ -24,6 +24,21 @@ describe("the feed", () => {
     await pressButton("Retry");
 
     expect(await screen.findByText(build.title)).toBeOnTheScreen();
+  });
+
+  test("mounts a bounded number of cards while scrolling through 1,000", async () => {
+    const { server, device } = await createFixture();
+    addBuildRoutes(
+      server,
+      Array.from({ length: 1000 }, (_, index) => createStubBuild({ title: `Post ${index}` })),
+    );
+    await renderApp(device);
+    const firstCard = await screen.findByText("Post 0");
+
+    await fireEventAsync.scroll(firstCard, { nativeEvent: { contentOffset: { x: 0, y: 90_000 } } });
+
+    await screen.findAllByText(/^Post \d{3}$/);
+    expect(screen.getAllByText(/^Post \d+$/).length).toBeLessThan(40);
   });
 
   test("empties the search field on Clear filters", async () => {

@@ -59,6 +59,12 @@ describe.each([
     expect(failingPairs).toEqual([]);
   });
 
+  test("meets WCAG AA for a rating star", () => {
+    expect(getContrastRatio(colors.star, colors.background)).toBeGreaterThanOrEqual(
+      AA_COMPONENT_RATIO,
+    );
+  });
+
   test.each(["background", "surface"] as const)(
     "meets WCAG AA for an input border on %s",
     (name) => {

@@ -2,6 +2,7 @@ import { ApiError } from "@/lib/api/errors";
 import { getErrorText } from "@/lib/format/errorText";
 import { toFileBaseName } from "@/lib/format/fileName";
 import { createFormatter } from "@/lib/format/formatter";
+import { foldText } from "@/lib/format/text";
 import { createTranslator } from "@/lib/i18n/translator";
 
 const translator = createTranslator("en");
@@ -15,6 +16,10 @@ test.each([
   ["2027-12-30", "2028-01-02", "30 Dec 2027 – 2 Jan 2028"],
 ])("the range from %s to %s is %s", (start, end, expected) => {
   expect(english.formatDateRange(start, end)).toBe(expected);
+});
+
+test("a German range has a point after both days", () => {
+  expect(german.formatDateRange("2027-05-09", "2027-05-10")).toBe("9.–10. Mai 2027");
 });
 
 test("a range repeats the month in a locale that puts it first", () => {
@@ -60,6 +65,20 @@ test("a country has its name in the app's language", () => {
     "Austria",
     "Österreich",
   ]);
+});
+
+test.each([
+  ["lodz", "Łódź"],
+  ["tromso", "Tromsø"],
+  ["strasse", "Straße"],
+  ["DUSSELDORF", "Düsseldorf"],
+  ["l’ile", "L'Île"],
+])("the search text %s folds like %s", (searchText, name) => {
+  expect(foldText(name)).toBe(foldText(searchText));
+});
+
+test("a file name has no brackets, which Android refuses in a file URI", () => {
+  expect(toFileBaseName("[NL] Meetup", "event")).toBe("NL- Meetup");
 });
 
 test("a file name of 100 emoji fits the file system", () => {

@@ -20,8 +20,9 @@ export function EditorLoader<Item extends object>({
   query,
   children,
 }: EditorLoaderProps<Item>): ReactElement {
-  const [item, setItem] = useState(query.data);
-  if (!item && query.data) setItem(query.data);
+  const [item, setItem] = useState<Item>();
+  // A save sends every field, so starting from a stale cache entry would undo newer edits.
+  if (!item && query.data && !query.isFetching) setItem(query.data);
   if (item) return children(item);
 
   const skeleton = (
@@ -33,7 +34,7 @@ export function EditorLoader<Item extends object>({
   return (
     <Screen>
       <ScreenHeader isModal title={title} />
-      <DetailView query={query} skeleton={skeleton}>
+      <DetailView<Item> query={{ ...query, data: undefined }} skeleton={skeleton}>
         {children}
       </DetailView>
     </Screen>

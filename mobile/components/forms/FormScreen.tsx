@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { ActionBar } from "@/components/ui/ActionBar";
 import { Button } from "@/components/ui/Button";
@@ -8,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SuspendedNotice } from "@/components/ui/SuspendedNotice";
 import { useAccount } from "@/hooks/useAccount";
+import { useBottomInset } from "@/hooks/useBottomInset";
 import { useErrorText } from "@/hooks/useErrorText";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
@@ -44,6 +46,8 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const { t } = useTranslation("errors");
   const getErrorText = useErrorText();
+  const bottomInset = useBottomInset();
+  const [barHeight, setBarHeight] = useState(bottomInset);
   const isBlockedOffline = !useIsOnline() && !isOfflineAllowed;
   const isSuspended = useAccount()?.status === "suspended" && !isPrivateWrite;
 
@@ -56,16 +60,21 @@ export function FormScreen({
   return (
     <Screen>
       <ScreenHeader isModal title={title} actions={headerActions} />
-      <FormScrollView>{children}</FormScrollView>
-      <ActionBar notice={renderNotice()}>
-        <Button
-          isExpanded
-          label={submitLabel}
-          isLoading={isSubmitting}
-          disabled={isBlockedOffline || isSuspended}
-          onPress={onSubmit}
-        />
-      </ActionBar>
+      <FormScrollView keyboardBarHeight={barHeight - bottomInset}>{children}</FormScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+      >
+        <ActionBar notice={renderNotice()}>
+          <Button
+            isExpanded
+            label={submitLabel}
+            isLoading={isSubmitting}
+            disabled={isBlockedOffline || isSuspended}
+            onPress={onSubmit}
+          />
+        </ActionBar>
+      </KeyboardStickyView>
     </Screen>
   );
 }

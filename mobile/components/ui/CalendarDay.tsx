@@ -9,23 +9,22 @@ import { createThemedStyles } from "@/hooks/useTheme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const CIRCLE_SIZE = 32;
-const BAR_HEIGHT = 4;
+const CIRCLE_SIZE = 28;
+const BAR_HEIGHT = 3;
 
 export type DayMarkings = NonNullable<CalendarProps["markedDates"]>;
 
 interface CalendarDayProps {
   date?: DateData;
   state?: string;
-  /** Draws `selected` as a circle, `marked` as a range, `periods` as bars and `inactive` dimmed. */
+  /** Draws `selected` as a circle, `marked` as a range and `periods` as bars. */
   marking?: DayMarkings[string];
   onPress?: (date?: DateData) => void;
 }
 
 function getNumberColor({ state, marking }: CalendarDayProps): ColorName {
   if (marking?.selected) return "onFill";
-  if (state === "today") return "accent";
-  return marking?.inactive ? "textSecondary" : "text";
+  return state === "today" ? "accent" : "text";
 }
 
 export function CalendarDay({
@@ -87,7 +86,7 @@ export function CalendarDay({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  day: { width: "100%", height: sizes.touchTarget, gap: 1 },
+  day: { width: "100%", height: sizes.touchTarget, gap: 1.5, paddingTop: 3 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-calendars";
 
 import { MAX_BAR_FONT_SCALE, overlayColors, spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
+import { useTheme } from "@/hooks/useTheme";
 import { listDates, type CalendarDate, type CalendarMonth } from "@/lib/format/calendarDate";
 
 import { CalendarDay, type DayMarkings } from "./CalendarDay";
@@ -12,7 +13,6 @@ import { Text } from "./Text";
 const MONDAY = 1;
 /** Any week from Monday to Sunday, for the names of its days. */
 const REFERENCE_WEEK = listDates({ start: "2024-01-01", end: "2024-01-07" });
-const CALENDAR_THEME = { calendarBackground: overlayColors.transparent, weekVerticalMargin: 0 };
 
 interface MonthGridProps {
   month: CalendarMonth;
@@ -42,10 +42,24 @@ function WeekdayRow(): ReactElement {
 
 /** The days of `month` in weeks from Monday. `MonthSwitcher` is its header. */
 export function MonthGrid({ month, markings, minDate, onDayPress }: MonthGridProps): ReactElement {
+  const { colors } = useTheme();
+  const calendarTheme = useMemo(
+    () => ({
+      calendarBackground: overlayColors.transparent,
+      "stylesheet.calendar.main": {
+        week: {
+          flexDirection: "row",
+          borderTopWidth: StyleSheet.hairlineWidth,
+          borderTopColor: colors.border,
+        },
+      },
+    }),
+    [colors],
+  );
   return (
     <Calendar
-      // Calendar owns its month, and announces a change in English.
-      key={month}
+      // Calendar reads its theme once, and would announce a change of month in English.
+      key={month + colors.border}
       current={`${month}-15`}
       firstDay={MONDAY}
       hideExtraDays
@@ -54,7 +68,7 @@ export function MonthGrid({ month, markings, minDate, onDayPress }: MonthGridPro
       customHeader={WeekdayRow}
       dayComponent={CalendarDay}
       onDayPress={({ dateString }) => onDayPress(dateString)}
-      theme={CALENDAR_THEME}
+      theme={calendarTheme}
       style={styles.calendar}
     />
   );

@@ -18,8 +18,8 @@ type SetLayer = (id: string, content: ReactNode) => void;
 const PortalContext = createContext<SetLayer | null>(null);
 
 /**
- * Draws each `Portal` over `children`, and exposes only the top layer to screen readers. Sheets use it
- * instead of `Modal`, over which iOS refuses to present a sibling dialog, picker or share sheet.
+ * Draws each `Portal` over `children`, and exposes only the top layer to screen readers. Sheets and
+ * dialogs use it instead of `Modal`, over which iOS refuses to present a sibling modal or a picker.
  */
 export function PortalHost({ children }: PropsWithChildren): ReactElement {
   const [layers, setLayers] = useState(new Map<string, ReactNode>());

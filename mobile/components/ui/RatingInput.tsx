@@ -27,7 +27,7 @@ export function RatingInput({ value, onChange }: RatingInputProps): ReactElement
           onPress={() => onChange(starValue)}
           style={styles.star}
         >
-          <Icon name={starValue <= value ? "star" : "star-outline"} size={32} color="warning" />
+          <Icon name={starValue <= value ? "star" : "star-outline"} size={32} color="star" />
         </Touchable>
       ))}
     </View>

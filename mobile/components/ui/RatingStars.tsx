@@ -26,7 +26,7 @@ export function RatingStars({
   return (
     <View accessible role="img" aria-label={label} style={styles.row}>
       {STAR_VALUES.map((starValue) => (
-        <Icon key={starValue} name={getStarIcon(starValue, rating)} size={size} color="warning" />
+        <Icon key={starValue} name={getStarIcon(starValue, rating)} size={size} color="star" />
       ))}
     </View>
   );

@@ -16,5 +16,12 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  return <NativeText style={[typography[variant], { color: colors[color] }, style]} {...props} />;
+  return (
+    <NativeText
+      // Unlike View, React Native's Text does not map `aria-live`.
+      accessibilityLiveRegion={props["aria-live"] === "polite" ? "polite" : undefined}
+      style={[typography[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
 }

@@ -1,8 +1,7 @@
 import { toCalendarMonth, type CalendarDate, type DateRange } from "./calendarDate";
 import { getDateFormatter } from "./intl";
 
-export const dateFormats = {
-  day: { day: "numeric" },
+const dateFormats = {
   dayMonth: { day: "numeric", month: "short" },
   date: { day: "numeric", month: "short", year: "numeric" },
   longDate: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
@@ -38,10 +37,9 @@ export function formatTimestamp(
 export function formatDateRange({ start, end }: DateRange, locale: string): string {
   const endText = formatCalendarDate(end, locale, "date");
   if (start === end) return endText;
-  const isDayFirst = /^\d{1,2}\D/.test(endText);
-  if (isDayFirst && toCalendarMonth(start) === toCalendarMonth(end)) {
-    return `${formatCalendarDate(start, locale, "day")}–${endText}`;
-  }
+  const leadingDay = /^\d{1,2}\.?(?=\s)/.exec(formatCalendarDate(start, locale, "date"));
+  if (leadingDay && toCalendarMonth(start) === toCalendarMonth(end))
+    return `${leadingDay[0]}–${endText}`;
   const isSameYear = start.slice(0, 4) === end.slice(0, 4);
   return `${formatCalendarDate(start, locale, isSameYear ? "dayMonth" : "date")} – ${endText}`;
 }

@@ -1,4 +1,4 @@
-const UNSAFE_CHARACTERS = /[/\\:*?"<>|#%\p{Cc}]+/gu;
+const UNSAFE_CHARACTERS = /[/\\:*?"<>|#%[\]\p{Cc}]+/gu;
 /** At four bytes a code point, this keeps a name under the file systems' limit of 255 bytes. */
 const MAX_CODE_POINT_COUNT = 60;
 

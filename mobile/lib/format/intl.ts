@@ -4,7 +4,8 @@ function cacheFormatters<Options, Formatter>(
 ): (locale: string, options: Options) => Formatter {
   const formatters = new Map<string, Formatter>();
   return (locale, options) => {
-    const key = locale + JSON.stringify(options);
+    // A formatter keeps the time zone that it was created in, and members drive across zones.
+    const key = JSON.stringify([locale, options, new Date().getTimezoneOffset()]);
     const formatter = formatters.get(key) ?? createFormatter(locale, options);
     formatters.set(key, formatter);
     return formatter;

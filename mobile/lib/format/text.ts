@@ -1,3 +1,9 @@
+/** The characters that NFD does not decompose, with what is typed for them. */
+// prettier-ignore
+const FOLDED_CHARACTERS: Record<string, string> = {
+  ł: "l", ø: "o", ß: "ss", æ: "ae", œ: "oe", đ: "d", ð: "d", þ: "th", ħ: "h", ı: "i", "’": "'",
+};
+
 /** Trims and NFC-normalises text, as the server does before it validates. */
 export function normalizeText(text: string): string {
   return text.trim().normalize("NFC");
@@ -8,10 +14,11 @@ export function countCharacters(text: string): number {
   return [...normalizeText(text)].length;
 }
 
-/** Removes case and combining accents, for a search on the device. */
+/** Removes case and accents, for a search on the device. */
 export function foldText(text: string): string {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[^ -~]/g, (character) => FOLDED_CHARACTERS[character] ?? character);
 }

@@ -5,7 +5,7 @@ import { createConcurrencyLimiter } from "./concurrencyLimiter";
 import type { DraftPhoto } from "./draftPhoto";
 
 /** A decoded 12-megapixel photo takes 48 MB. */
-export const MAX_CONCURRENT_COMPRESSIONS = 2;
+const MAX_CONCURRENT_COMPRESSIONS = 2;
 const MAX_CONCURRENT_UPLOADS = 2;
 
 export interface PhotoUploaderOptions {

@@ -49,6 +49,14 @@ export function BuildForm({ build }: { build?: BuildDetail }): ReactElement {
           placeholder={t("editor.titlePlaceholder")}
           maxLength={limits.BuildInput.title.maxLength}
         />
+        <ChipsField
+          control={control}
+          name="category"
+          label={t("editor.category")}
+          options={categoryOptions}
+        />
+      </FormCard>
+      <FormCard>
         <TextField
           control={control}
           name="body"
@@ -62,14 +70,6 @@ export function BuildForm({ build }: { build?: BuildDetail }): ReactElement {
           name="isQuestion"
           label={t("editor.isQuestion")}
           description={t("editor.isQuestionHint")}
-        />
-      </FormCard>
-      <FormCard>
-        <ChipsField
-          control={control}
-          name="category"
-          label={t("editor.category")}
-          options={categoryOptions}
         />
       </FormCard>
     </FormScreen>

@@ -3,6 +3,7 @@ import type { AreaRoutes } from "@/navigation/types";
 import { AnswerEditorScreen } from "./AnswerEditorScreen";
 import { BuildDetailScreen } from "./BuildDetailScreen";
 import { BuildEditorScreen } from "./BuildEditorScreen";
+import { BuildsScreen } from "./BuildsScreen";
 
 export type BuildsParams = {
   BuildDetail: { id: string };
@@ -10,7 +11,7 @@ export type BuildsParams = {
   AnswerEditor: { postId: string; id: string };
 };
 
-export { BuildsScreen as BuildsTab } from "./BuildsScreen";
+export const BuildsTab = BuildsScreen;
 
 export const buildsRoutes: AreaRoutes = {
   BuildDetail: { component: BuildDetailScreen, path: "builds/:id" },

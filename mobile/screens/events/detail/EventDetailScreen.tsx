@@ -26,6 +26,7 @@ import { DescriptionSection } from "./DescriptionSection";
 import { EventActions } from "./EventActions";
 import { EventFacts } from "./EventFacts";
 import { EventHeaderActions } from "./EventHeaderActions";
+import { SubmissionBar } from "./SubmissionBar";
 
 export function EventDetailScreen({ route }: ScreenProps<"EventDetail">): ReactElement {
   const { t } = useTranslation("events");
@@ -71,6 +72,7 @@ export function EventDetailScreen({ route }: ScreenProps<"EventDetail">): ReactE
               </DetailBody>
             </DetailScrollView>
             <AttendanceBar event={event} />
+            {detail && <SubmissionBar event={detail} />}
           </>
         )}
       </DetailView>
