@@ -3,10 +3,14 @@ import { useMemo } from "react";
 
 import { flattenPages, truncateLists, type Page } from "@/lib/query/pages";
 
+const UNPERSISTED_GC_TIME_MS = 60_000;
+
 interface PagedQueryOptions<PageType> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<PageType>;
   enabled?: boolean;
+  /** False keeps the pages off the device's disk. */
+  isPersisted?: boolean;
 }
 
 export interface PagedQuery<Item, PageType = Page<Item>> {
@@ -28,6 +32,7 @@ export function usePagedQuery<PageType extends Page<unknown>>({
   queryKey,
   fetchPage,
   enabled,
+  isPersisted = true,
 }: PagedQueryOptions<PageType>): PagedQuery<PageType["items"][number], PageType> {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
@@ -37,6 +42,8 @@ export function usePagedQuery<PageType extends Page<unknown>>({
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     enabled,
+    meta: { isPersisted },
+    ...(!isPersisted && { gcTime: UNPERSISTED_GC_TIME_MS }),
   });
   const { data, error, isFetching, hasNextPage, isFetchNextPageError } = query;
   const items = useMemo(() => flattenPages(data?.pages ?? []), [data]);
