@@ -5,11 +5,15 @@ import (
 	"regexp"
 	"strconv"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/paulmach/orb"
 )
 
 const (
+	// maxQueryLength is where the app cuts a pasted link, possibly inside its longitude.
+	maxQueryLength = 100
+
 	numberPattern = `\d+(?:[.,]\d+)?`
 	// anglePattern is degrees with optional minutes and seconds, separated by symbols or spaces.
 	anglePattern = numberPattern + `(?:[°'" ]+` + numberPattern + `){0,2}[°'" ]*`
@@ -38,9 +42,11 @@ var (
 // parseCoordinates reads a latitude and a longitude as people type or paste them: with decimal
 // points or commas, in degrees, minutes and seconds, with signs or hemisphere letters.
 func parseCoordinates(text string) (orb.Point, bool) {
+	mayBeTruncated := utf8.RuneCountInString(text) >= maxQueryLength
 	text = strings.Join(strings.Fields(symbolReplacer.Replace(strings.ToUpper(text))), " ")
 	for _, pattern := range coordinatePatterns {
-		if match := pattern.FindStringSubmatch(text); match != nil {
+		match := pattern.FindStringSubmatch(text)
+		if match != nil && (!mayBeTruncated || len(match[0]) < len(text)) {
 			return parseAnglePair(match[1], match[2])
 		}
 	}

@@ -1,6 +1,7 @@
 package geocoding
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -39,5 +40,15 @@ func TestParseCoordinatesRefusesOtherText(t *testing.T) {
 		_, isCoordinates := parseCoordinates(text)
 
 		assert.False(t, isCoordinates, text)
+	}
+}
+
+func TestTruncatedLinkParsesOnlyWithItsWholeLongitude(t *testing.T) {
+	for ending, expected := range map[string]bool{"/@48.137154,11.5": false, "/@48.137154,11.576124,1": true} {
+		start := "https://maps.example/" + strings.Repeat("a", maxQueryLength)
+
+		_, isCoordinates := parseCoordinates(start[:maxQueryLength-len(ending)] + ending)
+
+		assert.Equal(t, expected, isCoordinates, ending)
 	}
 }

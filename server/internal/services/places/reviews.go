@@ -41,7 +41,7 @@ func (s *Service) ListReviews(
 	return api.ReviewPage{Items: items, NextCursor: nextCursor}, err
 }
 
-// SaveReview creates or replaces the viewer's review of a place. A hidden review stays hidden.
+// SaveReview creates or replaces the viewer's review of a public place. A hidden review stays hidden.
 func (s *Service) SaveReview(ctx context.Context, viewer access.Viewer, placeID uuid.UUID, input api.ReviewInput) (api.Place, error) {
 	db := s.DB.WithContext(ctx)
 	if currentMonth := db.NowFunc().Add(maxUTCOffset).Format("2006-01"); input.VisitMonth > currentMonth {
@@ -50,7 +50,7 @@ func (s *Service) SaveReview(ctx context.Context, viewer access.Viewer, placeID 
 	if err := s.Limiter.CountRequest(ctx, ratelimit.Reviews, viewer.ID.String()); err != nil {
 		return api.Place{}, err
 	}
-	if err := visibility.CheckVisible(db, visibility.Places, viewer, placeID); err != nil {
+	if err := visibility.CheckVisible(db.Where(visibility.Places.PublicCondition), visibility.Places, viewer, placeID); err != nil {
 		return api.Place{}, err
 	}
 	err := db.Clauses(clause.OnConflict{

@@ -112,9 +112,11 @@ func TestFutureVisitIsRefused(t *testing.T) {
 	member.Put(getPath(place)+"/review", input).RequireFieldError("visitMonth", api.FieldErrorCodeTooLarge)
 }
 
-func TestHiddenPlaceCannotBeReviewed(t *testing.T) {
-	server, member, place := startWithPlace(t)
-	server.HideRow("places", place.ID)
+func TestOnlyAPublicPlaceCanBeReviewed(t *testing.T) {
+	server, member, hidden := startWithPlace(t)
+	server.HideRow("places", hidden.ID)
 
-	member.Put(getPath(place)+"/review", apitest.JSON{"rating": 4, "visitMonth": "2025-01"}).RequireProblem(api.ProblemCodeNotFound)
+	for _, place := range []api.Place{hidden, member.CreatePlace(nil)} {
+		member.Put(getPath(place)+"/review", apitest.JSON{"rating": 4, "visitMonth": "2025-01"}).RequireProblem(api.ProblemCodeNotFound)
+	}
 }
