@@ -6,7 +6,7 @@ import sharp from "sharp";
 import { darkTheme, placeTypeFills } from "../../mobile/constants/theme";
 
 const OUTPUT_DIRECTORY = join(__dirname, "../../mobile/assets/pins");
-const PIXELS_PER_POINT = 3;
+const PIXELS_PER_UNIT = 3.75;
 const WIDTH = 40;
 const HEIGHT = 44;
 const { onFill, accentFill, dangerFill } = darkTheme.colors;
@@ -46,7 +46,7 @@ const drawings = {
 async function renderPins(): Promise<void> {
   for (const [name, drawing] of Object.entries(drawings)) {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} ${HEIGHT}"
-      width="${WIDTH * PIXELS_PER_POINT}" height="${HEIGHT * PIXELS_PER_POINT}">${drawing}</svg>`;
+      width="${WIDTH * PIXELS_PER_UNIT}" height="${HEIGHT * PIXELS_PER_UNIT}">${drawing}</svg>`;
     await sharp(Buffer.from(svg))
       .png()
       .toFile(join(OUTPUT_DIRECTORY, `${name}.png`));

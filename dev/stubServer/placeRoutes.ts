@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Schemas } from "@/lib/api/types";
 import { CELL_SIZE_DEG, getBlockRange, getCell } from "@/lib/geo/grid";
-import { summarisePlaces } from "@/lib/places/cells";
+import { summarizePlaces } from "@/lib/places/cells";
 import type { Place } from "@/lib/places/types";
 
 import { StubProblem } from "./StubProblem";
@@ -53,7 +53,7 @@ export function addPlaceRoutes(server: StubServer, places: Place[]): void {
   server.addRoute("GET /places/details", (request) => ({ items: listPlacesInBox(request) }));
   server.addRoute("GET /places/clusters", (request) => ({
     cellSizeDeg: CLUSTER_SPAN * CELL_SIZE_DEG,
-    items: groupByBlock(listPlacesInBox(request), CLUSTER_SPAN).map(summarisePlaces),
+    items: groupByBlock(listPlacesInBox(request), CLUSTER_SPAN).map(summarizePlaces),
   }));
   server.addRoute("GET /places/cells", ({ query }) => {
     const groups = groupByBlock(

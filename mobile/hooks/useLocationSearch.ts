@@ -3,8 +3,8 @@ import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react
 import { usePlaceStores } from "@/contexts/PlacesContext";
 import { type LocationQuery, searchLocations } from "@/lib/api/geocoding";
 import type { Schemas } from "@/lib/api/types";
-import { getCell } from "@/lib/geo/grid";
-import { searchLoadedPlaces } from "@/lib/places/locations";
+import { EUROPE_CAMERA } from "@/lib/geo/camera";
+import { searchStoredLocations } from "@/lib/places/locations";
 import { DEVICE_QUERY_OPTIONS } from "@/lib/places/queries";
 
 import { useApi } from "./useApi";
@@ -15,15 +15,14 @@ export function useLocationSearch(query: LocationQuery): UseQueryResult<Schemas[
   const api = useApi();
   const isOnline = useIsOnline();
   const { cellCache } = usePlaceStores();
-  const { text, near, country, kind } = query;
+  const { text, near = EUROPE_CAMERA.center, country, kind } = query;
   return useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: ["locations", isOnline, text, country, kind],
     queryFn: async ({ signal }) => {
       if (isOnline) return searchLocations(api, query, signal);
       if (kind && kind !== "place") return [];
-      await cellCache.loadCells(cellCache.listStoredClusters().map(getCell));
-      return searchLoadedPlaces(cellCache.getCells(), text, near);
+      return searchStoredLocations(cellCache.listStores(), text, near, signal);
     },
     enabled: text !== "",
     placeholderData: keepPreviousData,

@@ -1,6 +1,8 @@
 import { buildPlace } from "@dev/stubServer/placeRoutes";
 
-import { defineCountryRegion, defineTripRegion } from "@/state/offlineRegions";
+import { searchStoredLocations } from "@/lib/places/locations";
+import { listStoredClusters, readDownloadedPlace } from "@/lib/places/storedCells";
+import { coversRegion, defineCountryRegion, defineTripRegion } from "@/state/offlineRegions";
 
 import { createPlacesDevice, loadNamesAt } from "./createPlacesDevice";
 
@@ -29,14 +31,20 @@ test("serves a downloaded country offline after a restart, and nothing outside i
 test("stores each place in full", async () => {
   const { startApp } = await downloadFrance();
 
-  expect(await startApp().cellCache.readDownloadedPlace(annecy)).toEqual(annecy);
+  const download = await readDownloadedPlace(
+    startApp().offlineRegions.listStores(),
+    annecy.id,
+    annecy,
+  );
+
+  expect(download?.place).toEqual(annecy);
 });
 
 test("counts downloaded places for a zoomed-out map without reading files", async () => {
   const { files, startApp } = await downloadFrance();
   files.textByPath.clear();
 
-  expect(startApp().cellCache.listStoredClusters()).toEqual([
+  expect(listStoredClusters(startApp().cellCache.listStores())).toEqual([
     { lat: 45.9, lon: 6.1, park: 0, sleep: 1, explore: 0 },
     { lat: 48.4, lon: -4.5, park: 1, sleep: 0, explore: 0 },
   ]);
@@ -52,7 +60,7 @@ test("counts a place once when two regions cover it", async () => {
     ]),
   );
 
-  expect(startApp().cellCache.listStoredClusters()).toHaveLength(2);
+  expect(listStoredClusters(startApp().cellCache.listStores())).toHaveLength(2);
 });
 
 test("records the size, the place count and the date", async () => {
@@ -140,4 +148,38 @@ test("a trip region covers the places between distant stops", async () => {
 
   server.mode = "unreachable";
   expect(await loadNamesAt(startApp().cellCache, halfway)).toEqual(["Halfway"]);
+});
+
+test("a trip region is outdated by a longer route, not by a shorter one", () => {
+  const defineRegion = (endLon: number) =>
+    defineTripRegion("1", "East", [
+      [6, 46],
+      [endLon, 46],
+    ]);
+
+  expect(coversRegion(defineRegion(9), defineRegion(8))).toBe(true);
+  expect(coversRegion(defineRegion(9), defineRegion(10))).toBe(false);
+});
+
+test.each([
+  ["BRÈST", ["Brest"]],
+  ["porto", []],
+  ["37.00769, -8.94489", ["37.00769, -8.94489"]],
+  ["137.0, 8.9", []],
+])("an offline search for %s finds %j", async (text, expected) => {
+  const { offlineRegions } = await downloadFrance();
+
+  const locations = await searchStoredLocations(offlineRegions.listStores(), text, annecy);
+
+  expect(locations.map(({ label }) => label)).toEqual(expected);
+});
+
+test("an offline search ignores a place that a newer file no longer has", async () => {
+  const places = [annecy, brest];
+  const { cellCache, offlineRegions } = (await createPlacesDevice(places)).startApp();
+  await loadNamesAt(cellCache, brest);
+  places[1] = { ...brest, name: "Harbour" };
+  await offlineRegions.downloadRegion(france);
+
+  expect(await searchStoredLocations(cellCache.listStores(), "brest", annecy)).toEqual([]);
 });

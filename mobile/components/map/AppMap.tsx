@@ -23,7 +23,7 @@ interface AppMapProps extends Partial<
   initialCamera: MapCamera;
   /** The height of what covers the map's lower edge; the attribution is drawn above it. */
   bottomInset?: number;
-  /** Called after the first layout and whenever the camera stops moving. */
+  /** Called with the destination of each camera move, and whenever the camera stops. */
   onViewportChange?: (viewport: MapViewport) => void;
 }
 
@@ -51,23 +51,24 @@ export function AppMap({
   }));
   const [error, setError] = useState<unknown>();
 
+  function moveCamera(target: MapCamera, durationMs: number): void {
+    const size = sizeRef.current ?? windowSize;
+    const position = resolveCamera(target, size);
+    targetRef.current = target;
+    setCamera({ ...position, durationMs });
+    onViewportChange?.(getViewport(position, size));
+  }
+
   useImperativeHandle(ref, () => ({
-    moveCamera: (target) => {
-      targetRef.current = target;
-      const durationMs = isMotionReduced ? 0 : CAMERA_DURATION_MS;
-      setCamera({ ...resolveCamera(target, sizeRef.current ?? windowSize), durationMs });
-    },
+    moveCamera: (target) => moveCamera(target, isMotionReduced ? 0 : CAMERA_DURATION_MS),
   }));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width === 0 || layout.height === 0) return;
     const isFirstLayout = !sizeRef.current;
     sizeRef.current = layout;
-    if (!isFirstLayout) return;
     // Until now the camera was fitted to the window's size.
-    const position = resolveCamera(targetRef.current, layout);
-    setCamera({ ...position, durationMs: 0 });
-    onViewportChange?.(getViewport(position, layout));
+    if (isFirstLayout) moveCamera(targetRef.current, 0);
   }
 
   return (

@@ -15,6 +15,9 @@ import { useLocationSearch } from "@/hooks/useLocationSearch";
 import type { LocationQuery } from "@/lib/api/geocoding";
 import type { Schemas } from "@/lib/api/types";
 
+/** The server finds nothing for shorter text. */
+const MIN_TEXT_LENGTH = 2;
+
 const locationIcons: Record<Schemas["LocationKind"], IconName> = {
   town: "business-outline",
   place: "location-outline",
@@ -56,7 +59,7 @@ export function LocationSearch({
         onSearch={setText}
         autoFocus={autoFocus}
       />
-      {text === "" ? (
+      {text.length < MIN_TEXT_LENGTH ? (
         idleContent
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">

@@ -8,10 +8,10 @@ export const placeTypeIcons: Record<PlaceType, IconName> = {
 };
 
 export const amenityIcons: Record<Amenity, IconName> = {
-  water: "mci:water-pump",
+  water: "mci:water",
   dump_station: "mci:pipe-valve",
   electricity: "mci:power-plug",
-  toilets: "mci:toilet",
+  toilets: "mci:human-male-female",
   shower: "mci:shower-head",
   wifi: "mci:wifi",
   dogs: "mci:paw",

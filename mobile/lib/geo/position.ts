@@ -27,3 +27,11 @@ export function getLongitudeScale(lat: number): number {
 export function formatPosition({ lat, lon }: Position): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
+
+/** Reads the form that `formatPosition` writes. The server's search reads the other notations. */
+export function parsePosition(text: string): Position | undefined {
+  const match = /^(-?\d+\.\d+)[,;\s]+(-?\d+\.\d+)$/.exec(text);
+  if (!match) return undefined;
+  const [lat, lon] = [Number(match[1]), Number(match[2])];
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : undefined;
+}

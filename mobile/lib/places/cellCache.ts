@@ -4,22 +4,21 @@ import {
   containsCell,
   containsRange,
   coverCells,
-  getCell,
   getCellKey,
   getRangeSpan,
-  listCells,
   MAX_REQUEST_SPAN,
 } from "@/lib/geo/grid";
 import type { Unsubscribe } from "@/lib/services";
 
-import type { CellBatch, CellFile, CellFileStore } from "./cellFileStore";
+import type { CellBatch, CellFileStore } from "./cellFileStore";
 import { splitIntoCells } from "./cells";
-import type { LoadedCells, Place, PlaceCluster, PlaceSummary } from "./types";
+import { findNewestFile } from "./storedCells";
+import type { LoadedCells } from "./types";
 
 /** Panning revalidates a cell of this age. Older data is still shown, however old. */
-export const CELL_MAX_AGE_MS = 24 * 60 * 60 * 1000;
+const CELL_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 export const MAX_CACHE_FILE_COUNT = 200;
-export const MAX_CACHE_BYTE_COUNT = 20_000_000;
+const MAX_CACHE_BYTE_COUNT = 20_000_000;
 /** Places and cells held in memory; twice the largest country. */
 const MAX_LOADED_ITEM_COUNT = 120_000;
 
@@ -64,27 +63,7 @@ export class PlaceCellCache {
     return cells.every(isLoaded);
   }
 
-  /** Returns one cluster for each stored cell with places. */
-  listStoredClusters(): PlaceCluster[] {
-    const entries = this.listStores().flatMap((store) => store.entries);
-    const clusters = new Map<number, PlaceCluster>();
-    for (const entry of entries.sort((a, b) => a.fetchedAt - b.fetchedAt)) {
-      for (const cell of listCells(entry.range)) clusters.delete(getCellKey(cell));
-      for (const cluster of entry.clusters) clusters.set(getCellKey(getCell(cluster)), cluster);
-    }
-    return [...clusters.values()];
-  }
-
-  /** Reads a place in full from the offline region that covers it. */
-  async readDownloadedPlace(
-    summary: Pick<PlaceSummary, "id" | "lat" | "lon">,
-  ): Promise<Place | undefined> {
-    const file = findNewestFile(this.getRegionStores(), getCell(summary));
-    const batch = await file?.store.readBatch(file.entry);
-    return batch?.places.find((place) => place.id === summary.id) as Place | undefined;
-  }
-
-  private listStores(): CellFileStore[] {
+  listStores(): CellFileStore[] {
     return [this.cacheStore, ...this.getRegionStores()];
   }
 
@@ -152,17 +131,4 @@ export class PlaceCellCache {
     this.cells = cells;
     this.listeners.forEach((listener) => listener());
   }
-}
-
-function findNewestFile(
-  stores: CellFileStore[],
-  cell: Cell,
-): { store: CellFileStore; entry: CellFile } | undefined {
-  return stores
-    .flatMap((store) =>
-      store.entries
-        .filter((entry) => containsCell(entry.range, cell))
-        .map((entry) => ({ store, entry })),
-    )
-    .sort((a, b) => b.entry.fetchedAt - a.entry.fetchedAt)[0];
 }

@@ -4,7 +4,7 @@ import { type CellRange, containsRange, getRangeBounds } from "@/lib/geo/grid";
 import type { FileService } from "@/lib/services";
 import { type KeyValueStorage, readJson, writeJson } from "@/lib/storage";
 
-import { splitIntoCells, summarisePlaces } from "./cells";
+import { splitIntoCells, summarizePlaces } from "./cells";
 import type { PlaceCluster, PlaceSummary } from "./types";
 
 /** The places of one API response. */
@@ -87,9 +87,10 @@ export class CellFileStore {
     const path = `${this.options.directory}/${range.join("_")}-${fetchedAt}.json`;
     const text = JSON.stringify(places);
     await this.options.files.writeText(path, text);
+    if (this.isClosed) return this.options.files.removePath(path);
     const clusters = splitIntoCells(places, range, fetchedAt)
       .filter((cell) => cell.places.length > 0)
-      .map((cell) => summarisePlaces(cell.places));
+      .map((cell) => summarizePlaces(cell.places));
     const entry = { range, etag, fetchedAt, path, byteCount: text.length, clusters };
     this.setEntries([...this.entries.filter((other) => other.path !== path), entry]);
     await this.removeEntries(

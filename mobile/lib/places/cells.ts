@@ -28,7 +28,7 @@ export function findLoadedPlace(cells: LoadedCells, id: string): PlaceSummary | 
 }
 
 /** Counts `places` by type at their centroid, as the server's clusters do. */
-export function summarisePlaces(places: readonly PlaceSummary[]): PlaceCluster {
+export function summarizePlaces(places: readonly PlaceSummary[]): PlaceCluster {
   const cluster = { lat: 0, lon: 0, park: 0, sleep: 0, explore: 0 };
   for (const place of places) {
     cluster.lat += place.lat;

@@ -10,7 +10,7 @@ import { PLACE_TYPES, type PlaceCluster, type PlaceSummary, type PlaceType } fro
 export const PLACE_MIN_ZOOM = 8;
 /** From this zoom every place has its own pin, even if pins overlap. */
 export const UNCLUSTERED_MIN_ZOOM = 15;
-const PIN_GROUP_RADIUS = 36;
+const PIN_GROUP_RADIUS = 40;
 const CLUSTER_GROUP_RADIUS = 52;
 const EXPANSION_SIZE = { width: 220, height: 260 };
 const MAX_EXPANSION_STEP = 3;

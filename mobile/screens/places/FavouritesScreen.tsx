@@ -16,7 +16,7 @@ import { useSyncedList } from "@/hooks/useSyncedList";
 import type { ScreenProps } from "@/navigation/types";
 
 import { FavouriteButton } from "./FavouriteButton";
-import { usePlaceArea } from "./usePlace";
+import { usePlaceArea } from "./usePlaceArea";
 
 export function FavouritesScreen({ navigation }: ScreenProps<"Favourites">): ReactElement {
   const { t } = useTranslation("places");

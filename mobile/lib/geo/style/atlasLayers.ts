@@ -33,7 +33,12 @@ export function buildAtlasTerrainLayers(
   return [
     { id: "sea", type: "background", paint: { "background-color": palette.water } },
     { ...selectLayer("land"), type: "fill", paint: { "fill-color": palette.land } },
-    { ...selectLayer("urban"), type: "fill", filter, paint: { "fill-color": palette.urban } },
+    {
+      ...selectLayer("urban"),
+      type: "fill",
+      filter,
+      paint: { "fill-color": palette.urban, "fill-opacity": interpolateByZoom({ 8: 1, 11: 0.35 }) },
+    },
     {
       ...selectLayer("rivers"),
       type: "line",
@@ -108,7 +113,10 @@ export function buildAtlasLabelLayers(
       "text-font": isCity ? fonts.bold : fonts.regular,
       "text-size": interpolateByZoom(sizes),
       "text-max-width": 8,
-      "text-padding": 10,
+      "text-padding": 8,
+      // A name moves aside rather than disappear under a pin.
+      "text-variable-anchor": ["center", "top", "bottom", "left", "right"],
+      "text-radial-offset": 1.2,
       "symbol-sort-key": ["-", 0, ["get", "population"]],
     },
     paint: { ...halo, "text-color": isCity ? palette.cityLabel : palette.townLabel },

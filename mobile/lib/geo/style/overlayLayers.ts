@@ -13,11 +13,14 @@ import { fonts } from "./expressions";
 export const LINE_SOURCE = "lines";
 export const MARKER_SOURCE = "markers";
 
-/** The pin images have three pixels a point. */
-const PIN_SCALE = 1 / 3;
-const SELECTED_PIN_SCALE = 1.35 * PIN_SCALE;
+/** The pin images have three pixels a point at the selected size. */
+const SELECTED_PIN_SCALE = 1 / 3;
+const PIN_SCALE = 0.7 * SELECTED_PIN_SCALE;
 
 const themes = { dark: darkTheme, light: lightTheme };
+
+const circle = { type: "circle", source: MARKER_SOURCE } as const;
+const symbol = { type: "symbol", source: MARKER_SOURCE } as const;
 
 function matchKind(...kinds: string[]): ExpressionSpecification {
   return ["match", ["get", "kind"], kinds, true, false];
@@ -61,16 +64,8 @@ export function buildMarkerLayers({
   colorScheme,
 }: MapAppearance): (CircleLayerSpecification | SymbolLayerSpecification)[] {
   const { colors } = themes[colorScheme];
-  const circle = { type: "circle", source: MARKER_SOURCE } as const;
-  const symbol = { type: "symbol", source: MARKER_SOURCE } as const;
-  const pinLayout: SymbolLayerSpecification["layout"] = {
-    "icon-anchor": "bottom",
-    "icon-allow-overlap": true,
-    "icon-padding": 0,
-    "icon-size": ["case", matchFlag("isSelected"), SELECTED_PIN_SCALE, PIN_SCALE],
-    "symbol-sort-key": ["case", matchFlag("isSelected"), 1, 0],
-  };
   return [
+    ...buildPinLayers(false),
     {
       ...circle,
       id: "cluster",
@@ -103,7 +98,7 @@ export function buildMarkerLayers({
         "text-size": 12,
         "text-allow-overlap": true,
         // The padding keeps town names from under the circle.
-        "text-padding": 8,
+        "text-padding": 4,
       },
       paint: { "text-color": ["case", matchKind("stop"), colors.onFill, colors.text] },
     },
@@ -124,18 +119,31 @@ export function buildMarkerLayers({
         "circle-stroke-width": 2.5,
       },
     },
+    ...buildPinLayers(true),
+  ];
+}
+
+function buildPinLayers(isSelected: boolean): SymbolLayerSpecification[] {
+  const id = isSelected ? "selected-pin" : "pin";
+  const filter: ExpressionSpecification = ["==", ["get", "isSelected"], isSelected];
+  const layout: SymbolLayerSpecification["layout"] = {
+    "icon-anchor": "bottom",
+    "icon-allow-overlap": true,
+    "icon-size": isSelected ? SELECTED_PIN_SCALE : PIN_SCALE,
+  };
+  return [
     {
       ...symbol,
-      id: "pin",
-      filter: matchKind("pin"),
-      layout: { ...pinLayout, "icon-image": ["get", "icon"] },
+      id,
+      filter,
+      layout: { ...layout, "icon-image": ["get", "icon"] },
       paint: { "icon-opacity": ["case", matchFlag("isDimmed"), 0.55, 1] },
     },
     {
       ...symbol,
-      id: "pin-favourite",
-      filter: matchFlag("isFavourite"),
-      layout: { ...pinLayout, "icon-image": "favourite" },
+      id: `${id}-favourite`,
+      filter: ["all", filter, matchFlag("isFavourite")],
+      layout: { ...layout, "icon-image": "favourite" },
     },
   ];
 }

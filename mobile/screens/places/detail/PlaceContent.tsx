@@ -20,7 +20,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { hasDetails, type PlaceSummary, RATING_FORMAT } from "@/lib/places/types";
 
 import { ReviewSection } from "../reviews/ReviewSection";
-import { usePlaceArea } from "../usePlace";
+import { usePlaceArea } from "../usePlaceArea";
 import { PlaceFacts } from "./PlaceFacts";
 import { OsmCredit, PlaceLocation } from "./PlaceLocation";
 

@@ -13,32 +13,29 @@ import { hasErrorCode } from "@/lib/api/errors";
 import type { PlaceSummary } from "@/lib/places/types";
 import type { ScreenProps } from "@/navigation/types";
 
-import { usePlaceQuery, useStoredPlace } from "../usePlace";
+import { usePlace } from "../usePlace";
 import { PlaceContent } from "./PlaceContent";
 import { PlaceHeaderActions } from "./PlaceHeaderActions";
 
 export function PlaceDetailScreen({ route }: ScreenProps<"PlaceDetail">): ReactElement {
   const { t } = useTranslation("places");
   const { id, position } = route.params;
-  const query = usePlaceQuery(id);
-  const storedPlace = useStoredPlace(id, position);
-  const shownPlace = hasErrorCode(query.error, "not_found")
-    ? undefined
-    : (query.data ?? storedPlace);
+  const { query, place } = usePlace(id, position);
+  const isRemoved = hasErrorCode(query.error, "not_found");
 
   return (
     <Screen>
       <ScreenHeader
         title={t("detail.title")}
-        actions={shownPlace && <PlaceHeaderActions place={shownPlace} />}
+        actions={place && !isRemoved && <PlaceHeaderActions place={place} />}
       />
-      <DetailView<PlaceSummary> query={query} fallbackData={storedPlace}>
-        {(place) => (
+      <DetailView query={{ ...query, data: place }}>
+        {(data) => (
           <>
             <DetailScrollView onRefresh={query.refetch}>
-              <PlaceContent place={place} query={query} />
+              <PlaceContent place={data} query={query} />
             </DetailScrollView>
-            <PlaceActionBar place={place} />
+            <PlaceActionBar place={data} />
           </>
         )}
       </DetailView>

@@ -13,7 +13,7 @@ import { deletePlace } from "@/lib/api/places";
 import { hasDetails, type PlaceSummary } from "@/lib/places/types";
 
 import { FavouriteButton } from "../FavouriteButton";
-import { usePlaceChange } from "../usePlace";
+import { usePlaceChange } from "../usePlaceChange";
 
 export function PlaceHeaderActions({ place }: { place: PlaceSummary }): ReactElement {
   const { t } = useTranslation(["places", "common"]);

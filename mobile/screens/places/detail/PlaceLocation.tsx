@@ -12,7 +12,8 @@ import { sizes } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useErrorToast, useToast } from "@/hooks/useOverlays";
 import { formatPosition } from "@/lib/geo/position";
-import type { PlaceSummary } from "@/lib/places/types";
+import { hasDetails, type PlaceSummary } from "@/lib/places/types";
+import { getWebsiteLabel } from "@/lib/validation/website";
 
 const OSM_COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
 
@@ -49,11 +50,13 @@ export function PlaceLocation({ place, url, hasMap }: PlaceLocationProps): React
         {url ? (
           <FactRow
             label={t("detail.website")}
-            value={url.replace(/^https?:\/\/(www\.)?/i, "").split(/[/?#]/)[0]}
+            value={getWebsiteLabel(url)}
             actionIcon="open-outline"
             onPress={() => void links.openWebPage(url).catch(showErrorToast)}
           />
-        ) : null}
+        ) : (
+          hasDetails(place) && <FactRow label={t("detail.website")} value={undefined} />
+        )}
       </RowGroup>
     </Section>
   );

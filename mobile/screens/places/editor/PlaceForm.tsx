@@ -37,7 +37,7 @@ export function PlaceForm({
   mapCenter?: Position;
 }): ReactElement {
   const { t } = useTranslation(["places", "common"]);
-  const { control, uploader, submission, isDraftRestored, discardDraft } = usePlaceForm(place);
+  const { control, uploader, submission, session } = usePlaceForm(place);
   const position = useWatch({ control, name: "position" });
   return (
     <FormScreen
@@ -45,7 +45,7 @@ export function PlaceForm({
       submitLabel={t(place ? "common:actions.save" : "editor.submit")}
       {...submission}
     >
-      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
+      {session.isRestored && <DraftNotice onDiscard={session.discardDraft} />}
       <FormCard>
         <PositionField
           control={control}

@@ -1,14 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { StackActions, useNavigation } from "@react-navigation/native";
 import { type Control, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useApi } from "@/hooks/useApi";
-import { useDraft } from "@/hooks/useDraft";
+import { type EditorSession, useEditorSession } from "@/hooks/useEditorSession";
 import { type FormSubmission, useFormSubmit } from "@/hooks/useFormSubmit";
 import { useToast } from "@/hooks/useOverlays";
 import { usePhotoUploader } from "@/hooks/usePhotoUploader";
-import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
+import { ApiError } from "@/lib/api/errors";
 import { createPlace, updatePlace } from "@/lib/api/places";
 import type { PhotoUploader } from "@/lib/photos/photoUploader";
 import {
@@ -20,7 +19,7 @@ import {
 } from "@/lib/places/placeForm";
 import type { Place } from "@/lib/places/types";
 
-import { usePlaceChange } from "../usePlace";
+import { usePlaceChange } from "../usePlaceChange";
 
 export type PlaceFormControl = Control<PlaceFormValues, unknown, PlaceFormOutput>;
 
@@ -28,56 +27,43 @@ interface PlaceFormState {
   control: PlaceFormControl;
   uploader: PhotoUploader;
   submission: FormSubmission;
-  isDraftRestored: boolean;
-  discardDraft: () => void;
+  session: EditorSession;
 }
 
 export function usePlaceForm(place: Place | undefined): PlaceFormState {
   const { t } = useTranslation("places");
   const api = useApi();
-  const navigation = useNavigation();
   const showToast = useToast();
   const applyPlaceChange = usePlaceChange();
   const defaultValues = toPlaceFormValues(place);
   const form = useForm({ resolver: zodResolver(placeFormSchema), defaultValues });
   const uploader = usePhotoUploader(form);
-  const draft = useDraft(place ? null : "place", form, defaultValues);
-  const allowLeaving = useUnsavedChangesGuard(Boolean(place) && form.formState.isDirty, () =>
-    uploader.deleteFiles(),
-  );
+  const session = useEditorSession(form, {
+    draftName: place ? null : "place",
+    defaultValues,
+    detailRoute: "PlaceDetail",
+    onDiscard: () => uploader.deleteFiles(),
+  });
 
   async function savePlace(output: PlaceFormOutput): Promise<void> {
-    const savedPlace = await uploader.submitPhotos((photoKeys) => {
-      const input = toPlaceInput(output, photoKeys);
-      return place
-        ? updatePlace(api, place.id, input)
-        : createPlace(api, { ...input, id: draft.draftId });
-    });
-    draft.clearDraft();
-    applyPlaceChange({ before: place, after: savedPlace });
-    if (!place) showToast({ message: t("editor.submitted") });
-    if (!navigation.isFocused()) return;
-    allowLeaving();
-    navigation.dispatch(
-      place ? StackActions.pop() : StackActions.replace("PlaceDetail", { id: savedPlace.id }),
-    );
+    try {
+      const savedPlace = await uploader.submitPhotos((photoKeys) => {
+        const input = toPlaceInput(output, photoKeys);
+        return place
+          ? updatePlace(api, place.id, input)
+          : createPlace(api, { ...input, id: session.draftId });
+      });
+      applyPlaceChange({ before: place, after: savedPlace });
+      if (!place) showToast({ message: t("editor.submitted") });
+      session.finishEditing(savedPlace.id);
+    } catch (error) {
+      if (error instanceof ApiError && error.fieldErrors.some(({ field }) => field === "lat")) {
+        form.setError("position", { message: "places:editor.positionInvalid" });
+      }
+      throw error;
+    }
   }
 
-  function discardDraft(): void {
-    uploader.deleteFiles();
-    draft.discardDraft();
-  }
-
-  const submission = useFormSubmit(form, savePlace, {
-    photoKeys: "photos",
-    lat: "position",
-    lon: "position",
-  });
-  return {
-    control: form.control,
-    uploader,
-    submission,
-    isDraftRestored: draft.isRestored,
-    discardDraft,
-  };
+  const submission = useFormSubmit(form, savePlace, { photoKeys: "photos" });
+  return { control: form.control, uploader, submission, session };
 }

@@ -16,6 +16,8 @@ import { SelectionCard } from "./SelectionCard";
 import { useMapCamera } from "./useMapCamera";
 import { useMapFilters } from "./useMapFilters";
 import { useMapSelection } from "./useMapSelection";
+import { useNearbyOrigin } from "./useNearbyOrigin";
+import { useNearbyPlaces } from "./useNearbyPlaces";
 import { usePlaceMarkers } from "./usePlaceMarkers";
 
 export function MapScreen(): ReactElement {
@@ -30,6 +32,9 @@ export function MapScreen(): ReactElement {
   } = useMapCamera(mapRef);
   const mapFilters = useMapFilters();
   const { markers, status, retry } = usePlaceMarkers(viewport, mapFilters);
+  const origin = useNearbyOrigin(viewport, device.position);
+  // After the markers, so that Nearby shares their request instead of starting a smaller one.
+  const nearby = useNearbyPlaces(origin.position, mapFilters, !isAwaitingPosition);
   const { selection, setSelectedLocation } = useMapSelection();
   const { streetTiles } = useMapAppearance();
   const sheetHeight = getCollapsedSheetHeight(useWindowDimensions().fontScale);
@@ -82,10 +87,10 @@ export function MapScreen(): ReactElement {
         />
       ) : (
         <NearbySheet
-          viewport={viewport}
-          device={device}
+          nearby={nearby}
+          origin={origin}
+          locationFailure={device.failure}
           mapFilters={mapFilters}
-          isEnabled={!isAwaitingPosition}
           topInset={toolbarHeight}
           onRequestPosition={centerOnDevice}
         />

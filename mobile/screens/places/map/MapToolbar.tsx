@@ -22,6 +22,8 @@ import type { Position } from "@/lib/geo/position";
 import { countSheetFilters, toggleItem } from "@/lib/places/filters";
 import { PLACE_TYPES } from "@/lib/places/types";
 
+import { StatusBarScrim } from "./StatusBarScrim";
+import { UnreadMessagesButton } from "./UnreadMessagesButton";
 import type { MapFilters } from "./useMapFilters";
 
 interface MapToolbarProps {
@@ -56,6 +58,7 @@ export function MapToolbar({
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.toolbar, { paddingTop }]}
     >
+      <StatusBarScrim />
       <HeaderRow>
         <Touchable
           aria-label={t("search.title")}
@@ -72,6 +75,7 @@ export function MapToolbar({
           activeCount={countSheetFilters(filters)}
           onPress={() => setOpenSheet("filters")}
         />
+        <UnreadMessagesButton />
       </HeaderRow>
       <ChipRow>
         {PLACE_TYPES.map((type) => (

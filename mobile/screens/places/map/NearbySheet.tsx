@@ -10,24 +10,24 @@ import { SheetBackground, SheetHandle } from "@/components/ui/SheetFrame";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { floatingShadow, MAX_BAR_FONT_SCALE, radii, spacing } from "@/constants/theme";
-import type { DevicePosition } from "@/hooks/useDevicePosition";
+import type { LocationFailure } from "@/hooks/useDevicePosition";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { containsPosition } from "@/lib/geo/bounds";
-import type { MapViewport } from "@/lib/geo/mapView";
 import type { NearbyPlace } from "@/lib/places/nearby";
 
+import { BackInterceptor } from "./BackInterceptor";
 import { NearbyFooter, NearbyNotice } from "./NearbyStates";
 import type { MapFilters } from "./useMapFilters";
-import { useNearbyPlaces } from "./useNearbyPlaces";
+import type { NearbyOrigin } from "./useNearbyOrigin";
+import type { NearbyPlaces } from "./useNearbyPlaces";
 
 /** Shows the heading and the nearest place. */
-const COLLAPSED_HEIGHT = 168;
+const COLLAPSED_HEIGHT = 158;
 
 interface NearbySheetProps {
-  viewport: MapViewport;
-  device: DevicePosition;
+  nearby: NearbyPlaces;
+  origin: NearbyOrigin;
+  locationFailure: LocationFailure | undefined;
   mapFilters: MapFilters;
-  isEnabled: boolean;
   /** The expanded sheet leaves this much of the screen's top uncovered. */
   topInset: number;
   onRequestPosition: () => void;
@@ -38,10 +38,10 @@ export function getCollapsedSheetHeight(fontScale: number): number {
 }
 
 export function NearbySheet({
-  viewport,
-  device,
+  nearby,
+  origin,
+  locationFailure,
   mapFilters,
-  isEnabled,
   topInset,
   onRequestPosition,
 }: NearbySheetProps): ReactElement {
@@ -54,13 +54,6 @@ export function NearbySheet({
     [fontScale],
   );
   const [snapIndex, setSnapIndex] = useState(0);
-  const [prefersMapCenter, setPrefersMapCenter] = useState(false);
-
-  // A member who has panned away from the van is planning ahead, and may list the places there.
-  const isDeviceOutOfView =
-    device.position !== undefined && !containsPosition(viewport.bounds, device.position);
-  const deviceOrigin = isDeviceOutOfView && prefersMapCenter ? undefined : device.position;
-  const nearby = useNearbyPlaces(deviceOrigin ?? viewport.center, mapFilters, isEnabled);
 
   return (
     <BottomSheet
@@ -78,6 +71,7 @@ export function NearbySheet({
       backgroundComponent={SheetBackground}
       style={styles.sheet}
     >
+      {snapIndex > 0 && <BackInterceptor onBack={() => sheetRef.current?.collapse()} />}
       <View style={styles.header}>
         <Touchable
           aria-expanded={snapIndex > 0}
@@ -87,23 +81,28 @@ export function NearbySheet({
           <Text variant="section" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t("nearby.title")}
           </Text>
-          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {t(deviceOrigin ? "nearby.fromDevice" : "nearby.fromMapCenter")}
+          <Text
+            variant="label"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {t(origin.isDevice ? "nearby.fromDevice" : "nearby.fromMapCenter")}
           </Text>
         </Touchable>
-        {device.failure && (
+        {locationFailure && (
           <Chip
             icon="locate"
-            label={t(`location.${device.failure}.prompt`)}
+            label={t(`location.${locationFailure}.prompt`)}
             onPress={onRequestPosition}
           />
         )}
-        {isDeviceOutOfView && (
+        {origin.toggleOrigin && (
           <Chip
             icon="scan-outline"
             label={t("nearby.useMapCenter")}
-            isSelected={prefersMapCenter}
-            onPress={() => setPrefersMapCenter(!prefersMapCenter)}
+            isSelected={!origin.isDevice}
+            onPress={origin.toggleOrigin}
           />
         )}
       </View>

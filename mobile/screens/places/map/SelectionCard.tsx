@@ -13,6 +13,7 @@ import { createThemedStyles } from "@/hooks/useTheme";
 import { getDistanceM, type Position } from "@/lib/geo/position";
 
 import { FavouriteButton } from "../FavouriteButton";
+import { BackInterceptor } from "./BackInterceptor";
 import type { MapSelection } from "./useMapSelection";
 
 interface SelectionCardProps {
@@ -40,6 +41,7 @@ export function SelectionCard({
 
   return (
     <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)} style={styles.card}>
+      <BackInterceptor onBack={onClose} />
       {place ? (
         <PlaceRow
           place={place}

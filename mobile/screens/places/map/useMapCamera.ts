@@ -25,7 +25,7 @@ interface MapCameraState {
   isAwaitingPosition: boolean;
   handleViewportChange: (viewport: MapViewport) => void;
   /** Shows a dialog if the position is unavailable. */
-  centerOnDevice: () => Promise<void>;
+  centerOnDevice: () => void;
 }
 
 /** Opens the map where it was left, then moves it to the device unless the member was faster. */
@@ -94,6 +94,6 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>): MapCamera
     device,
     isAwaitingPosition,
     handleViewportChange,
-    centerOnDevice,
+    centerOnDevice: () => void centerOnDevice(),
   };
 }

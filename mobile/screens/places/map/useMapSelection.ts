@@ -1,6 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useEffect, useMemo, useState } from "react";
 
 import { usePlaceStores } from "@/contexts/PlacesContext";
 import { useSyncState } from "@/contexts/SyncContext";
@@ -26,17 +24,6 @@ export function useMapSelection(): {
   // A zoomed-out map shows favourites without loading their cells.
   const place = useSyncState((state) =>
     (cell?.places ?? state.favourites).find(({ id }) => id === location?.refId),
-  );
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!location || Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        setSelectedLocation(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [location]),
   );
 
   // A search can find a place that is newer than its cached cell. Otherwise it has been deleted.

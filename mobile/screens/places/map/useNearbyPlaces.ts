@@ -17,6 +17,7 @@ import {
   sortByDistance,
 } from "@/lib/places/nearby";
 import { DEVICE_QUERY_OPTIONS, getClusterQuery } from "@/lib/places/queries";
+import { listStoredClusters } from "@/lib/places/storedCells";
 
 import type { MapFilters } from "./useMapFilters";
 
@@ -55,7 +56,7 @@ export function useNearbyPlaces(
     listClusters: async (bounds) =>
       isOnline
         ? queryClient.fetchQuery(getClusterQuery(api, bounds))
-        : { cellSizeDeg: CELL_SIZE_DEG, items: cellCache.listStoredClusters() },
+        : { cellSizeDeg: CELL_SIZE_DEG, items: listStoredClusters(cellCache.listStores()) },
   };
   const {
     data: coverage,

@@ -19,6 +19,7 @@ import {
 } from "@/lib/places/markers";
 import { INITIAL_NEARBY_RADIUS_M } from "@/lib/places/nearby";
 import { DEVICE_QUERY_OPTIONS, getClusterQuery } from "@/lib/places/queries";
+import { listStoredClusters } from "@/lib/places/storedCells";
 
 import type { MapFilters } from "./useMapFilters";
 
@@ -62,7 +63,7 @@ export function usePlaceMarkers(
   const { data: storedClusters } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: ["storedClusters", isOverview, isOnline, isFocused],
-    queryFn: () => cellCache.listStoredClusters(),
+    queryFn: () => listStoredClusters(cellCache.listStores()),
     enabled: isOverview && !serverClusters,
   });
   const clusters = serverClusters ?? storedClusters;

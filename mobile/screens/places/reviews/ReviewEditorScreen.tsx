@@ -16,13 +16,12 @@ import { hasDetails, type Place } from "@/lib/places/types";
 import { limits } from "@/lib/validation/limits.gen";
 import type { ScreenProps } from "@/navigation/types";
 
-import { usePlaceQuery, useStoredPlace } from "../usePlace";
+import { usePlace } from "../usePlace";
 import { useReviewForm } from "./useReviewForm";
 
 export function ReviewEditorScreen({ route }: ScreenProps<"ReviewEditor">): ReactElement {
   const { t } = useTranslation("places");
-  const query = usePlaceQuery(route.params.placeId);
-  const storedPlace = useStoredPlace(route.params.placeId);
+  const { query, place: storedPlace } = usePlace(route.params.placeId);
   // A review of a downloaded place can be drafted offline.
   const offlinePlace =
     query.isPaused && storedPlace && hasDetails(storedPlace) ? storedPlace : undefined;

@@ -14,7 +14,7 @@ import { getToday, toCalendarMonth } from "@/lib/format/calendarDate";
 import { reviewFormSchema } from "@/lib/places/placeForm";
 import type { Place } from "@/lib/places/types";
 
-import { usePlaceChange } from "../usePlace";
+import { usePlaceChange } from "../usePlaceChange";
 
 interface ReviewFormState {
   control: Control<Required<Schemas["ReviewInput"]>>;

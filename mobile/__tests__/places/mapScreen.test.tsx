@@ -1,0 +1,150 @@
+import { DEFAULT_POSITION } from "@dev/defaultPosition";
+import { buildPlace } from "@dev/stubServer/placeRoutes";
+import { act, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
+
+import { pressButton } from "../support/interactions";
+import { buildPlaceAt, panMap, setUpPlaces } from "./renderPlaces";
+
+const lakeside = buildPlaceAt(3_000, { name: "Lakeside", maxHeightM: 2 });
+const hilltop = buildPlaceAt(-12_000, { name: "Hilltop", type: "park" });
+const viewpoints = Array.from({ length: 10 }, () =>
+  buildPlaceAt(14_000, { name: "Viewpoint", type: "explore" }),
+);
+const harbour = buildPlace({ name: "Harbour", lat: 48.4, lon: -4.5, description: "Gulls at dawn" });
+const places = [hilltop, lakeside, ...viewpoints, harbour];
+
+async function expectNearest(text: RegExp) {
+  await waitFor(() =>
+    expect(within(screen.getByTestId("nearby-list")).getAllByRole("button")[0]).toHaveTextContent(
+      text,
+    ),
+  );
+}
+
+test("asks for the location and lists the nearest place first", async () => {
+  const { device, renderMap } = await setUpPlaces(places);
+
+  await renderMap();
+
+  await expectNearest(/Lakeside3\.0 km/);
+  expect(device.location.permission).toBe("granted");
+});
+
+test("needs one request for the first view, and none for a filter or a pan over loaded cells", async () => {
+  const { server, renderMap } = await setUpPlaces(places);
+  await renderMap();
+  await screen.findByLabelText("sleep pin");
+
+  await fireEventAsync.press(screen.getByLabelText("Park"));
+  await panMap({ lat: 45.88, lon: 6.13 }, 10);
+
+  await expectNearest(/Hilltop12\.0 km/);
+  expect(screen.queryByLabelText("sleep pin")).toBeNull();
+  expect(server.listRequests("GET /places")).toHaveLength(1);
+});
+
+test("keeps places of unknown height in Fits my van", async () => {
+  await (await setUpPlaces(places, { vehicleDimensions: { heightM: 2.85 } })).renderMap();
+  await expectNearest(/Lakeside/);
+
+  await pressButton("Filters");
+  await fireEventAsync.press(screen.getByRole("switch", { name: "Fits my van" }));
+  await pressButton("Apply");
+
+  await expectNearest(/Hilltop/);
+});
+
+test("without permission, lists the places nearest to the centre of a zoomed-out map", async () => {
+  const { device, renderMap } = await setUpPlaces(places);
+  device.location.promptAnswer = "denied";
+  await renderMap();
+
+  await panMap({ lat: 49, lon: -9 }, 4);
+
+  await expectNearest(/Harbour/);
+  expect(screen.getByRole("button", { name: "Allow location" })).toBeOnTheScreen();
+});
+
+test("opens the settings from centre on me, and uses the position after they allow it", async () => {
+  const { device, renderMap } = await setUpPlaces(places);
+  device.location.promptAnswer = "denied";
+  await renderMap();
+
+  await pressButton("Centre on me");
+  await pressButton("Open settings");
+  device.location.permission = "granted";
+  await act(async () => device.appState.emit(true));
+
+  expect(device.links.settingsOpenCount).toBe(1);
+  await expectNearest(/Lakeside3\.0 km/);
+});
+
+test.each([
+  ["services_off", "Location is turned off"],
+  ["no_fix", "Your position wasn't found"],
+] as const)("explains %s in its own words", async (status, title) => {
+  const { device, renderMap } = await setUpPlaces(places);
+  device.location.result = { status };
+  await renderMap();
+
+  await pressButton("Centre on me");
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test("shows counts when zoomed out, and zooms in on a tapped cluster", async () => {
+  await (await setUpPlaces(places)).renderMap();
+  await screen.findByLabelText("sleep pin");
+  await panMap(DEFAULT_POSITION, 7);
+
+  await fireEventAsync.press(await screen.findByLabelText("cluster of 12"));
+
+  expect(await screen.findByLabelText("cluster of 10")).toBeOnTheScreen();
+});
+
+test("saves a favourite from the selected pin and filters by it", async () => {
+  const { favouriteIds, renderMap } = await setUpPlaces(places);
+  await renderMap();
+  await fireEventAsync.press(await screen.findByLabelText("park pin"));
+
+  await pressButton("Add to favourites");
+  await pressButton("Close");
+  await pressButton("Favourites");
+
+  await expectNearest(/Hilltop/);
+  expect(screen.queryByLabelText("sleep pin")).toBeNull();
+  await waitFor(() => expect([...favouriteIds]).toEqual([hilltop.id]));
+});
+
+test("offers Retry when places fail to load", async () => {
+  const { server, renderMap } = await setUpPlaces(places);
+  await renderMap();
+  await screen.findByLabelText("sleep pin");
+  server.failNext("GET /places", 500);
+  await panMap(harbour, 10);
+
+  await pressButton("Places didn't load. Retry");
+
+  expect(await screen.findByTestId(`map-marker-${harbour.id}`)).toBeOnTheScreen();
+});
+
+test("shows a downloaded country's clusters, Nearby and details after an offline restart", async () => {
+  const { server, device, renderMap } = await setUpPlaces(places);
+  await renderMap();
+  await pressButton("Offline maps");
+  await pressButton("Download a country");
+  await fireEventAsync.press(screen.getByText("France"));
+  await screen.findByText(/13 places.*Updated/s);
+  await screen.unmountAsync();
+  server.mode = "unreachable";
+  device.network.emit(false);
+  device.location.permission = "denied";
+
+  await renderMap();
+  await panMap({ lat: 48, lon: -4 }, 3);
+
+  expect(await screen.findByLabelText("cluster of 12")).toBeOnTheScreen();
+  await expectNearest(/Harbour/);
+  await pressButton(/Harbour/);
+  expect(await screen.findByText("Gulls at dawn")).toBeOnTheScreen();
+});
