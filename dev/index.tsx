@@ -32,6 +32,7 @@ async function startApp(apiUrl: string): Promise<void> {
       copyText,
       playHaptic: () => {},
       getDeviceLocales,
+      setColorScheme: () => {},
       identity: createIdentityService(apiUrl),
       MapView: BrowserMapView,
       ExtraSignInOptions: TestLogins,

@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 
-import { appState, copyText, createId, getDeviceLocales } from "@/adapters/device";
+import { appState, copyText, createId, getDeviceLocales, setColorScheme } from "@/adapters/device";
 import { files } from "@/adapters/files";
 import { playHaptic } from "@/adapters/haptics";
 import { createIdentityService } from "@/adapters/identity";
@@ -34,6 +34,7 @@ registerRootComponent(
     copyText,
     playHaptic,
     getDeviceLocales,
+    setColorScheme,
     identity: createIdentityService({
       webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
       iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,

@@ -8,8 +8,9 @@ const DEV_SOURCE_PATTERN =
   /^\/?(\.\.\/)*dev\/|\/__tests__\/|node_modules\/(react-dom|react-native-web|maplibre-gl)\//;
 const EXPECTED_IOS_PERMISSIONS = ["Camera", "LocalNetwork", "LocationWhenInUse", "PhotoLibrary"];
 
-function runExpo(...args: string[]): void {
+function runExpo(projectDirectory: string, ...args: string[]): void {
   execFileSync("expo", args, {
+    cwd: projectDirectory,
     stdio: ["ignore", "ignore", "inherit"],
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_PUBLIC_API_URL: "https://api.example.org" },
   });
@@ -18,7 +19,7 @@ function runExpo(...args: string[]): void {
 /** Exports both apps to Hermes bytecode and returns the problems found. */
 function checkExport(): string[] {
   const outputDirectory = path.resolve("mobile/dist");
-  runExpo("export", "mobile", "-p", "android", "-p", "ios", "--source-maps");
+  runExpo("mobile", "export", "-p", "android", "-p", "ios", "--source-maps");
 
   return ["android", "ios"].flatMap((platform) => {
     const directory = path.join(outputDirectory, "_expo/static/js", platform);
@@ -50,7 +51,7 @@ function checkPrebuild(): string[] {
   for (const name of ["package.json", "app.config.ts", "config", "assets/images"]) {
     cpSync(path.join("mobile", name), path.join(WORK_DIRECTORY, name), { recursive: true });
   }
-  runExpo("prebuild", WORK_DIRECTORY, "--no-install");
+  runExpo(WORK_DIRECTORY, "prebuild", "--no-install");
 
   const infoPlist = readFileSync(path.join(WORK_DIRECTORY, "ios/Vanfolk/Info.plist"), "utf8");
   console.log("prebuild: generated the Android and iOS projects");

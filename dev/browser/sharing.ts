@@ -15,6 +15,7 @@ export const sharing: SharingService = {
     anchor.click();
     URL.revokeObjectURL(anchor.href);
   },
+  removeSharedFiles: () => {},
   shareLink: ({ url }) => openInNewTab(url),
   pickDocument: async () => {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;

@@ -78,6 +78,7 @@ export function createFakeServices(apiUrl: string): FakeServices {
     playedHaptics,
     playHaptic: (kind) => void playedHaptics.push(kind),
     getDeviceLocales: () => ["en-GB"],
+    setColorScheme: () => {},
     identity: {},
     // `renderApp` passes FakeMapView, which cannot load in tests without React Native.
     MapView: () => null,
@@ -117,6 +118,7 @@ function createFakeSharing(): FakeServices["sharing"] {
     sharedLinks: [],
     pickedDocument: null,
     shareFile: async (file) => void sharing.sharedFiles.push(file),
+    removeSharedFiles: () => void sharing.sharedFiles.splice(0),
     shareLink: async (link) => void sharing.sharedLinks.push(link),
     pickDocument: async () => sharing.pickedDocument,
   };

@@ -1,10 +1,10 @@
 import { setStringAsync } from "expo-clipboard";
 import { getRandomValues } from "expo-crypto";
 import { getLocales } from "expo-localization";
-import { AppState } from "react-native";
+import { Appearance, AppState } from "react-native";
 import { v4 as createUuid } from "uuid";
 
-import type { AppStateService } from "@/lib/services";
+import type { AppServices, AppStateService } from "@/lib/services";
 
 export function createId(): string {
   // Hermes has no global `crypto`.
@@ -18,6 +18,9 @@ export async function copyText(text: string): Promise<void> {
 export function getDeviceLocales(): string[] {
   return getLocales().map(({ languageTag }) => languageTag);
 }
+
+export const setColorScheme: AppServices["setColorScheme"] = (scheme) =>
+  Appearance.setColorScheme(scheme === "system" ? "unspecified" : scheme);
 
 export const appState: AppStateService = {
   subscribe: (listener) => {

@@ -25,6 +25,8 @@ export interface AppServices {
   playHaptic: (kind: HapticKind) => void;
   /** Returns the device's BCP 47 language tags, the preferred one first. */
   getDeviceLocales: () => string[];
+  /** Sets the colour scheme of the system's bars, pickers and share sheet. */
+  setColorScheme: (scheme: "dark" | "light" | "system") => void;
   identity: IdentityService;
   MapView: ComponentType<MapViewProps>;
   /** Rendered below the sign-in choices. */
@@ -134,6 +136,8 @@ export interface PickedDocument {
 
 export interface SharingService {
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Removes the copies that `shareFile` left on the device. */
+  removeSharedFiles: () => void;
   shareLink: (link: SharedLink) => Promise<void>;
   /** Resolves to `null` if the user cancels. */
   pickDocument: () => Promise<PickedDocument | null>;

@@ -1,16 +1,18 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useMemo, type PropsWithChildren, type ReactElement } from "react";
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from "react";
 
 import { useAppStores } from "@/contexts/AppStoresContext";
 import { useServices } from "@/contexts/ServicesContext";
+import { useSetting } from "@/hooks/useSetting";
 import { useTheme } from "@/hooks/useTheme";
 
 import { createLinkingOptions } from "./linking";
 
 export function NavigationProvider({ children }: PropsWithChildren): ReactElement {
-  const { links } = useServices();
+  const { links, setColorScheme } = useServices();
   const { session } = useAppStores();
+  const appearance = useSetting("appearance");
   const { isDark, colors } = useTheme();
   const linking = useMemo(() => createLinkingOptions(links, session), [links, session]);
   const theme = useMemo(
@@ -28,6 +30,8 @@ export function NavigationProvider({ children }: PropsWithChildren): ReactElemen
     }),
     [isDark, colors],
   );
+
+  useEffect(() => setColorScheme(appearance), [setColorScheme, appearance]);
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>

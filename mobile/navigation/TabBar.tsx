@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -13,6 +13,8 @@ import type { TabParams } from "./types";
 
 const ICON_SIZE = 24;
 const RING_SIZE = 56;
+/** The inset of iOS has free space above the home indicator; Android's has none. */
+const INSET_OVERLAP = Platform.OS === "android" ? 0 : spacing.sm;
 
 const TAB_ICONS = {
   Builds: "hammer",
@@ -34,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.xs) }]}
     >
       {state.routes.map((route, index) => (
         <TabButton

@@ -63,6 +63,7 @@ export function createAppStores(services: AppServices): AppStores {
     }
     storage.clearAll();
     cacheStorage.clearAll();
+    services.sharing.removeSharedFiles();
     await services.files.removePath(directory);
   }
 

@@ -4,7 +4,7 @@ import { createApiClient, readData } from "@/lib/api/client";
 import type { AppServices, Unsubscribe } from "@/lib/services";
 
 export const INITIAL_PROBE_DELAY_MS = 2_000;
-export const MAX_PROBE_DELAY_MS = 30_000;
+const MAX_PROBE_DELAY_MS = 30_000;
 
 /** Online means that the API answers, which a network link alone does not show. */
 export interface ConnectivityMonitor {

@@ -66,6 +66,11 @@ export class File extends Entry {
     return String(entries.get(this.uri));
   }
 
+  /** Each character of an entry stands for one byte. */
+  async bytes() {
+    return Buffer.from(await this.text(), "latin1");
+  }
+
   write(text: string) {
     this.store(text);
   }

@@ -56,6 +56,16 @@ test("a picked document is read from the picker's copy", async () => {
   expect(await document?.readText()).toBe(file.text);
 });
 
+test("a picked document that is not UTF-8 is read with replacement characters", async () => {
+  entries.set("file:///cache/copy", "S\xFCd");
+  const assets = [{ uri: "file:///cache/copy", name: file.name, lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+
+  const document = await sharing.pickDocument();
+
+  expect(await document?.readText()).toBe("S\uFFFDd");
+});
+
 test("a cancelled document picker resolves to null", async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 

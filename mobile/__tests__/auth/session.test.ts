@@ -92,10 +92,12 @@ test("eraseAccountData removes the account's storage, cache and files", async ()
   scope.storage.set("draft", "text");
   stores.queryClient.setQueryData(["conversations"], ["private"]);
   await device.files.writeText(`${scope.directory}/photos/1.jpg`, "photo");
+  await device.sharing.shareFile({ name: "data.json", mimeType: "application/json", text: "{}" });
 
   await stores.eraseAccountData(scope);
 
   expect(scope.storage.getAllKeys()).toEqual([]);
   expect(scope.cacheStorage.getAllKeys()).toEqual([]);
   expect(device.files.textByPath.size).toBe(0);
+  expect(device.sharing.sharedFiles).toEqual([]);
 });

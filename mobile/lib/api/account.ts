@@ -19,11 +19,3 @@ export async function deleteAccount(api: ApiClient): Promise<void> {
 export function exportAccount(api: ApiClient): Promise<Schemas["AccountExport"]> {
   return readData(api.GET("/me/export"));
 }
-
-export function listSubmissions(
-  api: ApiClient,
-  cursor?: string,
-  signal?: AbortSignal,
-): Promise<Schemas["SubmissionPage"]> {
-  return readData(api.GET("/me/submissions", { params: { query: { cursor } }, signal }));
-}

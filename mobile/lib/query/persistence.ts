@@ -8,7 +8,7 @@ export const MAX_CACHE_ENTRY_COUNT = 400;
 /** In UTF-16 code units of JSON. */
 export const MAX_CACHE_LENGTH = 3_000_000;
 /** A restored list refetches its pages one after another, so few are kept. */
-export const MAX_CACHED_PAGE_COUNT = 3;
+const MAX_CACHED_PAGE_COUNT = 3;
 
 interface CacheEntry {
   version: number;

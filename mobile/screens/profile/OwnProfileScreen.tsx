@@ -14,23 +14,39 @@ import { useMemberAction } from "@/hooks/useMemberAction";
 import type { Schemas } from "@/lib/api/types";
 
 import { ProfileContentList } from "./ProfileContentList";
-import { ProfileMenu } from "./ProfileMenu";
+import { ProfileMenu, type MemberRoute } from "./ProfileMenu";
 import { ProfileSummary } from "./ProfileSummary";
 import { useAccountActions } from "./useAccountActions";
 import { useUser } from "./useUser";
 
 export function OwnProfileScreen(): ReactElement {
   const { t } = useTranslation("profile");
+  const navigation = useNavigation();
   const account = useAccount();
+  // The action belongs to this component because a sign-in remounts the ones below it.
+  const openMemberRoute = useMemberAction((route: MemberRoute) => navigation.navigate(route), {
+    isPrivate: true,
+  });
+  const menu = <ProfileMenu onOpenMemberRoute={openMemberRoute} />;
+
   return (
     <Screen>
       <TabHeader title={t("title")} />
-      {account?.isProfileComplete ? <AccountProfile account={account} /> : <GuestProfile />}
+      {account?.isProfileComplete ? (
+        <AccountProfile account={account} menu={menu} />
+      ) : (
+        <GuestProfile menu={menu} />
+      )}
     </Screen>
   );
 }
 
-function AccountProfile({ account }: { account: Schemas["Account"] }): ReactElement {
+interface AccountProfileProps {
+  account: Schemas["Account"];
+  menu: ReactElement;
+}
+
+function AccountProfile({ account, menu }: AccountProfileProps): ReactElement {
   const { t } = useTranslation(["profile", "settings"]);
   const navigation = useNavigation();
   const actions = useAccountActions();
@@ -50,12 +66,12 @@ function AccountProfile({ account }: { account: Schemas["Account"] }): ReactElem
         />
         <MenuButton label={t("settings:account")} actions={actions} />
       </ProfileSummary>
-      <ProfileMenu />
+      {menu}
     </ProfileContentList>
   );
 }
 
-function GuestProfile(): ReactElement {
+function GuestProfile({ menu }: { menu: ReactElement }): ReactElement {
   const { t } = useTranslation(["profile", "auth"]);
   const signIn = useMemberAction(() => {});
   return (
@@ -67,7 +83,7 @@ function GuestProfile(): ReactElement {
           message={t("guest.message")}
           action={{ label: t("auth:signIn"), onPress: signIn }}
         />
-        <ProfileMenu />
+        {menu}
       </DetailBody>
     </DetailScrollView>
   );

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useAccount } from "@/hooks/useAccount";
-import { useMemberAction } from "@/hooks/useMemberAction";
 
 const MEMBER_ROWS = [
   { route: "Favourites", icon: "heart-outline" },
@@ -14,14 +13,16 @@ const MEMBER_ROWS = [
   { route: "Submissions", icon: "paper-plane-outline" },
 ] as const;
 
-export function ProfileMenu(): ReactElement {
+export type MemberRoute = (typeof MEMBER_ROWS)[number]["route"];
+
+export function ProfileMenu({
+  onOpenMemberRoute,
+}: {
+  onOpenMemberRoute: (route: MemberRoute) => void;
+}): ReactElement {
   const { t } = useTranslation("profile");
   const navigation = useNavigation();
   const isModerator = useAccount()?.role === "moderator";
-  const openMemberScreen = useMemberAction(
-    (route: (typeof MEMBER_ROWS)[number]["route"]) => navigation.navigate(route),
-    { isPrivate: true },
-  );
 
   return (
     <RowGroup>
@@ -30,7 +31,7 @@ export function ProfileMenu(): ReactElement {
           key={route}
           icon={icon}
           title={t(`menu.${route}`)}
-          onPress={() => openMemberScreen(route)}
+          onPress={() => onOpenMemberRoute(route)}
         />
       ))}
       <ListRow
