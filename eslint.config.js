@@ -62,6 +62,11 @@ module.exports = defineConfig([
     ignores: ["mobile/__tests__/**"],
     rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS] }] },
   },
+  {
+    // Node runs these files, so Metro does not inline their environment variables.
+    files: ["e2e/**", "scripts/**"],
+    rules: { "expo/no-env-var-destructuring": "off" },
+  },
   restrictLayers(["screens", "navigation"], ["adapters"]),
   restrictLayers(["components", "hooks", "contexts"], ["adapters", "screens"]),
   restrictLayers(["state"], REACT_LAYERS, REACT_IMPORTS),

@@ -48,7 +48,7 @@ export type AreaRoutes = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- types `useNavigation()`
+  // This declaration types `useNavigation()`.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParams {}
