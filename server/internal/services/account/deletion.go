@@ -5,6 +5,7 @@ import (
 	"database/sql"
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -32,25 +33,28 @@ var deletionStatements = []string{
 
 // DeleteAccount deletes the viewer's account and closes its sockets.
 func (s *Service) DeleteAccount(ctx context.Context, viewer access.Viewer) error {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	if err := deleteUser(s.DB.WithContext(ctx), s.Config.SessionSecret, viewer.ID); err != nil {
+		return fmt.Errorf("delete user %s: %w", viewer.ID, err)
+	}
+	s.Hub.CloseUser(viewer.ID)
+	return nil
+}
+
+func deleteUser(db *gorm.DB, sessionSecret string, id uuid.UUID) error {
+	return db.Transaction(func(tx *gorm.DB) error {
 		var user models.User
 		// This lock blocks inserts that reference the user, so the statements below miss no row.
-		if err := tx.Clauses(clause.Locking{Strength: "UPDATE"}).Take(&user, "id = ?", viewer.ID).Error; err != nil {
+		if err := tx.Clauses(clause.Locking{Strength: "UPDATE"}).Take(&user, "id = ?", id).Error; err != nil {
 			return err
 		}
-		if err := auth.RetainSuspension(tx, s.Config.SessionSecret, user); err != nil {
+		if err := auth.RetainSuspension(tx, sessionSecret, user); err != nil {
 			return err
 		}
 		for _, statement := range deletionStatements {
-			if err := tx.Exec(statement, sql.Named("user", user.ID)).Error; err != nil {
+			if err := tx.Exec(statement, sql.Named("user", id)).Error; err != nil {
 				return err
 			}
 		}
 		return nil
 	})
-	if err != nil {
-		return fmt.Errorf("delete user %s: %w", viewer.ID, err)
-	}
-	s.Hub.CloseUser(viewer.ID)
-	return nil
 }
