@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"net"
 	"net/http"
 	"strings"
 	"time"
@@ -71,6 +72,7 @@ func HashNonce(nonce string) string {
 
 type tokenVerifier struct {
 	provider Provider
+	keySet   *oidc.RemoteKeySet
 	verifier *oidc.IDTokenVerifier
 }
 
@@ -79,13 +81,16 @@ func newTokenVerifier(provider Provider, getTime func() time.Time) tokenVerifier
 	// go-oidc accepts a single client id, so verifyToken checks the audience.
 	config := &oidc.Config{SkipClientIDCheck: true, Now: getTime}
 	keySet := oidc.NewRemoteKeySet(ctx, provider.JWKSURL)
-	return tokenVerifier{provider: provider, verifier: oidc.NewVerifier(provider.Issuer, keySet, config)}
+	return tokenVerifier{provider: provider, keySet: keySet, verifier: oidc.NewVerifier(provider.Issuer, keySet, config)}
 }
 
 func (v tokenVerifier) verifyToken(ctx context.Context, rawToken string) (tokenClaims, error) {
 	var claims tokenClaims
 	if !v.provider.IsEnabled() {
 		return claims, ErrProviderDisabled
+	}
+	if err := v.verifySignature(ctx, rawToken); err != nil {
+		return claims, err
 	}
 	token, err := v.verifier.Verify(ctx, rawToken)
 	if err == nil {
@@ -100,6 +105,15 @@ func (v tokenVerifier) verifyToken(ctx context.Context, rawToken string) (tokenC
 		return claims, fmt.Errorf("%w: sub is empty", ErrInvalidToken)
 	}
 	return claims, nil
+}
+
+// verifySignature precedes Verify, whose errors do not distinguish an unreachable provider.
+func (v tokenVerifier) verifySignature(ctx context.Context, rawToken string) error {
+	_, err := v.keySet.VerifySignature(ctx, rawToken)
+	if _, isNetworkError := errors.AsType[net.Error](err); err == nil || isNetworkError {
+		return err
+	}
+	return fmt.Errorf("%w: %w", ErrInvalidToken, err)
 }
 
 type tokenClaims struct {

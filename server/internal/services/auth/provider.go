@@ -35,6 +35,9 @@ func (s *Service) convertVerificationError(ctx context.Context, err error) error
 	if errors.Is(err, identity.ErrProviderDisabled) {
 		return problem.New(api.ProblemCodeProviderDisabled, "The server has no client id for this provider")
 	}
+	if !errors.Is(err, identity.ErrInvalidToken) {
+		return err
+	}
 	s.Logger.WarnContext(ctx, "identity token was refused", "error", err)
 	return problem.New(api.ProblemCodeInvalidIdentityToken, "identityToken could not be verified")
 }

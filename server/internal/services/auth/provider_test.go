@@ -104,3 +104,11 @@ func TestSuspensionOfAProviderAccountSurvivesDeletion(t *testing.T) {
 
 	assert.Equal(t, api.UserStatusSuspended, fixture.signInWithGoogle("subject", "").GetAccount().Status)
 }
+
+func TestUnreachableKeyServerIsAnOutage(t *testing.T) {
+	fixture := startProviderFixture(t)
+
+	fixture.issuer.Close()
+
+	fixture.postAppleToken("subject", "nonce").RequireProblem(api.ProblemCodeServiceUnavailable)
+}
