@@ -1,10 +1,10 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import { createBuild } from "@/lib/api/builds";
 import { createReport } from "@/lib/api/moderation";
 import type { Schemas } from "@/lib/api/types";
 
-import { createMember, uploadPhoto, type Member } from "./members";
+import { postQuestion } from "./builds";
+import { createMember, type Member } from "./members";
 
 /** Posts a build and has `reporterCount` new members report it. */
 export async function createReportedBuild(
@@ -12,13 +12,18 @@ export async function createReportedBuild(
   title: string,
   reporterCount: number,
 ): Promise<Schemas["Build"]> {
-  const photoKeys = [await uploadPhoto(author)];
-  const build = await createBuild(author.api, { title, category: "other", photoKeys });
+  const build = await postQuestion(author, title);
   for (let index = 0; index < reporterCount; index++) {
     const reporter = await createMember();
     await createReport(reporter.api, { targetType: "post", targetId: build.id, reason: "spam" });
   }
   return build;
+}
+
+/** Opens a moderation queue from the Profile tab. */
+export async function openQueue(page: Page, name: string): Promise<void> {
+  await page.getByRole("button", { name: "Moderation" }).click();
+  await page.getByRole("tab", { name: new RegExp(`^\\d+ ${name}`) }).click();
 }
 
 /** Scrolls the open queue, which mounts only the cards near the viewport, to the card with `text`. */
