@@ -1,35 +1,35 @@
 -- +goose Up
--- Every kind of item that can be reported, in one shape.
+-- Every kind of item that can be reported, in one shape. xmin changes with every update of a row.
 CREATE VIEW moderation_targets (
     target_type, target_id, owner_id, parent_id, title, body, photo_keys,
-    status, reject_reason, hidden_at, hidden_reason, created_at
+    status, reject_reason, hidden_at, hidden_reason, created_at, revision
 ) AS
 SELECT 'post'::text, id, author_id, NULL::uuid, title, body::text, photo_keys,
-    ''::text, NULL::text, hidden_at, hidden_reason, created_at
+    ''::text, NULL::text, hidden_at, hidden_reason, created_at, xmin::text
 FROM build_posts
 UNION ALL
 SELECT 'answer', id, author_id, post_id, (SELECT title FROM build_posts WHERE id = post_id), body::text, '{}',
-    '', NULL, hidden_at, hidden_reason, created_at
+    '', NULL, hidden_at, hidden_reason, created_at, xmin::text
 FROM answers
 UNION ALL
-SELECT 'event', id, submitter_id, NULL, name::text, description::text, '{}',
-    status, reject_reason, hidden_at, hidden_reason, created_at
+SELECT 'event', id, submitter_id, NULL, name::text, concat_ws(E'\n', url, nullif(description, '')), '{}',
+    status, reject_reason, hidden_at, hidden_reason, created_at, xmin::text
 FROM events
 UNION ALL
-SELECT 'place', id, submitter_id, NULL, name::text, description::text, photo_keys,
-    status, reject_reason, hidden_at, hidden_reason, created_at
+SELECT 'place', id, submitter_id, NULL, name::text, concat_ws(E'\n', url, nullif(description, '')), photo_keys,
+    status, reject_reason, hidden_at, hidden_reason, created_at, xmin::text
 FROM places
 UNION ALL
 SELECT 'review', id, author_id, place_id, (SELECT name::text FROM places WHERE id = place_id), body::text, '{}',
-    '', NULL, hidden_at, hidden_reason, created_at
+    '', NULL, hidden_at, hidden_reason, created_at, xmin::text
 FROM reviews
 UNION ALL
 SELECT 'listing', id, seller_id, NULL, title::text, description::text, photo_keys,
-    status, NULL, hidden_at, hidden_reason, created_at
+    status, NULL, hidden_at, hidden_reason, created_at, xmin::text
 FROM listings
 UNION ALL
 SELECT 'user', id, id, NULL, display_name, bio, array_remove(ARRAY[avatar_key], NULL),
-    status, NULL, hidden_at, hidden_reason, created_at
+    status, NULL, hidden_at, hidden_reason, created_at, xmin::text
 FROM users;
 
 CREATE TABLE reports (

@@ -26,6 +26,7 @@ export function ActionLogScreen({ navigation }: ScreenProps<"ModerationLog">): R
   const query = usePagedQuery({
     queryKey: moderationKeys.log,
     fetchPage: (cursor, signal) => listModerationActions(api, cursor, signal),
+    isPersisted: false,
   });
   useRefetchOnFocus(moderationKeys.log);
 

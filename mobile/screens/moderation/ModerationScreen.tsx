@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ListRenderItem } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,6 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import type { Schemas } from "@/lib/api/types";
-import type { ScreenProps } from "@/navigation/types";
 
 import { QueueCard, QueueCardSkeleton } from "./queue/QueueCard";
 import { QueueCounters } from "./queue/QueueCounters";
@@ -23,8 +23,9 @@ const renderItem: ListRenderItem<Schemas["ModerationItem"]> = ({ item }) => (
   <QueueCard key={getItemKey(item)} item={item} />
 );
 
-export function ModerationScreen({ navigation }: ScreenProps<"Moderation">): ReactElement {
+export function ModerationScreen(): ReactElement {
   const { t } = useTranslation("moderation");
+  const navigation = useNavigation();
   const { queueName, setQueueName, query, counts } = useModerationQueue();
   const openLog = (): void => navigation.navigate("ModerationLog");
 

@@ -22,9 +22,9 @@ export type ModerationParams = {
 };
 
 export const moderationRoutes: AreaRoutes = {
-  Moderation: { component: ModerationScreen, path: "moderation" },
+  Moderation: { component: ModerationScreen },
   ModerationLog: { component: ActionLogScreen },
   ModerationReason: { component: ActionReasonScreen, options: { animation: "slide_from_bottom" } },
   Report: { component: ReportScreen, options: { animation: "slide_from_bottom" } },
-  Submissions: { component: SubmissionsScreen, path: "submissions" },
+  Submissions: { component: SubmissionsScreen },
 };

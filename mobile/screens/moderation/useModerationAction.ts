@@ -25,9 +25,13 @@ export function useModerationAction(): (input: ActionInput) => Promise<void> {
       await createModerationAction(api, input);
       showToast({ message: t(`results.${input.action}`) });
     } catch (error) {
-      if (!hasErrorCode(error, "already_moderated") && !hasErrorCode(error, "not_found"))
+      if (hasErrorCode(error, "version_conflict")) {
+        showToast({ message: t("itemChanged"), tone: "danger" });
+      } else if (hasErrorCode(error, "already_moderated") || hasErrorCode(error, "not_found")) {
+        showErrorToast(error);
+      } else {
         throw error;
-      showErrorToast(error);
+      }
     }
     // An action can add an item to any feed or remove one from it.
     void queryClient.invalidateQueries();

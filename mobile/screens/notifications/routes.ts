@@ -7,5 +7,5 @@ export type NotificationsParams = {
 };
 
 export const notificationsRoutes: AreaRoutes = {
-  Notifications: { component: NotificationsScreen, path: "notifications" },
+  Notifications: { component: NotificationsScreen },
 };

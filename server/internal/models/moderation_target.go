@@ -25,6 +25,8 @@ type ModerationTarget struct {
 	RejectReason *string
 	Hiding
 	CreatedAt time.Time
+	// Revision changes with every update of the item.
+	Revision string
 }
 
 // TableName implements schema.Tabler, also for the row types that embed ModerationTarget.

@@ -28,5 +28,5 @@ func ComputeHashes(source image.Image) (Hashes, error) {
 	if err != nil {
 		return Hashes{}, fmt.Errorf("compute blurhash: %w", err)
 	}
-	return Hashes{Blurhash: placeholder, PerceptualHash: int64(perceptualHash.GetHash())}, nil //nolint:gosec // The conversion keeps all bits.
+	return Hashes{Blurhash: placeholder, PerceptualHash: int64(perceptualHash.GetHash())}, nil
 }

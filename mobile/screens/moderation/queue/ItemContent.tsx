@@ -10,6 +10,7 @@ import { spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useOpenTarget } from "@/hooks/useOpenTarget";
 import type { Schemas } from "@/lib/api/types";
+import { formatPosition } from "@/lib/geo/position";
 
 import { targetIcons } from "../targetIcons";
 import { PhotoStrip } from "./PhotoStrip";
@@ -21,6 +22,8 @@ export function ItemContent({ item }: { item: Schemas["ModerationItem"] }): Reac
   const { formatRelativeTime, formatDateRange, formatCountry } = useFormat();
   const openTarget = useOpenTarget();
   const { event, place } = item;
+  const comparedKeys = item.reports.map(({ photoMatch }) => photoMatch?.photoKey);
+  const photoKeys = item.photoKeys.filter((key) => !comparedKeys.includes(key));
 
   return (
     <>
@@ -33,7 +36,7 @@ export function ItemContent({ item }: { item: Schemas["ModerationItem"] }): Reac
         />
       </View>
       {item.isHidden && <StatusTag status="hidden" />}
-      {item.photoKeys.length > 0 && <PhotoStrip photoKeys={item.photoKeys} />}
+      {photoKeys.length > 0 && <PhotoStrip photoKeys={photoKeys} />}
       {event && (
         <Text variant="labelStrong" color="accent">
           {`${formatDateRange(event.startDate, event.endDate)} · ${event.venue}, ${formatCountry(event.country)}`}
@@ -41,7 +44,7 @@ export function ItemContent({ item }: { item: Schemas["ModerationItem"] }): Reac
       )}
       {place && (
         <Text variant="labelStrong" color="accent">
-          {`${t(`places:types.${place.type}`)} · ${place.lat.toFixed(4)}, ${place.lon.toFixed(4)}`}
+          {`${t(`places:types.${place.type}`)} · ${formatPosition(place)}`}
         </Text>
       )}
       {item.body !== "" && (

@@ -50,7 +50,8 @@ export function useItemActions(item: Item): ItemActions {
 
   function startAction(action: ItemAction): void {
     const target = { targetType, targetId, reportId: reports[0]?.id };
-    if (action === "approve" || action === "dismiss") mutate({ action, ...target });
+    if (action === "approve") mutate({ action, ...target, revision: item.revision });
+    else if (action === "dismiss") mutate({ action, ...target });
     else navigation.navigate("ModerationReason", { action, title, ...target });
   }
 

@@ -24,6 +24,8 @@ export function useModerationQueue(): ModerationQueue {
   const query = usePagedQuery({
     queryKey: moderationKeys.queue(queueName),
     fetchPage: (cursor, signal) => listModerationQueue(api, queueName, cursor, signal),
+    // Reports hold private messages.
+    isPersisted: false,
   });
   useRefetchOnFocus(moderationKeys.queues);
   const counts = query.firstPage?.counts ?? previousCounts;

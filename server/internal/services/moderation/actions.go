@@ -45,6 +45,9 @@ func (s *Service) CreateAction(ctx context.Context, viewer access.Viewer, input 
 		if !change.isAllowed || isResolvedReport(target, input.ReportID) {
 			return problem.New(api.ProblemCodeAlreadyModerated, "The %s is not in the state that %s expects", input.TargetType, input.Action)
 		}
+		if input.Revision != nil && *input.Revision != target.Revision {
+			return problem.New(api.ProblemCodeVersionConflict, "The %s has changed since the given revision", input.TargetType)
+		}
 		action = newAction(api.RecordedActionKind(input.Action), target, &viewer.ID)
 		action.Reason = lo.EmptyableToPtr(lo.FromPtr(input.Reason))
 		return applyTransition(tx, target, change, action)

@@ -78,12 +78,12 @@ func TestHideConfirmsAnAutomaticHiding(t *testing.T) {
 func TestRestoredListingStaysSold(t *testing.T) {
 	f := startFixture(t)
 	f.UpdateRow("listings", f.ids["listing"], apitest.JSON{"status": "sold"})
-	expected := f.findTarget("listing")
 
 	f.applyAction("hide", "listing")
 	f.applyAction("restore", "listing")
 
-	assert.Equal(t, expected, f.findTarget("listing"))
+	listing := apitest.DecodeBody[api.Listing](f.Guest.Get("/listings/" + f.ids["listing"].String()))
+	assert.Equal(t, api.ListingStatusSold, listing.Status)
 }
 
 func TestSuspensionRefusesWritesUntilItIsLifted(t *testing.T) {
@@ -140,4 +140,22 @@ func TestInvalidActionNamesTheField(t *testing.T) {
 	f.moderator.PostAction("suspend", "user", f.moderator.ID).RequireFieldError("targetId", api.FieldErrorCodeInvalid)
 	f.moderator.Post("/moderation/actions", apitest.JSON{"action": "hide", "targetType": "post", "targetId": f.ids["post"], "reason": " "}).
 		RequireFieldError("reason", api.FieldErrorCodeRequired)
+}
+
+func TestApprovalAppliesOnlyToTheReviewedRevision(t *testing.T) {
+	f := startFixture(t)
+	f.markSubmissionsPending()
+	approveItem := func(item api.ModerationItem) *apitest.Response {
+		return f.moderator.Post("/moderation/actions", apitest.JSON{
+			"action": "approve", "targetType": item.TargetType, "targetId": item.TargetID, "revision": item.Revision,
+		})
+	}
+	reviewed := f.moderator.GetModerationQueue("events").Items[0]
+
+	f.owner.Patch("/events/"+f.ids["event"].String(), apitest.JSON{"url": "shop.example"}).RequireStatus(http.StatusOK)
+
+	approveItem(reviewed).RequireProblem(api.ProblemCodeVersionConflict)
+	current := f.moderator.GetModerationQueue("events").Items[0]
+	assert.Contains(t, current.Body, "https://shop.example")
+	approveItem(current).RequireStatus(http.StatusCreated)
 }

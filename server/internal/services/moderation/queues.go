@@ -94,6 +94,7 @@ func convertQueueRow(row queueRow) api.ModerationItem {
 		IsHidden:   row.IsHidden(),
 		QueuedAt:   row.QueuedAt,
 		Reports:    row.Reports,
+		Revision:   &row.Revision,
 	}
 	for index, report := range item.Reports {
 		// PostgreSQL writes JSON timestamps in the session's time zone.

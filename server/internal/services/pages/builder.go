@@ -90,5 +90,5 @@ func (b Builder) addFooter(page webpage.Page) webpage.Page {
 }
 
 func newLink(label, url string) webpage.Link {
-	return webpage.Link{Label: label, URL: template.URL(url)} //nolint:gosec // Callers pass a fixed prefix and parsed values.
+	return webpage.Link{Label: label, URL: template.URL(url)}
 }
