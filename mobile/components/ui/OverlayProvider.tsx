@@ -45,9 +45,9 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
       <PortalHost>
         {children}
         <ActionSheet options={actionSheet} onClose={() => setActionSheet(null)} />
+        {confirmation && <Dialog {...confirmation.options} onResolve={resolveConfirmation} />}
       </PortalHost>
       {toast && <Toast options={toast} onHide={hideToast} />}
-      {confirmation && <Dialog {...confirmation.options} onResolve={resolveConfirmation} />}
     </OverlayContext>
   );
 }
