@@ -19,6 +19,7 @@ import (
 
 func newQueue(t *testing.T, server *miniredis.Miniredis) *jobs.Queue {
 	t.Helper()
+	client := redis.NewClient(&redis.Options{Addr: server.Addr(), MaxRetries: -1})
 	t.Cleanup(func() { assert.NoError(t, client.Close()) })
 	return jobs.NewQueue(client, slog.New(slog.DiscardHandler))
 }
