@@ -116,6 +116,7 @@ export class StubChat {
     const { after, before } = query;
     const messages = this.messages.filter(({ conversationId }) => conversationId === id);
     const index = messages.findIndex((message) => message.id === (after ?? before));
+    if (after && index < 0) throw new StubProblem(422);
     const matches = after
       ? messages.slice(index + 1)
       : messages.slice(0, before ? index : undefined).reverse();

@@ -148,6 +148,20 @@ it("fetches a message whose frame is missing from the sequence", async () => {
   expect(getBodies()).toEqual(["Hello", "Second", "Third"]);
 });
 
+it.each([2, 5])(
+  "drops a cached message with sequence %i that the server lost",
+  async (sequence) => {
+    const { client, queryClient } = await startConnectedClient();
+    const [stored] = server.chat.messages;
+    queryClient.setQueryData(conversationKeys.messages(conversation.id), [
+      stored,
+      { ...stored, id: "lost", sequence },
+    ]);
+
+    expect(await client.history.syncMessages(conversation.id)).toEqual([stored]);
+  },
+);
+
 it("loads older messages a page at a time", async () => {
   const bodies = createBodies(70);
   bodies.forEach((body) => server.chat.addIncomingMessage(conversation, body));

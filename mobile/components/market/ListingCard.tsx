@@ -6,11 +6,11 @@ import { PhotoCard } from "@/components/media/PhotoCard";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { StatusTag } from "@/components/ui/StatusTag";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/constants/theme";
+import { spacing, typography } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import type { Schemas } from "@/lib/api/types";
 
-import { ListingPrice } from "./ListingPrice";
+import { ListingPrice, usePriceText } from "./ListingPrice";
 
 export const GRID_PHOTO_ASPECT_RATIO = 1;
 
@@ -26,28 +26,35 @@ export const ListingCard = memo(function ListingCard({
 }: ListingCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatCountry, formatDateRange } = useFormat();
-  const { id, city, country, availableFrom, availableTo } = listing;
+  const { amount, unit } = usePriceText(listing);
+  const { id, title, city, country, availableFrom, availableTo } = listing;
+  const cardProps = {
+    mediaKey: listing.coverKey,
+    blurhash: listing.coverBlurhash,
+    tags: <StatusTag isOnPhoto status={listing.status} />,
+    onPress: () => navigation.navigate("ListingDetail", { id }),
+  };
 
+  // A two-line title would cover half of a small photo, so the price takes its position.
+  if (!isWide) {
+    return (
+      <PhotoCard {...cardProps} title={amount + unit} aspectRatio={GRID_PHOTO_ASPECT_RATIO}>
+        <Text variant="labelStrong" numberOfLines={2} style={styles.gridTitle}>
+          {title}
+        </Text>
+        <Caption icon="location-outline" text={`${city}, ${country}`} />
+      </PhotoCard>
+    );
+  }
   return (
-    <PhotoCard
-      mediaKey={listing.coverKey}
-      blurhash={listing.coverBlurhash}
-      title={listing.title}
-      tags={<StatusTag isOnPhoto status={listing.status} />}
-      aspectRatio={isWide ? undefined : GRID_PHOTO_ASPECT_RATIO}
-      isCompact={!isWide}
-      onPress={() => navigation.navigate("ListingDetail", { id })}
-    >
+    <PhotoCard {...cardProps} title={title}>
       <View style={styles.priceRow}>
-        <ListingPrice listing={listing} variant={isWide ? "section" : "bodyStrong"} />
-        {isWide && availableFrom && availableTo ? (
+        <ListingPrice listing={listing} variant="section" />
+        {availableFrom && availableTo ? (
           <Caption icon="calendar-outline" text={formatDateRange(availableFrom, availableTo)} />
         ) : null}
       </View>
-      <Caption
-        icon="location-outline"
-        text={`${city}, ${isWide ? formatCountry(country) : country}`}
-      />
+      <Caption icon="location-outline" text={`${city}, ${formatCountry(country)}`} />
     </PhotoCard>
   );
 });
@@ -64,6 +71,7 @@ function Caption({ icon, text }: { icon: IconName; text: string }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  gridTitle: { minHeight: 2 * typography.labelStrong.lineHeight },
   priceRow: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -9,24 +9,32 @@ import { formatPrice } from "@/lib/market/price";
 
 interface ListingPriceProps {
   listing: Pick<Schemas["ListingSummary"], "price" | "currency" | "pricePer">;
-  variant?: TextVariant;
+  variant: TextVariant;
   color?: ColorName;
 }
 
-export function ListingPrice({
-  listing,
-  variant = "bodyStrong",
-  color,
-}: ListingPriceProps): ReactElement {
+/** `unit` is empty, or follows `amount` with its own leading space. */
+export function usePriceText({ price, currency, pricePer }: ListingPriceProps["listing"]): {
+  amount: string;
+  unit: string;
+} {
   const { t } = useTranslation("market");
   const { locale } = useLocale();
-  const isFree = listing.price === 0;
+  if (price === 0) return { amount: t("price.free"), unit: "" };
+  return {
+    amount: formatPrice(price, locale, currency),
+    unit: pricePer === "day" ? ` ${t("price.perDay")}` : "",
+  };
+}
+
+export function ListingPrice({ listing, variant, color }: ListingPriceProps): ReactElement {
+  const { amount, unit } = usePriceText(listing);
   return (
     <Text variant={variant} color={color}>
-      {isFree ? t("price.free") : formatPrice(listing.price, locale, listing.currency)}
-      {listing.pricePer === "day" && !isFree && (
-        <Text variant="label" color="textSecondary">{` ${t("price.perDay")}`}</Text>
-      )}
+      {amount}
+      <Text variant="label" color="textSecondary">
+        {unit}
+      </Text>
     </Text>
   );
 }

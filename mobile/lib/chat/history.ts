@@ -2,6 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import type { ApiClient } from "@/lib/api/client";
 import { conversationKeys, listMessages, type MessageQuery } from "@/lib/api/conversations";
+import { hasErrorCode } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 
 type Message = Schemas["Message"];
@@ -33,31 +34,55 @@ export function createMessageHistory(api: ApiClient, queryClient: QueryClient): 
     queryClient.setQueryData(conversationKeys.messages(conversationId), merged);
   }
 
-  /** Resolves to whether more pages follow. */
-  async function loadPage(id: string, query: MessageQuery, signal?: AbortSignal): Promise<boolean> {
-    const { items, nextCursor } = await listMessages(api, id, query, signal);
-    mergeMessages(id, items);
-    return nextCursor !== null;
+  async function loadPage(
+    id: string,
+    query: MessageQuery,
+    signal?: AbortSignal,
+  ): Promise<Schemas["MessagePage"]> {
+    const page = await listMessages(api, id, query, signal);
+    mergeMessages(id, page.items);
+    return page;
   }
 
-  async function syncMessages(id: string, signal?: AbortSignal): Promise<Message[]> {
+  /** Resolves to `false` if the server lacks a cached message, as after a database restore. */
+  async function loadMissingMessages(id: string, signal?: AbortSignal): Promise<boolean> {
     let hasNewerMessages = true;
     if (isShorterThanPage(getMessages(id))) {
       await loadPage(id, { limit: PAGE_SIZE }, signal);
       hasNewerMessages = false;
     }
     for (;;) {
-      const messages = getMessages(id);
-      const start = findMessageBeforeGap(messages) ?? (hasNewerMessages && messages.at(-1));
-      if (!start) return messages;
-      hasNewerMessages = await loadPage(id, { after: start.id, limit: CATCH_UP_PAGE_SIZE }, signal);
+      const messageBeforeGap = findMessageBeforeGap(getMessages(id));
+      if (!messageBeforeGap && !hasNewerMessages) return true;
+      const after = (messageBeforeGap ?? getMessages(id).at(-1))?.id;
+      const page = await loadPage(id, { after, limit: CATCH_UP_PAGE_SIZE }, signal);
+      if (messageBeforeGap && page.items[0]?.sequence !== messageBeforeGap.sequence + 1)
+        return false;
+      hasNewerMessages = page.nextCursor !== null;
     }
+  }
+
+  async function syncMessages(id: string, signal?: AbortSignal): Promise<Message[]> {
+    try {
+      if (await loadMissingMessages(id, signal)) return getMessages(id);
+    } catch (error) {
+      // This is the answer to an `after` that the server does not know.
+      if (!hasErrorCode(error, "validation_failed")) throw error;
+    }
+    queryClient.setQueryData(conversationKeys.messages(id), []);
+    await loadMissingMessages(id, signal);
+    return getMessages(id);
   }
 
   return {
     syncMessages,
     loadOlderMessages: async (id) => {
-      await loadPage(id, { before: getMessages(id)[0]?.id, limit: PAGE_SIZE });
+      const { items } = await listMessages(api, id, {
+        before: getMessages(id)[0]?.id,
+        limit: PAGE_SIZE,
+      });
+      // A sign-out during the request empties the cache, which must then stay empty.
+      if (getMessages(id).length > 0) mergeMessages(id, items);
     },
     receiveMessage: (message) => {
       const id = message.conversationId;

@@ -14,7 +14,7 @@ export function ListingEditorScreen({ route }: ScreenProps<"ListingEditor">): Re
   const { id, kind = "van" } = route.params ?? {};
   const homeCountry = useAccount()?.country;
   if (id) return <ExistingListingEditor id={id} />;
-  return <ListingForm initialValues={createEmptyValues(kind, homeCountry)} />;
+  return <ListingForm defaultValues={createEmptyValues(kind, homeCountry)} />;
 }
 
 function ExistingListingEditor({ id }: { id: string }): ReactElement {
@@ -23,7 +23,7 @@ function ExistingListingEditor({ id }: { id: string }): ReactElement {
   const query = useListing(id);
   return (
     <EditorLoader title={t("editor.editTitle")} query={query}>
-      {(listing) => <ListingForm id={id} initialValues={toFormValues(listing, locale)} />}
+      {(listing) => <ListingForm id={id} defaultValues={toFormValues(listing, locale)} />}
     </EditorLoader>
   );
 }

@@ -4,7 +4,6 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ChipsField } from "@/components/forms/ChipsField";
-import { CountryField } from "@/components/forms/CountryField";
 import { DateRangeField } from "@/components/forms/DateRangeField";
 import { DraftNotice } from "@/components/forms/DraftNotice";
 import { FormCard } from "@/components/forms/FormCard";
@@ -19,8 +18,8 @@ import type { ListingFormValues } from "@/lib/market/listingForm";
 import { limits } from "@/lib/validation/limits.gen";
 
 import { LimitNotices } from "./LimitNotices";
+import { LocationFields } from "./LocationFields";
 import { PriceFields } from "./PriceFields";
-import { TownField } from "./TownField";
 import { useListingForm } from "./useListingForm";
 import { VehicleFields } from "./VehicleFields";
 
@@ -29,10 +28,10 @@ const CONDITIONS = ["used", "new", "na"] as const;
 interface ListingFormProps {
   /** Absent for a new listing. */
   id?: string;
-  initialValues: ListingFormValues;
+  defaultValues: ListingFormValues;
 }
 
-export function ListingForm({ id, initialValues }: ListingFormProps): ReactElement {
+export function ListingForm({ id, defaultValues }: ListingFormProps): ReactElement {
   const { t } = useTranslation("market");
   const api = useApi();
   // The limits expire, so they are never read from a cache.
@@ -42,9 +41,9 @@ export function ListingForm({ id, initialValues }: ListingFormProps): ReactEleme
     gcTime: 0,
     meta: { isPersisted: false },
   });
-  const { form, uploader, discardDraft, submission } = useListingForm(
+  const { form, uploader, session, submission } = useListingForm(
     id,
-    initialValues,
+    defaultValues,
     accountLimits?.priceCap,
   );
   const { control } = form;
@@ -57,7 +56,7 @@ export function ListingForm({ id, initialValues }: ListingFormProps): ReactEleme
       submitLabel={id ? t("editor.save") : t("editor.publish")}
       {...submission}
     >
-      {discardDraft && <DraftNotice onDiscard={discardDraft} />}
+      {session.isRestored && <DraftNotice onDiscard={session.discardDraft} />}
       {accountLimits && (
         <LimitNotices limits={accountLimits} currency={currency} isNewListing={!id} />
       )}
@@ -110,10 +109,7 @@ export function ListingForm({ id, initialValues }: ListingFormProps): ReactEleme
         />
       </FormCard>
       {isVehicle(kind) && <VehicleFields control={control} />}
-      <FormCard title={t("fields.location")}>
-        <CountryField control={control} name="country" label={t("fields.country")} />
-        <TownField form={form} />
-      </FormCard>
+      <LocationFields form={form} />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -76,13 +76,13 @@ export function MarketFilterSheet({
         <View style={styles.range}>
           <PriceBound
             label={t("filters.minPrice")}
-            value={draft.minPriceText}
+            initialText={draft.minPriceText}
             error={minError}
             onChange={(minPriceText) => updateDraft({ minPriceText, currency })}
           />
           <PriceBound
             label={t("filters.maxPrice")}
-            value={draft.maxPriceText}
+            initialText={draft.maxPriceText}
             error={maxError}
             onChange={(maxPriceText) => updateDraft({ maxPriceText, currency })}
           />
@@ -110,13 +110,15 @@ export function MarketFilterSheet({
 
 interface PriceBoundProps {
   label: string;
-  value: string;
+  initialText: string;
   error: string | undefined;
   onChange: (text: string) => void;
 }
 
-function PriceBound({ label, value, error, onChange }: PriceBoundProps): ReactElement {
+/** Holds its text: a value passed through the sheet's portal arrives late and moves the cursor. */
+function PriceBound({ label, initialText, error, onChange }: PriceBoundProps): ReactElement {
   const { t } = useTranslation("market");
+  const [text, setText] = useState(initialText);
   return (
     <Field label={label} error={error} style={styles.bound}>
       <TextInput
@@ -124,9 +126,12 @@ function PriceBound({ label, value, error, onChange }: PriceBoundProps): ReactEl
         placeholder={t("filters.anyPrice")}
         inputMode="decimal"
         enterKeyHint="done"
-        value={value}
+        value={text}
         hasError={Boolean(error)}
-        onChangeText={onChange}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          onChange(nextText);
+        }}
       />
     </Field>
   );

@@ -65,6 +65,7 @@ function MessageField({ conversation, onSend }: MessageComposerProps): ReactElem
       <View style={styles.row}>
         <TextInput
           multiline
+          numberOfLines={text ? undefined : 1}
           aria-label={t("composer.label")}
           placeholder={t("composer.label")}
           value={text}

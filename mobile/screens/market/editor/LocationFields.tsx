@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CountryPicker } from "@/components/forms/CountryPicker";
 import { Field } from "@/components/forms/Field";
+import { FormCard } from "@/components/forms/FormCard";
 import { SelectButton } from "@/components/forms/SelectButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { SearchField } from "@/components/ui/SearchField";
@@ -14,14 +16,14 @@ import type { Position } from "@/lib/geo/position";
 
 import type { ListingFormHandle } from "./useListingForm";
 
-export function TownField({
+export function LocationFields({
   form: { control, setValue },
 }: {
   form: ListingFormHandle;
 }): ReactElement {
   const { t } = useTranslation("market");
   const { field, fieldState } = useController({ control, name: "city" });
-  const country = useWatch({ control, name: "country" }) ?? undefined;
+  const country = useController({ control, name: "country" });
   const [isOpen, setIsOpen] = useState(false);
   const label = t("fields.town");
 
@@ -31,20 +33,33 @@ export function TownField({
     field.onChange(name);
   }
 
+  function selectCountry(countryCode: string | undefined): void {
+    if (countryCode !== country.field.value) selectTown("", null);
+    country.field.onChange(countryCode);
+  }
+
   return (
-    <Field label={label} hint={t("town.hint")} error={fieldState.error?.message}>
-      <SelectButton
-        icon="search"
-        label={label}
-        value={field.value || undefined}
-        placeholder={t("town.choose")}
-        hasError={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
+    <FormCard title={t("fields.location")}>
+      <CountryPicker
+        label={t("fields.country")}
+        value={country.field.value}
+        error={country.fieldState.error?.message}
+        onChange={selectCountry}
       />
-      <Sheet isFullHeight isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <TownSearch country={country} onSelect={selectTown} />
-      </Sheet>
-    </Field>
+      <Field label={label} hint={t("town.hint")} error={fieldState.error?.message}>
+        <SelectButton
+          icon="search"
+          label={label}
+          value={field.value || undefined}
+          placeholder={t("town.choose")}
+          hasError={fieldState.invalid}
+          onPress={() => setIsOpen(true)}
+        />
+        <Sheet isFullHeight isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
+          <TownSearch country={country.field.value ?? undefined} onSelect={selectTown} />
+        </Sheet>
+      </Field>
+    </FormCard>
   );
 }
 
