@@ -127,6 +127,17 @@ it("catches up over several pages on return to the foreground", async () => {
   expect(getBodies()).toEqual(["Hello", ...bodies]);
 });
 
+it("delivers the queue in the background and then closes the socket", async () => {
+  const { client, services, getBodies } = await startConnectedClient();
+  client.sendMessage(conversation.id, "Second");
+  client.sendMessage(conversation.id, "Third");
+
+  services.appState.emit(false);
+  await waitUntil(() => server.chat.socketCount === 0);
+
+  expect(getBodies()).toEqual(["Hello", "Second", "Third"]);
+});
+
 it("connects when the API becomes reachable", async () => {
   const { client, isOnline$, getBodies } = startClient({ isOnline: false });
   client.sendMessage(conversation.id, "Hello");

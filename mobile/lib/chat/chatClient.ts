@@ -4,6 +4,7 @@ import debounce from "lodash.debounce";
 
 import type { ApiClient } from "@/lib/api/client";
 import { conversationKeys } from "@/lib/api/conversations";
+import { NOTIFICATIONS_KEY } from "@/lib/api/notifications";
 import type { Schemas } from "@/lib/api/types";
 import { UNREAD_COUNTS_KEY } from "@/lib/api/unreadCounts";
 import type { AppServices, Unsubscribe } from "@/lib/services";
@@ -13,7 +14,6 @@ import { createConnection } from "./connection";
 import { createMessageHistory, type MessageHistory } from "./history";
 import { createOutbox, type Outbox } from "./outbox";
 
-const NOTIFICATIONS_KEY = ["notifications"];
 const INBOX_REFRESH_DELAY_MS = 250;
 const INBOX_REFRESH_MAX_DELAY_MS = 2_000;
 
@@ -58,13 +58,14 @@ export function createChatClient(options: ChatClientOptions): ChatClient {
     { maxWait: INBOX_REFRESH_MAX_DELAY_MS },
   );
   let subscriptions: Unsubscribe[] = [];
+  let isForeground = true;
 
-  /** Cancels first: an invalidation reuses a query's first fetch, whose answer may be too old. */
+  /** A running fetch may predate the change. It ends first, so that its content is not delayed. */
   function refetchQueries(...queryKeys: QueryKey[]): void {
     for (const queryKey of queryKeys) {
       void queryClient
-        .cancelQueries({ queryKey })
-        .then(() => queryClient.invalidateQueries({ queryKey }));
+        .refetchQueries({ queryKey, fetchStatus: "fetching" }, { cancelRefetch: false })
+        .then(() => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }));
     }
   }
 
@@ -95,16 +96,30 @@ export function createChatClient(options: ChatClientOptions): ChatClient {
     }
   }
 
-  function setConnected(isConnected: boolean): void {
-    outbox.stopSending();
-    if (isConnected && token) connection.connect();
-    else connection.disconnect();
+  /** In the background a socket exists only to deliver what is still queued. */
+  function isSocketNeeded(): boolean {
+    return token !== "" && isOnline$.peek() && (isForeground || outbox.countPendingMessages() > 0);
   }
 
-  /** In the background the socket stays only to deliver what is still queued. */
-  function handleAppState(isForeground: boolean): void {
-    if (isForeground) setConnected(isOnline$.peek());
-    else if (outbox.countPendingMessages() === 0) setConnected(false);
+  function closeSocket(): void {
+    outbox.stopSending();
+    connection.disconnect();
+  }
+
+  function replaceSocket(): void {
+    closeSocket();
+    if (isSocketNeeded()) connection.connect();
+  }
+
+  function closeUnneededSocket(): void {
+    if (!isSocketNeeded()) closeSocket();
+  }
+
+  /** The system can end a suspended app's socket without a close event. */
+  function handleAppState(isNowForeground: boolean): void {
+    isForeground = isNowForeground;
+    if (isForeground) replaceSocket();
+    else closeUnneededSocket();
   }
 
   return {
@@ -116,15 +131,16 @@ export function createChatClient(options: ChatClientOptions): ChatClient {
     },
     start: () => {
       subscriptions = [
-        isOnline$.onChange(({ value }) => setConnected(value)),
+        isOnline$.onChange(replaceSocket),
+        outbox.entries$.onChange(closeUnneededSocket),
         services.appState.subscribe(handleAppState),
       ];
-      setConnected(isOnline$.peek());
+      replaceSocket();
     },
     stop: () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       refreshInbox.cancel();
-      setConnected(false);
+      closeSocket();
     },
   };
 }

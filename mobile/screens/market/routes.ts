@@ -15,5 +15,5 @@ export const MarketTab = MarketScreen;
 
 export const marketRoutes: AreaRoutes = {
   ListingDetail: { component: ListingDetailScreen, path: "listings/:id" },
-  ListingEditor: { component: ListingEditorScreen },
+  ListingEditor: { component: ListingEditorScreen, options: { animation: "slide_from_bottom" } },
 };

@@ -32,8 +32,8 @@ type Service struct {
 // NewService returns a Service and registers its jobs.
 func NewService(dependencies services.Dependencies) *Service {
 	service := &Service{Dependencies: dependencies}
-	service.reminderJob = jobs.Register(dependencies.Jobs, "send-unread-reminder", service.sendReminder)
-	jobs.RegisterPeriodic(dependencies.Jobs, "enqueue-unread-reminders", reminderInterval, service.EnqueueDueReminders)
+	service.reminderJob = jobs.Register(dependencies.Jobs, "messages:send-reminder", service.sendReminder)
+	jobs.RegisterPeriodic(dependencies.Jobs, "messages:enqueue-reminders", reminderInterval, service.EnqueueDueReminders)
 	return service
 }
 
