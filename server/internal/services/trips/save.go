@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,14 +16,21 @@ import (
 	"vanfolk/server/internal/access"
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/problem"
+	"vanfolk/server/internal/ratelimit"
 	"vanfolk/server/internal/services"
 )
+
+// saveLimit bounds how fast one member can fill the database. The app's queue waits and retries.
+var saveLimit = ratelimit.Rule{Name: "trip saves", Count: 100, Period: 10 * time.Minute}
 
 // SaveTrip creates, replaces or restores one of the viewer's trips.
 //
 // A replay returns the version that its mutationId produced, not the current one. The device bases
 // its next edit on that version, and must not thereby overwrite a later save that it has not seen.
 func (s *Service) SaveTrip(ctx context.Context, viewer access.Viewer, id uuid.UUID, input api.TripInput) (api.Trip, error) {
+	if err := s.Limiter.CountRequest(ctx, saveLimit, viewer.ID.String()); err != nil {
+		return api.Trip{}, err
+	}
 	trip := newTrip(viewer.ID, id, input)
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := services.LockUser(tx, viewer.ID); err != nil {

@@ -155,6 +155,17 @@ func TestSuspendedMemberCanSaveATrip(t *testing.T) {
 	owner.Put(path, newTripInput("Second", 1)).RequireStatus(http.StatusOK)
 }
 
+func TestSavesAreLimitedTo100InTenMinutes(t *testing.T) {
+	server := apitest.StartServer(t)
+	server.Redis.SetTime(server.GetTime())
+	owner, path, input := server.CreateMember(), newTripPath(), newTripInput("Alps", 0)
+	for range 100 {
+		owner.Put(path, input).RequireStatus(http.StatusOK)
+	}
+
+	owner.Put(path, input).RequireProblem(api.ProblemCodeRateLimited)
+}
+
 func TestListOmitsRoutesOnRequest(t *testing.T) {
 	owner, path := startWithTrip(t)
 	input := newTripInput("Routed", 1)
