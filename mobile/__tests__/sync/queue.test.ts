@@ -197,6 +197,19 @@ test("a refresh downloads no unchanged trip", async () => {
   expect(device.requests).not.toContain(`GET /trips/${tripId}`);
 });
 
+test("an interrupted download keeps the trips that have arrived", async () => {
+  const otherDevice = new FakeDevice(server);
+  otherDevice.sync.createTrip("Alps", createStops("A", "B"));
+  const lastTripId = otherDevice.sync.createTrip("Coast", createStops("C", "D"));
+  await otherDevice.synchronize();
+
+  await device.synchronize((forward) =>
+    device.requests.at(-1) === `GET /trips/${lastTripId}` ? dropRequest(forward) : forward(),
+  );
+
+  expect(summarizeTrips(device.state.trips)).toEqual(["Alps: A B"]);
+});
+
 test.each(["{not json", "42"])("the corrupt replica %s does not cost the queue", (storedValue) => {
   device.sync.createTrip("Alps", createStops("A", "B"));
   device.storedValues.set(SYNC_STORAGE_KEYS.trips, storedValue);

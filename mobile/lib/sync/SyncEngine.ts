@@ -154,7 +154,7 @@ export class SyncEngine {
 
   /** A queued mutation keeps its base: the member has not seen a version that was pulled since. */
   private findBase(tripId: string): TripBase | undefined {
-    const confirmed = this.store.getReplica("trips").find(({ trip }) => trip.id === tripId);
+    const confirmed = this.store.findReplicatedTrip(tripId);
     const queued = findTripMutation(this.store.getQueue(), tripId);
     return queued?.base ?? (confirmed && toTripBase(confirmed));
   }

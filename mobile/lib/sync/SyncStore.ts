@@ -98,6 +98,15 @@ export class SyncStore {
     this.publishState();
   }
 
+  findReplicatedTrip(tripId: string): VersionedTrip | undefined {
+    return this.getReplica("trips").find(({ trip }) => trip.id === tripId);
+  }
+
+  replicateTrip(received: VersionedTrip): void {
+    const otherTrips = this.getReplica("trips").filter(({ trip }) => trip.id !== received.trip.id);
+    this.setReplica("trips", [received, ...otherTrips]);
+  }
+
   setLoadError(collection: Collection, error: Error | undefined): void {
     if (this.loadErrors[collection] === error) return;
     this.loadErrors = { ...this.loadErrors, [collection]: error };

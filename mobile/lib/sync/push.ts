@@ -2,7 +2,7 @@ import type { ApiClient } from "@/lib/api/client";
 import { ApiError, hasErrorCode } from "@/lib/api/errors";
 import { addFavourite, removeFavourite } from "@/lib/api/favourites";
 import { deleteTrip, getTrip, saveTrip } from "@/lib/api/trips";
-import { toTripInput, toVersionedTrip, type VersionedTrip } from "@/lib/trips/trip";
+import { toTripInput, toVersionedTrip } from "@/lib/trips/trip";
 
 import { type CopyTrip, recordRefusal, resolveConflict, toTripBase } from "./outcomes";
 import { applyFavouriteMutation } from "./projection";
@@ -38,7 +38,7 @@ export async function pushMutation(context: PushContext, mutation: Mutation): Pr
   } catch (error) {
     if (isTripMutation(mutation) && hasErrorCode(error, "version_conflict")) {
       const remote = toVersionedTrip(await getTrip(api, mutation.trip.id));
-      replicateTrip(store, remote);
+      store.replicateTrip(remote);
       store.updateQueue((queue) => resolveConflict(queue, mutation, remote, copyTrip));
     } else if (isPermanentRefusal(error)) {
       store.updateQueue((queue) => recordRefusal(queue, mutation, copyTrip));
@@ -63,7 +63,9 @@ async function pushTripSave(
   { id, trip, base }: TripMutation,
 ): Promise<void> {
   const saved = toVersionedTrip(await saveTrip(api, trip.id, toTripInput(trip, base.version, id)));
-  replicateTrip(store, saved);
+  // The response to a replay can be older than the last pull.
+  if (saved.version >= (store.findReplicatedTrip(trip.id)?.version ?? 0))
+    store.replicateTrip(saved);
   // A follow-up edit builds on the version that this mutation produced. If another device has
   // written since, the follow-up conflicts instead of overwriting that device's work.
   store.updateQueue((queue) => rebaseTrip(removeMutation(queue, id), trip.id, toTripBase(saved)));
@@ -79,14 +81,6 @@ async function pushTripDeletion(
   const otherTrips = store.getReplica("trips").filter((known) => known.trip.id !== trip.id);
   store.setReplica("trips", otherTrips);
   store.updateQueue((queue) => removeMutation(queue, id));
-}
-
-function replicateTrip(store: SyncStore, received: VersionedTrip): void {
-  const trips = store.getReplica("trips");
-  const known = trips.find(({ trip }) => trip.id === received.trip.id);
-  // The response to a replay can be older than the last refresh.
-  if (known && known.version > received.version) return;
-  store.setReplica("trips", [received, ...trips.filter((entry) => entry !== known)]);
 }
 
 /** A 401 is not one: the queue waits for the account's next sign-in. */

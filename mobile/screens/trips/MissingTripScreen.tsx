@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,18 +7,29 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { DetailSkeleton } from "@/components/ui/Skeletons";
 import { useSync } from "@/contexts/SyncContext";
-import { useSyncedList } from "@/hooks/useSyncedList";
+import { useAccountScope } from "@/hooks/useAccountScope";
 
 /** Shown for a trip that the device does not hold: not downloaded yet, or deleted. */
 export function MissingTripScreen(): ReactElement {
   const { t } = useTranslation("trips");
-  const isGuest = useSync() === null;
-  const query = useSyncedList("trips");
+  const sync = useSync();
+  const { accountId } = useAccountScope();
+  const query = useQuery({
+    queryKey: ["tripRefresh", accountId],
+    queryFn: async () => {
+      await sync?.refresh("trips");
+      const error = sync?.getState().loadErrors.trips;
+      if (error) throw error;
+      return null;
+    },
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
 
   return (
     <Screen>
       <ScreenHeader title={t("title")} />
-      {query.firstPage || isGuest ? (
+      {query.isSuccess ? (
         <RemovedState />
       ) : (
         <MissingDataState query={query} skeleton={<DetailSkeleton />} />
