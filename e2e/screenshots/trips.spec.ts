@@ -50,7 +50,7 @@ test("a planned trip", async ({ openApp }) => {
   const page = await openApp(member, { path: "/trips" });
   await captureWithText(page, "7 stops", "trips");
   await pressButton(page, "Alps to the Adriatic");
-  await captureWithText(page, "Driving time", "trip-editor");
+  await captureWithText(page, "Sleep along the route", "trip-editor");
   await pressButton(page, "Open in…");
   await captureWithText(page, "GPX file", "trip-open-in");
   await pressButton(page, "Google Maps");
@@ -83,7 +83,7 @@ test("the editor on a narrow phone in German", async ({ openApp }) => {
   const member = await createMember();
   const tripId = await createTrip(member, "Von den Alpen an die Adria", ALPINE_TOWNS);
   const page = await openApp(member, { path: `/trips/${tripId}`, ...NARROW_GERMAN });
-  await captureWithText(page, "Fahrzeit", "trip-editor-narrow");
+  await captureWithText(page, "Schlafen an der Route", "trip-editor-narrow");
   await pressButton(page, "Schlafen an der Route");
   await captureWithText(page, /Orte, in Fahrtrichtung/, "trip-sleep-along-route-narrow");
 });

@@ -1,5 +1,7 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
+import type { Schemas } from "@/lib/api/types";
+
 import { pressButton } from "../support/interactions";
 import { createStops, summarizeTrips } from "../sync/FakeDevice";
 import { getStopLabels, setUpTrips } from "./renderTrips";
@@ -26,7 +28,7 @@ async function importFile(text: string) {
   };
   await renderRoute("Trips");
   await screen.findByText("No trips yet");
-  await pressButton("Import a GPX file");
+  await pressButton("Import GPX");
 }
 
 test("a duplicate is saved under a copy's name", async () => {
@@ -57,14 +59,18 @@ test("an offline rename shows at once and counts as waiting", async () => {
 });
 
 test("a conflict is explained and leads to the copy", async () => {
-  const { saveOnServer } = await chooseOption("Rename");
-  saveOnServer(createStops("A", "B", "C"), 1);
+  const { server, trips, saveOnServer } = await chooseOption("Rename");
+  server.addRoute<Schemas["TripInput"]>("PUT /trips/:id", ({ params, body }) => {
+    // Another device saves first.
+    if (body.version === 1) saveOnServer(createStops("A", "B", "C"), 1);
+    return trips.saveTrip(params.id, body);
+  });
   await submitName("Dolomites");
   await screen.findByText("Both versions kept");
 
   await pressButton("Open the copy");
 
-  expect(screen.getByRole("heading", { name: "Dolomites (copy)" })).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "Dolomites (copy)" })).toBeOnTheScreen();
 });
 
 test("a long GPX track opens as a trip of 25 stops with a notice", async () => {

@@ -43,7 +43,10 @@ export async function setUpTrips(stops?: Stop[], route?: Route) {
   const tables = addSyncRoutes(server, (id) => places.find((place) => place.id === id));
   addPlaceRoutes(server, places);
   server.addRoute<Schemas["RouteRequest"]>("POST /route", ({ body }) => createRoute(body.stops));
-  const device = createDevice(server, server.accounts.addAccount());
+  const device = createDevice(
+    server,
+    server.accounts.addAccount({ vehicleDimensions: { heightM: 3.2 } }),
+  );
   device.MapView = FakeMapView;
 
   const tripId = randomUUID();

@@ -13,7 +13,7 @@ test("the computed route is shown with its legs and saved with the trip", async 
 
   await renderRoute("TripEditor");
 
-  expect(await screen.findByText("300 km")).toBeOnTheScreen();
+  expect(await screen.findByText("300 km · 3 h")).toBeOnTheScreen();
   expect(screen.getAllByText("100 km · 1 h")).toHaveLength(3);
   await waitFor(() => expect(trips.getTrip(tripId)).toMatchObject(createRoute(STOPS)));
 });
@@ -24,7 +24,7 @@ test("an estimate says that it ignores the van's size", async () => {
 
   await renderRoute("TripEditor");
 
-  expect(await screen.findByText("about 300 km")).toBeOnTheScreen();
+  expect(await screen.findByText("about 300 km · 3 h")).toBeOnTheScreen();
   expect(screen.getByText(/doesn't consider your van's size/)).toBeOnTheScreen();
 });
 
@@ -45,8 +45,9 @@ test("a late response for older stops is neither shown nor saved", async () => {
   pendingResponses.reverse().forEach((sendResponse) => sendResponse());
 
   await waitFor(() => expect(trips.getTrip(tripId).distanceM).toBe(200_000));
-  expect(screen.getByText("200 km")).toBeOnTheScreen();
-  expect(server.listRequests("PUT /trips/:id")).toHaveLength(2);
+  expect(screen.getByText("200 km · 2 h")).toBeOnTheScreen();
+  const savedBodies = server.listRequests("PUT /trips/:id").map(({ body }) => body);
+  expect(savedBodies).not.toContainEqual(expect.objectContaining({ distanceM: 300_000 }));
 });
 
 test("a routing failure shows straight segments without a distance, until Retry succeeds", async () => {
@@ -55,7 +56,7 @@ test("a routing failure shows straight segments without a distance, until Retry 
   await renderRoute("TripEditor");
   await screen.findByText("Route unavailable");
   expect(screen.getByTestId("map-dashed-line")).toBeOnTheScreen();
-  expect(screen.queryByText("Distance")).toBeNull();
+  expect(screen.queryByText(/km ·/)).toBeNull();
 
   await pressButton("Retry");
 
@@ -69,7 +70,23 @@ test("a saved route stays while routing fails", async () => {
   await renderRoute("TripEditor");
   await waitFor(() => expect(server.listRequests("POST /route")).toHaveLength(1));
 
-  expect(screen.getByText("300 km")).toBeOnTheScreen();
+  expect(screen.getByText("300 km · 3 h")).toBeOnTheScreen();
+});
+
+test("only a route computed for the van's current size is said to avoid its restrictions", async () => {
+  const { server, renderRoute } = await setUpTrips(STOPS, createRoute(STOPS));
+  const pendingResponses: (() => void)[] = [];
+  server.addRoute(
+    "POST /route",
+    () => new Promise((resolve) => pendingResponses.push(() => resolve(createRoute(STOPS)))),
+  );
+  await renderRoute("TripEditor");
+  await waitFor(() => expect(pendingResponses).toHaveLength(1));
+  expect(screen.getByText(/^Saved route/)).toBeOnTheScreen();
+
+  pendingResponses[0]();
+
+  expect(await screen.findByText(/^Avoids known restrictions/)).toBeOnTheScreen();
 });
 
 test("a saved route is withdrawn once the van no longer fits it", async () => {
@@ -90,7 +107,7 @@ test("an offline edit is routed and synchronised when the connection returns", a
   server.mode = "unreachable";
   await pressButton("Remove stop");
   await screen.findByText("3 stops · Waiting to sync");
-  expect(screen.getByText("Route unavailable")).toBeOnTheScreen();
+  expect(await screen.findByText("Route unavailable")).toBeOnTheScreen();
 
   server.mode = "online";
   await act(async () => device.network.emit(true));

@@ -35,11 +35,3 @@ export function computeRoute(
   const body = { stops: stops.map(({ lat, lon }) => ({ lat, lon })) };
   return readData(api.POST("/route", { body, signal }));
 }
-
-export async function listUpcomingEvents(
-  api: ApiClient,
-  limit: number,
-  signal: AbortSignal,
-): Promise<Schemas["EventSummary"][]> {
-  return (await readData(api.GET("/events", { params: { query: { limit } }, signal }))).items;
-}

@@ -8,28 +8,15 @@ const ESTIMATE_STEP_S = 5 * 60;
 
 type RouteMeasures = Pick<Route, "distanceM" | "durationS" | "isEstimate">;
 
-interface RouteText {
-  distance: string;
-  duration: string;
-  /** Both on one line. */
-  summary: string;
-}
-
 /** Returns a function that formats a route or a leg, and marks an estimate with "about". */
-export function useRouteText(): (measures: RouteMeasures) => RouteText {
+export function useRouteText(): (measures: RouteMeasures) => string {
   const { t } = useTranslation("trips");
   const { formatRouteDistance, formatDuration } = useFormat();
 
   return ({ distanceM, durationS, isEstimate }) => {
-    const qualifyValue = (value: string): string =>
-      isEstimate ? t("route.about", { value }) : value;
     const stepS = isEstimate ? ESTIMATE_STEP_S : 1;
-    const distance = formatRouteDistance(distanceM);
     const duration = formatDuration(Math.ceil(durationS / stepS) * stepS);
-    return {
-      distance: qualifyValue(distance),
-      duration: qualifyValue(duration),
-      summary: qualifyValue(`${distance} · ${duration}`),
-    };
+    const value = `${formatRouteDistance(distanceM)} · ${duration}`;
+    return isEstimate ? t("route.about", { value }) : value;
   };
 }

@@ -16,7 +16,10 @@ import {
   type PlaceFilters,
   toggleItem,
 } from "@/lib/places/filters";
-import { PLACE_TYPES } from "@/lib/places/types";
+import type { PlaceType } from "@/lib/places/types";
+
+/** The preselected type leads, so that it is visible without scrolling. */
+const CHIP_TYPES: PlaceType[] = ["sleep", "park", "explore"];
 
 export interface CorridorSearch {
   filters: PlaceFilters;
@@ -64,7 +67,7 @@ export function CorridorFilters({ search, onChange }: CorridorSearchProps): Reac
             label={t("corridor.radius", { radiusKm: search.radiusKm })}
             onPress={chooseRadius}
           />
-          {PLACE_TYPES.map((type) => (
+          {CHIP_TYPES.map((type) => (
             <Chip
               key={type}
               label={t(`places:types.${type}`)}

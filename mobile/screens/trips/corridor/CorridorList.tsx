@@ -70,6 +70,7 @@ export function CorridorList({
           onAdd={onAdd}
         />
       )}
+      maintainVisibleContentPosition={{ disabled: true }}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={({ viewableItems }) =>
         onFirstVisibleChange(viewableItems.at(0)?.item)

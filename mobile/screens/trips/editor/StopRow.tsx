@@ -97,7 +97,7 @@ export function StopRow({
           {!isDragged && <View style={styles.connector} />}
           {nextLeg && (
             <Text variant="label" color="textSecondary" style={styles.legText}>
-              {getRouteText(nextLeg).summary}
+              {getRouteText(nextLeg)}
             </Text>
           )}
         </View>

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -8,7 +7,9 @@ import { Section } from "@/components/ui/Section";
 import { useSyncState } from "@/contexts/SyncContext";
 import { useApi } from "@/hooks/useApi";
 import { useFormat } from "@/hooks/useFormat";
-import { listUpcomingEvents } from "@/lib/api/trips";
+import { usePagedQuery } from "@/hooks/usePagedQuery";
+import { eventKeys, listEvents } from "@/lib/api/events";
+import { getToday } from "@/lib/format/calendarDate";
 import { getDistanceM, type Position } from "@/lib/geo/position";
 import { createPlaceStop } from "@/lib/trips/stops";
 import type { Stop } from "@/lib/trips/trip";
@@ -81,11 +82,15 @@ function EventSuggestions({ onPick }: Pick<SuggestionProps, "onPick">): ReactEle
   const { t } = useTranslation("trips");
   const { formatDateRange } = useFormat();
   const api = useApi();
-  const { data: events } = useQuery({
-    queryKey: ["stopSuggestions", "events"],
-    queryFn: ({ signal }) => listUpcomingEvents(api, SUGGESTION_COUNT, signal),
+  const today = getToday();
+  const { items } = usePagedQuery({
+    queryKey: eventKeys.list({ limit: SUGGESTION_COUNT }),
+    fetchPage: (cursor, signal) =>
+      listEvents(api, { limit: SUGGESTION_COUNT, today, cursor }, signal),
   });
-  if (!events?.length) return null;
+  // The cached list can be weeks old.
+  const events = items.filter(({ endDate }) => endDate >= today);
+  if (events.length === 0) return null;
 
   return (
     <Section title={t("picker.events")}>

@@ -7,11 +7,14 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { floatingShadow, spacing } from "@/constants/theme";
+import { floatingShadow, sizes, spacing } from "@/constants/theme";
 import { useApi } from "@/hooks/useApi";
 import { describePosition } from "@/lib/api/geocoding";
 import { formatPosition, type Position } from "@/lib/geo/position";
 import type { Stop } from "@/lib/trips/trip";
+
+/** The height of the map that the card covers, from its lower edge. */
+export const TAPPED_POSITION_CARD_INSET = spacing.gap + sizes.touchTarget + 2 * spacing.xs;
 
 interface TappedPositionCardProps {
   position: Position;

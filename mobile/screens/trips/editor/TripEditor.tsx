@@ -15,7 +15,7 @@ import { RouteSummary } from "./RouteSummary";
 import { StopList } from "./StopList";
 import { StopPicker } from "./StopPicker";
 import { TripMap } from "./TripMap";
-import { TripTools } from "./TripTools";
+import { RouteCorridorLink, TripDownload } from "./TripTools";
 import { useStopActions } from "./useStopActions";
 import { useTripRoute } from "./useTripRoute";
 
@@ -75,11 +75,12 @@ export function TripEditor({
             <>
               {notice}
               {isRoutable && <RouteSummary {...tripRoute} />}
+              {isRoutable && <RouteCorridorLink tripId={trip.id} />}
             </>
           }
           footer={
             isRoutable ? (
-              <TripTools trip={trip} />
+              <TripDownload trip={trip} />
             ) : (
               <Notice message={t("editor.needsSecondStop")} />
             )
@@ -89,7 +90,7 @@ export function TripEditor({
       <ActionBar>
         <Button
           isExpanded
-          icon="add"
+          icon={isRoutable ? undefined : "add"}
           variant={isRoutable ? "secondary" : "primary"}
           label={t("stop.add")}
           onPress={() => checkCapacity(stops) && setSheet({ type: "addStop" })}

@@ -11,7 +11,7 @@ import { buildStopMarkers, buildTripLines, fitTripCamera } from "@/lib/trips/map
 import { getRouteKey } from "@/lib/trips/stops";
 import type { Stop, Trip } from "@/lib/trips/trip";
 
-import { TappedPositionCard } from "./TappedPositionCard";
+import { TAPPED_POSITION_CARD_INSET, TappedPositionCard } from "./TappedPositionCard";
 
 interface TripMapProps extends Pick<Trip, "stops" | "route"> {
   isExpanded: boolean;
@@ -67,6 +67,7 @@ export function TripMap({
         initialCamera={initialCamera}
         markers={markers}
         lines={lines}
+        bottomInset={tappedPosition ? TAPPED_POSITION_CARD_INSET : 0}
         onPress={setTappedPosition}
         onMarkerPress={handleMarkerPress}
       />

@@ -8,19 +8,24 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { getTripPath } from "@/lib/trips/mapFeatures";
 import type { Trip } from "@/lib/trips/trip";
 
-export function TripTools({ trip: { id, name, stops, route } }: { trip: Trip }): ReactElement {
+export function RouteCorridorLink({ tripId }: { tripId: string }): ReactElement {
   const { t } = useTranslation("trips");
   const navigation = useNavigation();
-  const { geometry } = useMemo(() => getTripPath(stops, route), [stops, route]);
-
   return (
     <RowGroup>
       <ListRow
-        icon="moon-outline"
+        icon="moon"
         title={t("corridor.title")}
-        subtitle={t("corridor.hint")}
-        onPress={() => navigation.navigate("RouteCorridor", { tripId: id })}
+        onPress={() => navigation.navigate("RouteCorridor", { tripId })}
       />
+    </RowGroup>
+  );
+}
+
+export function TripDownload({ trip: { id, name, stops, route } }: { trip: Trip }): ReactElement {
+  const { geometry } = useMemo(() => getTripPath(stops, route), [stops, route]);
+  return (
+    <RowGroup>
       <TripDownloadRow tripId={id} name={name} geometry={geometry} />
     </RowGroup>
   );

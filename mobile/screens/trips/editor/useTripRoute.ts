@@ -11,12 +11,13 @@ import { computeRoute } from "@/lib/api/trips";
 import { getRouteKey } from "@/lib/trips/stops";
 import { MIN_STOP_COUNT, type Route, type Trip } from "@/lib/trips/trip";
 
-export const ROUTE_DEBOUNCE_MS = 1_000;
-const ROUTE_CACHE_MS = 5 * 60_000;
+const ROUTE_DEBOUNCE_MS = 1_000;
+const ROUTE_STALE_TIME_MS = 5 * 60_000;
 
 export interface TripRoute {
   route: Route | undefined;
-  status: "ready" | "computing" | "unavailable" | "noRouteForVehicle";
+  /** A `saved` route may have been computed for other vehicle dimensions than a `computed` one. */
+  status: "computed" | "saved" | "computing" | "unavailable" | "noRouteForVehicle";
   retry: () => void;
 }
 
@@ -38,8 +39,8 @@ export function useTripRoute(trip: Trip): TripRoute {
     queryFn: ({ signal }) => computeRoute(api, trip.stops, signal),
     enabled: isSettled && trip.stops.length >= MIN_STOP_COUNT,
     retry: false,
-    staleTime: ROUTE_CACHE_MS,
-    gcTime: ROUTE_CACHE_MS,
+    staleTime: ROUTE_STALE_TIME_MS,
+    gcTime: 0,
     meta: { isPersisted: false },
   });
   const isBlocked = hasErrorCode(error, "no_route_for_vehicle");
@@ -53,7 +54,7 @@ export function useTripRoute(trip: Trip): TripRoute {
   useEffect(() => saveRoute(), [data, isBlocked]);
 
   function getStatus(): TripRoute["status"] {
-    if (route) return "ready";
+    if (route) return data ? "computed" : "saved";
     if (isBlocked) return "noRouteForVehicle";
     return !isOnline || (error && !isFetching) ? "unavailable" : "computing";
   }

@@ -41,7 +41,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
           </Text>
           <View style={styles.facts}>
             <TripFact icon="location-outline" text={t("stopCount", { count: trip.stops.length })} />
-            {routeText && <TripFact icon="mci:road-variant" text={routeText.summary} />}
+            {routeText && <TripFact icon="mci:road-variant" text={routeText} />}
           </View>
         </View>
         {syncStatus && (

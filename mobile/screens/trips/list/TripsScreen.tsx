@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PendingChanges } from "@/components/sync/PendingChanges";
+import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
-import { IconButton } from "@/components/ui/IconButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -38,7 +38,7 @@ export function TripsScreen({ navigation }: ScreenProps<"Trips">): ReactElement 
     <Screen>
       <ScreenHeader
         title={t("title")}
-        actions={<IconButton icon="mci:file-import-outline" {...importAction} />}
+        actions={<Button variant="ghost" size="small" {...importAction} />}
       />
       <PagedList
         hasFloatingButton
