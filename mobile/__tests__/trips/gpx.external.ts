@@ -6,7 +6,7 @@ import { serializeGpx } from "@/lib/trips/gpxExport";
 import { readGpxDocument } from "@/lib/trips/gpxImport";
 import type { Stop } from "@/lib/trips/trip";
 
-const { TEST_DATA_DIR } = process.env;
+const TEST_DATA_DIR = process.env.TEST_DATA_DIR;
 if (!TEST_DATA_DIR) throw new Error("TEST_DATA_DIR must name the directory that holds gpx/");
 const GPX_DIRECTORY = join(TEST_DATA_DIR, "gpx");
 const SAMPLE_NAMES = readdirSync(GPX_DIRECTORY).filter((name) => name.endsWith(".gpx"));
