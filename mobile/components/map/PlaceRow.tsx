@@ -65,7 +65,7 @@ export function PlaceRow({
             </Text>
             {rating !== undefined && (
               <View style={styles.fact}>
-                <Icon name="star" size={13} color="warning" />
+                <Icon name="star" size={13} color="star" />
                 <Text variant="labelStrong">{formatNumber(rating, RATING_FORMAT)}</Text>
                 <Text variant="label" color="textSecondary">{`(${reviewCount})`}</Text>
               </View>

@@ -63,6 +63,12 @@ export class PlaceCellCache {
     return cells.every(isLoaded);
   }
 
+  /** Revalidates `cells` after a write, which a request that is already under way may have missed. */
+  async refreshCells(cells: readonly Cell[]): Promise<void> {
+    await Promise.all(cells.flatMap((cell) => this.findRequest(cell) ?? []));
+    await this.loadCells(cells, 0);
+  }
+
   listStores(): CellFileStore[] {
     return [this.cacheStore, ...this.getRegionStores()];
   }

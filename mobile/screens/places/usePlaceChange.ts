@@ -21,10 +21,7 @@ export function usePlaceChange(): (change: { before?: PlaceSummary; after?: Plac
     }
     void queryClient.invalidateQueries({ queryKey: placeKeys.clusters });
     void queryClient.invalidateQueries({ queryKey: SUBMISSIONS_KEY });
-    void cellCache.loadCells(
-      [before, after].flatMap((place) => (place ? getCell(place) : [])),
-      0,
-    );
+    void cellCache.refreshCells([before, after].flatMap((place) => (place ? getCell(place) : [])));
     if (before && sync?.getState().favouriteIds.has(before.id)) void sync.refresh("favourites");
   };
 }

@@ -4,7 +4,13 @@ import type {
   SymbolLayerSpecification,
 } from "@maplibre/maplibre-gl-style-spec";
 
-import { fonts, interpolateByZoom, matchClass, type ZoomStops } from "./expressions";
+import {
+  fonts,
+  interpolateByZoom,
+  matchClass,
+  movableLabelLayout,
+  type ZoomStops,
+} from "./expressions";
 import type { MapPalette } from "./palette";
 import { buildRoadLayers } from "./roadLayers";
 
@@ -114,9 +120,7 @@ export function buildAtlasLabelLayers(
       "text-size": interpolateByZoom(sizes),
       "text-max-width": 8,
       "text-padding": 8,
-      // A name moves aside rather than disappear under a pin.
-      "text-variable-anchor": ["center", "top", "bottom", "left", "right"],
-      "text-radial-offset": 1.2,
+      ...movableLabelLayout,
       "symbol-sort-key": ["-", 0, ["get", "population"]],
     },
     paint: { ...halo, "text-color": isCity ? palette.cityLabel : palette.townLabel },

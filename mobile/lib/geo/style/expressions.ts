@@ -1,4 +1,7 @@
-import type { ExpressionSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from "@maplibre/maplibre-gl-style-spec";
 
 /** The directory names in the bundled glyph archive. */
 export const fonts = { regular: ["NotoSans-Regular"], bold: ["NotoSans-Bold"] };
@@ -17,3 +20,9 @@ export function interpolateByZoom(stops: ZoomStops<number | string>): Expression
 export function matchClass(...classes: string[]): ExpressionSpecification {
   return ["match", ["get", "class"], classes, true, false];
 }
+
+/** Moves a town's name aside instead of hiding it under a pin. */
+export const movableLabelLayout: SymbolLayerSpecification["layout"] = {
+  "text-variable-anchor": ["center", "top", "bottom", "left", "right"],
+  "text-radial-offset": 1.2,
+};

@@ -65,6 +65,23 @@ export function buildMarkerLayers({
 }: MapAppearance): (CircleLayerSpecification | SymbolLayerSpecification)[] {
   const { colors } = themes[colorScheme];
   return [
+    {
+      ...circle,
+      id: "device-halo",
+      filter: matchKind("device"),
+      paint: { "circle-color": colors.park, "circle-opacity": 0.25, "circle-radius": 22 },
+    },
+    {
+      ...circle,
+      id: "device",
+      filter: matchKind("device"),
+      paint: {
+        "circle-color": placeTypeFills.park,
+        "circle-radius": 6.5,
+        "circle-stroke-color": colors.onFill,
+        "circle-stroke-width": 2.5,
+      },
+    },
     ...buildPinLayers(false),
     {
       ...circle,
@@ -101,23 +118,6 @@ export function buildMarkerLayers({
         "text-padding": 4,
       },
       paint: { "text-color": ["case", matchKind("stop"), colors.onFill, colors.text] },
-    },
-    {
-      ...circle,
-      id: "device-halo",
-      filter: matchKind("device"),
-      paint: { "circle-color": colors.park, "circle-opacity": 0.25, "circle-radius": 20 },
-    },
-    {
-      ...circle,
-      id: "device",
-      filter: matchKind("device"),
-      paint: {
-        "circle-color": placeTypeFills.park,
-        "circle-radius": 6.5,
-        "circle-stroke-color": colors.onFill,
-        "circle-stroke-width": 2.5,
-      },
     },
     ...buildPinLayers(true),
   ];

@@ -4,7 +4,13 @@ import type {
   SymbolLayerSpecification,
 } from "@maplibre/maplibre-gl-style-spec";
 
-import { fonts, interpolateByZoom, matchClass, STREET_MIN_ZOOM } from "./expressions";
+import {
+  fonts,
+  interpolateByZoom,
+  matchClass,
+  movableLabelLayout,
+  STREET_MIN_ZOOM,
+} from "./expressions";
 import type { MapPalette } from "./palette";
 import { buildRoadLayers } from "./roadLayers";
 
@@ -117,6 +123,7 @@ export function buildStreetLabelLayers(palette: MapPalette): LayerSpecification[
       filter: matchClass("city", "town"),
       layout: {
         ...layout,
+        ...movableLabelLayout,
         "text-font": fonts.bold,
         "text-size": interpolateByZoom({ [STREET_MIN_ZOOM]: 13, 16: 19 }),
       },
