@@ -1,9 +1,10 @@
 import { addBuildRoutes, createStubBuild } from "@dev/stubServer/buildRoutes";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createDevice } from "../support/createDevice";
 import { enterText } from "../support/enterText";
 import { pressButton } from "../support/interactions";
+import { prepareDisconnect } from "../support/prepareDisconnect";
 import { renderApp } from "../support/renderApp";
 import { startStubServer } from "../support/stubServer";
 
@@ -13,9 +14,10 @@ async function openEditor() {
   const server = await startStubServer();
   addBuildRoutes(server);
   const device = createDevice(server, server.accounts.addAccount());
+  const disconnect = prepareDisconnect(device);
   await renderApp(device);
   await pressButton("Post a build");
-  return { server, device };
+  return { server, device, disconnect };
 }
 
 async function fillForm() {
@@ -97,10 +99,10 @@ test("the server's field error appears at its field", async () => {
 });
 
 test("going offline disables Post and keeps the text", async () => {
-  const { device } = await openEditor();
+  const { disconnect } = await openEditor();
   await enterText("Title", TITLE);
 
-  await act(async () => device.network.emit(false));
+  await disconnect();
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();

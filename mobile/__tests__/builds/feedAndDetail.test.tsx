@@ -1,9 +1,10 @@
 import { addBuildRoutes, addStubAnswer, createStubBuild } from "@dev/stubServer/buildRoutes";
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { createDevice } from "../support/createDevice";
 import { enterText } from "../support/enterText";
 import { pressButton } from "../support/interactions";
+import { prepareDisconnect } from "../support/prepareDisconnect";
 import { renderApp } from "../support/renderApp";
 import { startStubServer } from "../support/stubServer";
 
@@ -104,11 +105,12 @@ describe("the detail", () => {
 
   test("disables sending offline and keeps the answer", async () => {
     const { build, device } = await createFixture();
+    const disconnect = prepareDisconnect(device);
     await renderApp(device);
     await pressButton(build.title);
     await enterText("Your answer", "Use 20 A.");
 
-    await act(async () => device.network.emit(false));
+    await disconnect();
 
     expect(screen.getByRole("button", { name: "Send answer" })).toBeDisabled();
     expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("Use 20 A.");

@@ -74,14 +74,17 @@ describe("FilterSheet", () => {
     expect(screen.queryByRole("button", { name: "Open" })).toBeNull();
   });
 
-  test("closes on the hardware back button, which only Android has", async () => {
-    const addListener = jest.spyOn(BackHandler, "addEventListener");
-    await renderAsGuest(<FilterExample onApply={jest.fn()} />);
+  if (Platform.OS === "android") {
+    test("closes on the hardware back button", async () => {
+      const addListener = jest.spyOn(BackHandler, "addEventListener");
+      await renderAsGuest(<FilterExample onApply={jest.fn()} />);
 
-    await act(async () => addListener.mock.lastCall?.[1](undefined as never));
+      await act(async () => addListener.mock.lastCall?.[1](undefined as never));
 
-    expect(screen.queryAllByRole("switch")).toHaveLength(Platform.OS === "android" ? 0 : 1);
-  });
+      expect(screen.queryByRole("switch")).toBeNull();
+      expect(screen.getByRole("button", { name: "Open" })).toBeOnTheScreen();
+    });
+  }
 });
 
 describe("TextField", () => {

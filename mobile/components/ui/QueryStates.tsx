@@ -39,7 +39,7 @@ export function ErrorState({
   );
 }
 
-export function OfflineState(): ReactElement {
+function OfflineState(): ReactElement {
   const { t } = useTranslation("common");
   return (
     <EmptyState
