@@ -15,6 +15,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "**/screenshots/**" },
     { name: "screenshots", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2 } },
+    { name: "benchmark", testDir: "benchmark/app" },
   ],
   use: {
     baseURL: PREVIEW_URL,
