@@ -14,9 +14,9 @@ import { startStubServer } from "../support/stubServer";
 // The garbage collection timer of an unpersisted query would keep Jest's process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
-  clearTimeout: timers.clearTimeout,
+  clearTimeout: (timerId) => timers.clearTimeout(Number(timerId)),
   setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
-  clearInterval: timers.clearInterval,
+  clearInterval: (timerId) => timers.clearInterval(Number(timerId)),
 });
 
 const ACTION_ROUTE = "POST /moderation/actions";

@@ -1,6 +1,11 @@
 import { readData, type ApiClient } from "./client";
 import type { Schemas } from "./types";
 
+export const userKeys = {
+  all: ["users"],
+  detail: (id: string) => ["users", id] as const,
+};
+
 export function getUser(
   api: ApiClient,
   id: string,

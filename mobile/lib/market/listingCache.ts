@@ -3,6 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { conversationKeys } from "@/lib/api/conversations";
 import { listingKeys } from "@/lib/api/listings";
 import type { Schemas } from "@/lib/api/types";
+import { userKeys } from "@/lib/api/users";
 import { reloadLists, updateListItems } from "@/lib/query/pages";
 
 export function storeListing(queryClient: QueryClient, listing: Schemas["Listing"]): void {
@@ -24,5 +25,5 @@ export function removeListing(queryClient: QueryClient, id: string): void {
 function refetchDependentQueries(queryClient: QueryClient): void {
   reloadLists(queryClient, listingKeys.lists);
   void queryClient.invalidateQueries({ queryKey: conversationKeys.all });
-  void queryClient.invalidateQueries({ queryKey: ["users"] });
+  void queryClient.invalidateQueries({ queryKey: userKeys.all });
 }

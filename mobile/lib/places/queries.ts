@@ -15,8 +15,8 @@ export const DEVICE_QUERY_OPTIONS = {
 
 export const placeKeys = {
   clusters: ["places", "clusters"],
-  getDetailKey: (id: string) => ["places", "detail", id],
-  getReviewsKey: (id: string) => ["places", "reviews", id],
+  detail: (id: string) => ["places", "detail", id],
+  reviews: (id: string) => ["places", "reviews", id],
 };
 
 interface ClusterQuery {

@@ -13,7 +13,7 @@ import type { Place, PlaceSummary } from "@/lib/places/types";
 
 export function usePlaceQuery(id: string): UseQueryResult<Place> {
   const api = useApi();
-  return useQuery({ queryKey: placeKeys.getDetailKey(id), queryFn: () => getPlace(api, id) });
+  return useQuery({ queryKey: placeKeys.detail(id), queryFn: () => getPlace(api, id) });
 }
 
 /**

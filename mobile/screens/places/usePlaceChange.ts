@@ -14,10 +14,10 @@ export function usePlaceChange(): (change: { before?: PlaceSummary; after?: Plac
   const sync = useSync();
   return ({ before, after }) => {
     if (after) {
-      queryClient.setQueryData(placeKeys.getDetailKey(after.id), after);
-      void queryClient.invalidateQueries({ queryKey: placeKeys.getReviewsKey(after.id) });
+      queryClient.setQueryData(placeKeys.detail(after.id), after);
+      void queryClient.invalidateQueries({ queryKey: placeKeys.reviews(after.id) });
     } else if (before) {
-      queryClient.removeQueries({ queryKey: placeKeys.getDetailKey(before.id) });
+      queryClient.removeQueries({ queryKey: placeKeys.detail(before.id) });
     }
     void queryClient.invalidateQueries({ queryKey: placeKeys.clusters });
     void queryClient.invalidateQueries({ queryKey: SUBMISSIONS_KEY });

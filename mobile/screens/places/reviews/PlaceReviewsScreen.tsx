@@ -21,7 +21,7 @@ export function PlaceReviewsScreen({ route }: ScreenProps<"PlaceReviews">): Reac
   const { placeId } = route.params;
   const { data: place } = usePlaceQuery(placeId);
   const query = usePagedQuery({
-    queryKey: placeKeys.getReviewsKey(placeId),
+    queryKey: placeKeys.reviews(placeId),
     fetchPage: (cursor, signal) => listReviews(api, placeId, cursor, signal),
   });
   return (
