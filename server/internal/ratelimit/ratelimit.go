@@ -36,6 +36,7 @@ var (
 	Submissions           = Rule{"submissions", 60, time.Hour, false}
 	Listings              = Rule{"listings", 60, time.Hour, false}
 	Reports               = Rule{"reports", 60, time.Hour, false}
+	TripSaves             = Rule{"trip saves", 100, 10 * time.Minute, false}
 	Routes                = Rule{"route requests", 60, time.Minute, false}
 )
 

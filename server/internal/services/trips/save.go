@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,15 +19,12 @@ import (
 	"vanfolk/server/internal/services"
 )
 
-// saveLimit bounds how fast one member can fill the database. The app's queue waits and retries.
-var saveLimit = ratelimit.Rule{Name: "trip saves", Count: 100, Period: 10 * time.Minute}
-
 // SaveTrip creates, replaces or restores one of the viewer's trips.
 //
 // A replay returns the version that its mutationId produced, not the current one. The device bases
 // its next edit on that version, and must not thereby overwrite a later save that it has not seen.
 func (s *Service) SaveTrip(ctx context.Context, viewer access.Viewer, id uuid.UUID, input api.TripInput) (api.Trip, error) {
-	if err := s.Limiter.CountRequest(ctx, saveLimit, viewer.ID.String()); err != nil {
+	if err := s.Limiter.CountRequest(ctx, ratelimit.TripSaves, viewer.ID.String()); err != nil {
 		return api.Trip{}, err
 	}
 	trip := newTrip(viewer.ID, id, input)
