@@ -4,7 +4,6 @@ import (
 	"strconv"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"vanfolk/server/api"
 	"vanfolk/server/internal/models"
@@ -12,13 +11,6 @@ import (
 
 // ContentIDs holds the id of one item of each target type.
 type ContentIDs map[api.TargetType]uuid.UUID
-
-// InsertRows stores entities without the operations that lead to them.
-func (server *Server) InsertRows(rows ...any) {
-	for _, row := range rows {
-		require.NoError(server.T, server.DB.Create(row).Error)
-	}
-}
 
 // InsertContent stores one public item of each target type for the member, all with text as their
 // title and body. The event and the place are in Berlin.

@@ -2,12 +2,14 @@ package apitest
 
 import (
 	"bytes"
+	"crypto/rand"
 	"mime/multipart"
 	"net/http"
 
 	"github.com/stretchr/testify/require"
 
 	"vanfolk/server/api"
+	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/photo/phototest"
 )
 
@@ -26,4 +28,12 @@ func (client *Client) UploadFile(partName string, content []byte) *Response {
 // UploadPhoto uploads a small photo and returns its key. Equal seeds give equal pictures.
 func (client *Client) UploadPhoto(seed byte) string {
 	return DecodeBody[api.Media](client.UploadFile("file", phototest.GenerateJPEG(seed, 120, 90))).Key
+}
+
+// CreatePhotoKey returns the key of a new upload of the member. The upload has no files.
+func (client *Client) CreatePhotoKey() string {
+	upload := models.Media{Key: rand.Text(), OwnerID: &client.ID}
+	upload.Blurhash = "blurhash-" + upload.Key
+	require.NoError(client.Server.T, client.Server.DB.Create(&upload).Error)
+	return upload.Key
 }

@@ -1,9 +1,6 @@
 package apitest
 
 import (
-	"net/url"
-	"strings"
-
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
@@ -37,10 +34,4 @@ func (client *Client) GetPlace(id uuid.UUID) api.Place {
 func (client *Client) SaveReview(placeID uuid.UUID, overrides JSON) api.Place {
 	input := lo.Assign(JSON{"rating": 4, "body": "Quiet at night.", "visitMonth": "2025-06"}, overrides)
 	return DecodeBody[api.Place](client.Put("/places/"+placeID.String()+"/review", input))
-}
-
-// SearchLocations geocodes text. Each of parameters has the form name=value.
-func (client *Client) SearchLocations(text string, parameters ...string) []api.Location {
-	query := strings.Join(append(parameters, "q="+url.QueryEscape(text)), "&")
-	return DecodeBody[api.LocationList](client.Get("/geocode?" + query)).Items
 }

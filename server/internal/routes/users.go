@@ -6,12 +6,11 @@ import (
 	"vanfolk/server/api"
 	"vanfolk/server/internal/access"
 	"vanfolk/server/internal/pagination"
-	"vanfolk/server/internal/services/users"
 )
 
 // GetUser handles GET /users/{id}.
 func (h *Handler) GetUser(ctx context.Context, request api.GetUserRequestObject) (api.GetUserResponseObject, error) {
-	user, err := users.FindProfile(h.users.DB.WithContext(ctx), access.GetViewer(ctx), request.ID)
+	user, err := h.users.GetProfile(ctx, access.GetViewer(ctx), request.ID)
 	return api.GetUser200JSONResponse(user), err
 }
 

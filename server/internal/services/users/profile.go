@@ -1,6 +1,7 @@
 package users
 
 import (
+	"context"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -20,7 +21,12 @@ type profileRow struct {
 	IsBlocked           bool
 }
 
-// FindProfile returns the public profile of the member with id, in one statement.
+// GetProfile returns the public profile of the member with id.
+func (s *Service) GetProfile(ctx context.Context, viewer access.Viewer, id uuid.UUID) (api.User, error) {
+	return FindProfile(s.DB.WithContext(ctx), viewer, id)
+}
+
+// FindProfile is GetProfile for other services. It runs one statement on db.
 func FindProfile(db *gorm.DB, viewer access.Viewer, id uuid.UUID) (api.User, error) {
 	var row profileRow
 	err := db.Table("users").
