@@ -13,7 +13,6 @@ import (
 	"vanfolk/server/internal/apitest"
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/photo"
-	"vanfolk/server/internal/services/sessions"
 )
 
 func seedServer(t *testing.T, server *apitest.Server) {
@@ -24,9 +23,7 @@ func signIn(t *testing.T, server *apitest.Server, loginName string) *apitest.Cli
 	login := lo.Must(lo.Find(demo.TestLogins, func(login demo.TestLogin) bool { return login.Name == loginName }))
 	var user models.User
 	require.NoError(t, server.DB.Take(&user, "email = ?", login.Email).Error)
-	token, err := sessions.NewService(server.Dependencies).CreateSession(t.Context(), user.ID)
-	require.NoError(t, err)
-	return &apitest.Client{Server: server, ID: user.ID, Token: token}
+	return server.SignInUser(user)
 }
 
 func listItems(client *apitest.Client, path string) []apitest.JSON {

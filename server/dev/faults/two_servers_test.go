@@ -42,7 +42,7 @@ func TestUploadToOneServerIsServedByTheOther(t *testing.T) {
 	cluster := startCluster(t)
 	member := cluster.first.CreateMember()
 
-	media := apitest.DecodeBody[api.Media](member.UploadFile("file", phototest.GenerateJPEG(1, 800, 600)))
+	media := apitest.DecodeBody[api.Media](member.UploadFile(phototest.GenerateJPEG(1, 800, 600)))
 
 	download := member.WithServer(cluster.second.Server).Get("/media/" + media.Key + "?size=card")
 	assert.Equal(t, "image/jpeg", http.DetectContentType(download.Body))
@@ -82,7 +82,7 @@ func TestFiftyMaximumSizeUploadsStayUnder1GB(t *testing.T) {
 	member, file := cluster.first.CreateMember(), phototest.GenerateGrainyJPEG(5000, 5000)
 	require.Greater(t, len(file), 4_000_000)
 
-	statuses := parallel.Times(50, func(int) int { return member.UploadFile("file", file).Status })
+	statuses := parallel.Times(50, func(int) int { return member.UploadFile(file).Status })
 
 	peakMB, err := cluster.first.process.GetPeakMemoryMB()
 	require.NoError(t, err)

@@ -75,7 +75,7 @@ func (f fixture) addAvatar() {
 
 func (f fixture) sendRequest(caller *apitest.Client, request expectation) *apitest.Response {
 	if request.operationID == "uploadMedia" {
-		return caller.UploadFile("file", phototest.GenerateJPEG(1, 16, 12))
+		return caller.UploadFile(phototest.GenerateJPEG(1, 16, 12))
 	}
 	f.values["newId"] = uuid.NewString()
 	if strings.Contains(request.body, "$ownPhoto") && caller != f.Guest {

@@ -1,9 +1,7 @@
 package apitest
 
 import (
-	"bytes"
 	"crypto/rand"
-	"mime/multipart"
 	"net/http"
 
 	"github.com/stretchr/testify/require"
@@ -13,21 +11,15 @@ import (
 	"vanfolk/server/internal/photo/phototest"
 )
 
-// UploadFile sends content to POST /media as the part called partName.
-func (client *Client) UploadFile(partName string, content []byte) *Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile(partName, "photo.jpg")
-	require.NoError(client.Server.T, err)
-	_, err = part.Write(content)
-	require.NoError(client.Server.T, err)
-	require.NoError(client.Server.T, form.Close())
-	return client.SendBytes(http.MethodPost, "/media", http.Header{"Content-Type": {form.FormDataContentType()}}, body.Bytes())
+// UploadFile sends content to POST /media.
+func (client *Client) UploadFile(content []byte) *Response {
+	body, contentType := phototest.EncodeUploadForm(content)
+	return client.SendBytes(http.MethodPost, "/media", http.Header{"Content-Type": {contentType}}, body)
 }
 
 // UploadPhoto uploads a small photo and returns its key. Equal seeds give equal pictures.
 func (client *Client) UploadPhoto(seed byte) string {
-	return DecodeBody[api.Media](client.UploadFile("file", phototest.GenerateJPEG(seed, 120, 90))).Key
+	return DecodeBody[api.Media](client.UploadFile(phototest.GenerateJPEG(seed, 120, 90))).Key
 }
 
 // CreatePhotoKey returns the key of a new upload of the member. The upload has no files.

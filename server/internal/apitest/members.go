@@ -24,6 +24,11 @@ func (server *Server) CreateMember(configure ...func(*models.User)) *Client {
 		apply(&user)
 	}
 	require.NoError(server.T, server.DB.Create(&user).Error)
+	return server.SignInUser(user)
+}
+
+// SignInUser returns a client with a new session of a stored user.
+func (server *Server) SignInUser(user models.User) *Client {
 	token, err := sessions.NewService(server.Dependencies).CreateSession(server.T.Context(), user.ID)
 	require.NoError(server.T, err)
 	return &Client{Server: server, ID: user.ID, Email: lo.FromPtr(user.Email), Token: token}

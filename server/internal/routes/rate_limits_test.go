@@ -34,7 +34,7 @@ func TestRequestPastARateLimitIsRefusedWithThatLimit(t *testing.T) {
 		{"submissions", 60, bindRequest(http.MethodPost, "/events", apitest.NewEventInput(nil))},
 		{"listings", 60, bindRequest(http.MethodPost, "/listings", member.NewListingInput(apitest.JSON{"id": postID}))},
 		{"reports", 60, bindRequest(http.MethodPost, "/reports", apitest.JSON{"targetType": "post", "targetId": postID, "reason": "spam"})},
-		{"uploads", 100, func() *apitest.Response { return member.UploadFile("file", phototest.GenerateJPEG(1, 8, 8)) }},
+		{"uploads", 100, func() *apitest.Response { return member.UploadFile(phototest.GenerateJPEG(1, 8, 8)) }},
 	} {
 		for range limit.count {
 			require.Less(t, limit.sendRequest().Status, http.StatusMultipleChoices, limit.name)

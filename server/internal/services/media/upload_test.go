@@ -19,11 +19,16 @@ func padJPEG(byteCount int) []byte {
 	return append(file, make([]byte, byteCount-len(file))...)
 }
 
+func postForm(member *apitest.Client, body string) *apitest.Response {
+	header := http.Header{"Content-Type": {"multipart/form-data; boundary=b"}}
+	return member.SendBytes(http.MethodPost, "/media", header, []byte(body))
+}
+
 func TestUploadIsServedUprightAndWithoutMetadataInEverySize(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 	file := phototest.AddMetadata(phototest.GenerateJPEG(1, 1000, 500), 6)
 
-	upload := apitest.DecodeBody[api.Media](member.UploadFile("file", file))
+	upload := apitest.DecodeBody[api.Media](member.UploadFile(file))
 
 	for query, expectedHeight := range map[string]int{"": 1000, "?size=card": 840, "?size=thumbnail": 400} {
 		served := member.Get("/media/" + upload.Key + query).RequireStatus(http.StatusOK).Body
@@ -37,27 +42,27 @@ func TestUploadIsServedUprightAndWithoutMetadataInEverySize(t *testing.T) {
 func TestUploadLimitIsFiveMegabytes(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 
-	member.UploadFile("file", padJPEG(5<<20)).RequireStatus(http.StatusCreated)
-	member.UploadFile("file", padJPEG(5<<20+1)).RequireProblem(api.ProblemCodePhotoTooLarge)
+	member.UploadFile(padJPEG(5 << 20)).RequireStatus(http.StatusCreated)
+	member.UploadFile(padJPEG(5<<20 + 1)).RequireProblem(api.ProblemCodePhotoTooLarge)
 }
 
 func TestUploadRefusesAFileThatIsNoImage(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 
-	member.UploadFile("file", []byte("%PDF-1.7")).RequireProblem(api.ProblemCodePhotoUnsupported)
+	member.UploadFile([]byte("%PDF-1.7")).RequireProblem(api.ProblemCodePhotoUnsupported)
 }
 
 func TestUploadNamesTheMissingPart(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
+	body := "--b\r\nContent-Disposition: form-data; name=\"photo\"\r\n\r\ncontent\r\n--b--\r\n"
 
-	member.UploadFile("photo", []byte("content")).RequireFieldError("file", api.FieldErrorCodeRequired)
+	postForm(member, body).RequireFieldError("file", api.FieldErrorCodeRequired)
 }
 
 func TestUploadRefusesATruncatedForm(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
-	header := http.Header{"Content-Type": {"multipart/form-data; boundary=b"}}
 
 	for _, body := range []string{"text", "--b\r\nContent-Disposition: form-data; name=\"file\"\r\n\r\ncontent"} {
-		member.SendBytes(http.MethodPost, "/media", header, []byte(body)).RequireProblem(api.ProblemCodeMalformedRequest)
+		postForm(member, body).RequireProblem(api.ProblemCodeMalformedRequest)
 	}
 }

@@ -15,7 +15,6 @@ import (
 	"vanfolk/server/internal/apitest"
 	"vanfolk/server/internal/jobs"
 	"vanfolk/server/internal/mail/mailtest"
-	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/services/messages"
 )
 
@@ -43,12 +42,6 @@ func (f fixture) runReminders(elapsed time.Duration) []mailtest.Message {
 func (f fixture) findMailLink(pathPrefix string) string {
 	f.buyer.SendMessages(f.id, "Hello")
 	return regexp.MustCompile(pathPrefix + `\S+`).FindString(f.runReminders(15 * time.Minute)[0].Text)
-}
-
-func isMailEnabled(member *apitest.Client) bool {
-	user := models.User{ID: member.ID}
-	require.NoError(member.Server.T, member.Server.DB.Take(&user).Error)
-	return user.IsMessageMailEnabled
 }
 
 func TestOneMailIsSentAfter15UnreadMinutes(t *testing.T) {
@@ -127,10 +120,10 @@ func TestOnlyAPostUnsubscribes(t *testing.T) {
 
 	f.server.Guest.SendJSON(http.MethodHead, link, nil).RequireStatus(http.StatusOK)
 	f.server.Guest.Get(link).RequireStatus(http.StatusOK)
-	assert.True(t, isMailEnabled(f.seller))
+	assert.True(t, f.seller.GetAccount().IsMessageMailEnabled)
 
 	f.server.Guest.Post(link, nil).RequireStatus(http.StatusOK)
-	assert.False(t, isMailEnabled(f.seller))
+	assert.False(t, f.seller.GetAccount().IsMessageMailEnabled)
 }
 
 func TestUnsubscribeTokenAppliesToOneMember(t *testing.T) {
@@ -140,5 +133,5 @@ func TestUnsubscribeTokenAppliesToOneMember(t *testing.T) {
 
 	f.server.Guest.Post(link, nil).RequireStatus(http.StatusNotFound)
 
-	assert.True(t, isMailEnabled(f.buyer))
+	assert.True(t, f.buyer.GetAccount().IsMessageMailEnabled)
 }

@@ -36,7 +36,7 @@ func TestMessageReachesAMemberOnAnotherServer(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	otherServer := apitest.StartServer(t, func(options *app.Options) { options.Config = f.server.Config })
-	sellerSocket := (&apitest.Client{Server: otherServer, Token: f.seller.Token}).OpenSocket()
+	sellerSocket := f.seller.WithServer(otherServer).OpenSocket()
 
 	f.buyer.SendMessages(f.id, "Hello")
 

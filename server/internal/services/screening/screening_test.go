@@ -38,7 +38,7 @@ func TestResizedAndRecompressedCopyOfABuildPhotoIsReported(t *testing.T) {
 	build := builder.CreateBuild(apitest.JSON{"photoKeys": []string{builder.UploadPhoto(1)}})
 	file := phototest.EncodeImage(phototest.GenerateImage(1, 600, 450), imaging.JPEG, imaging.JPEGQuality(30))
 
-	listing := createListingWithPhoto(seller, apitest.DecodeBody[api.Media](seller.UploadFile("file", file)).Key)
+	listing := createListingWithPhoto(seller, apitest.DecodeBody[api.Media](seller.UploadFile(file)).Key)
 
 	items := listReportedItems(server)
 	require.Len(t, items, 1)
