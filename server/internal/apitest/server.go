@@ -23,6 +23,10 @@ import (
 	"vanfolk/server/internal/mail/mailtest"
 )
 
+// maxConnectionCount keeps the servers of concurrent test packages within PostgreSQL's default
+// max_connections of 100.
+const maxConnectionCount = 10
+
 // Server is a running server that stops with its test.
 type Server struct {
 	*app.App
@@ -63,6 +67,9 @@ func StartServer(t *testing.T, configure ...func(*app.Options)) *Server {
 	}
 	server.App, err = app.New(t.Context(), options)
 	require.NoError(t, err)
+	pool, err := server.DB.DB()
+	require.NoError(t, err)
+	pool.SetMaxOpenConns(maxConnectionCount)
 	server.registerStatementCounter()
 
 	ctx, stop := context.WithCancel(context.Background())
@@ -81,10 +88,15 @@ func (server *Server) GetTime() time.Time {
 	return time.Now().Add(time.Duration(server.clockOffset.Load()))
 }
 
+// FreezeRedisClock fixes Redis at the server's current time, so that rate limits restore no requests.
+func (server *Server) FreezeRedisClock() {
+	server.Redis.SetTime(server.GetTime())
+}
+
 // AdvanceClock moves the clocks of the server and of Redis by duration.
 func (server *Server) AdvanceClock(duration time.Duration) {
 	server.clockOffset.Add(int64(duration))
-	server.Redis.SetTime(server.GetTime())
+	server.FreezeRedisClock()
 	server.Redis.FastForward(duration)
 }
 

@@ -15,8 +15,7 @@ import (
 
 func TestRequestPastARateLimitIsRefusedWithThatLimit(t *testing.T) {
 	server := apitest.StartServer(t)
-	// A fixed Redis clock restores no requests during the test.
-	server.Redis.SetTime(server.GetTime())
+	server.FreezeRedisClock()
 	member, other := server.CreateMember(), server.CreateMember()
 	postID, reviewPath := other.CreateBuild(nil).ID, "/places/"+other.CreateApprovedPlace(nil).ID.String()+"/review"
 	bindRequest := func(method, path string, body apitest.JSON) func() *apitest.Response {

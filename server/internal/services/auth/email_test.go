@@ -122,6 +122,7 @@ func TestMailIsRetriedAfterATemporarySMTPFailure(t *testing.T) {
 
 func TestSixthMailToOneAddressIsRefused(t *testing.T) {
 	server := apitest.StartServer(t)
+	server.FreezeRedisClock()
 	for range 5 {
 		requestMail(server, email).RequireStatus(http.StatusAccepted)
 	}
@@ -131,6 +132,7 @@ func TestSixthMailToOneAddressIsRefused(t *testing.T) {
 
 func TestSixtyFirstMailFromOneIPAddressIsRefused(t *testing.T) {
 	server := apitest.StartServer(t)
+	server.FreezeRedisClock()
 	for index := range 60 {
 		requestMail(server, fmt.Sprintf("camper%d@example.org", index)).RequireStatus(http.StatusAccepted)
 	}
@@ -140,6 +142,7 @@ func TestSixtyFirstMailFromOneIPAddressIsRefused(t *testing.T) {
 
 func TestEleventhAttemptIsRefusedEvenWithTheRightCode(t *testing.T) {
 	server := apitest.StartServer(t)
+	server.FreezeRedisClock()
 	code := server.RequestSignInCode(email, api.LanguageEn)
 	for range 10 {
 		server.VerifySignInCode(email, "wrong").RequireProblem(api.ProblemCodeInvalidSignInCode)

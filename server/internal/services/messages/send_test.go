@@ -163,7 +163,7 @@ func TestMessageToADeletedMemberIsRefused(t *testing.T) {
 func TestMessage61InAMinuteIsRefused(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	f.server.Redis.SetTime(f.server.GetTime())
+	f.server.FreezeRedisClock()
 	f.buyer.SendMessages(f.id, lo.Times(60, strconv.Itoa)...)
 
 	refusal := f.buyer.OpenSocket().SendMessage(f.id, "c61", "Hello").RequireProblem(api.ProblemCodeRateLimited)

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
@@ -76,7 +75,7 @@ func TestRouteIsUnavailableWhileValhallaIsUnreachable(t *testing.T) {
 
 func TestRouteRequestsAreLimitedTo60AMinute(t *testing.T) {
 	server := apitest.StartServer(t)
-	server.Redis.SetTime(time.Now())
+	server.FreezeRedisClock()
 	member := server.CreateMember()
 	for range 60 {
 		requestRoute(member, munich, munich).RequireStatus(http.StatusOK)

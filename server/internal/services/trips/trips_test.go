@@ -157,7 +157,7 @@ func TestSuspendedMemberCanSaveATrip(t *testing.T) {
 
 func TestSavesAreLimitedTo100InTenMinutes(t *testing.T) {
 	server := apitest.StartServer(t)
-	server.Redis.SetTime(server.GetTime())
+	server.FreezeRedisClock()
 	owner, path, input := server.CreateMember(), newTripPath(), newTripInput("Alps", 0)
 	for range 100 {
 		owner.Put(path, input).RequireStatus(http.StatusOK)
