@@ -142,13 +142,20 @@ func TestFrameSizeLimitIs16KB(t *testing.T) {
 	assert.Equal(t, websocket.CloseMessageTooBig, readCloseCode(t, socket))
 }
 
-func TestShutdownClosesSocketsAndRefusesNewOnes(t *testing.T) {
+func TestShutdownClosesSockets(t *testing.T) {
 	hub, stopHub := startHub(t, miniredis.RunT(t).Addr())
 	socket := connectSocket(t, hub, uuid.New(), uuid.New())
 
 	stopHub()
 
 	assert.Equal(t, websocket.CloseGoingAway, readCloseCode(t, socket))
+}
+
+func TestRegisterFailsAfterShutdown(t *testing.T) {
+	hub, stopHub := startHub(t, miniredis.RunT(t).Addr())
+	stopHub()
+
 	_, err := hub.Register(t.Context(), uuid.New(), uuid.New())
+
 	assert.ErrorIs(t, err, ErrStopped)
 }

@@ -51,19 +51,37 @@ func TestEstimateIsWithinTenPercentOfTheRoadDistance(t *testing.T) {
 	}
 }
 
-func TestEstimatedLineJoinsTheStopsAndMatchesItsDistance(t *testing.T) {
+// generateStopPairs returns the same 100 pairs of nearby points in central Europe on every call.
+func generateStopPairs() [][]orb.Point {
 	random := rand.New(rand.NewPCG(1, 2))
-	for range 100 {
+	return lo.Times(100, func(int) []orb.Point {
 		from := orb.Point{5 + 10*random.Float64(), 47 + 5*random.Float64()}
-		to := orb.Point{from.Lon() + random.Float64() - 0.5, from.Lat() + random.Float64() - 0.5}
+		return []orb.Point{from, {from.Lon() + random.Float64() - 0.5, from.Lat() + random.Float64() - 0.5}}
+	})
+}
 
-		legs := computeLegs(t, builtInRouter, tallVan, from, to, from)
+func TestEstimatedGeometryJoinsTheStops(t *testing.T) {
+	for _, stops := range generateStopPairs() {
+		line := computeLegs(t, builtInRouter, tallVan, stops...)[0].Geometry
 
-		line := legs[0].Geometry
-		require.Equal(t, []orb.Point{from, to}, []orb.Point{line[0], line[len(line)-1]})
+		require.Equal(t, stops, []orb.Point{line[0], line[len(line)-1]})
+	}
+}
+
+func TestEstimatedDistanceMatchesTheGeometry(t *testing.T) {
+	for _, stops := range generateStopPairs() {
+		leg := computeLegs(t, builtInRouter, tallVan, stops...)[0]
+
 		// The factor for local roads is 1.3.
-		require.InDelta(t, 1.15, legs[0].DistanceM/geo.LengthHaversine(line), 0.151)
-		require.InEpsilon(t, legs[0].DurationS, legs[1].DurationS, 1e-6, "the way back takes as long")
+		require.InDelta(t, 1.15, leg.DistanceM/geo.LengthHaversine(leg.Geometry), 0.151)
+	}
+}
+
+func TestEstimatedDurationIsEqualInBothDirections(t *testing.T) {
+	for _, stops := range generateStopPairs() {
+		legs := computeLegs(t, builtInRouter, tallVan, stops[0], stops[1], stops[0])
+
+		require.InEpsilon(t, legs[0].DurationS, legs[1].DurationS, 1e-6)
 	}
 }
 

@@ -43,14 +43,24 @@ func TestValhallaReceivesOnlyKnownDimensions(t *testing.T) {
 	assert.Equal(t, map[string]float64{"height": 3.2, "weight": 3.5}, valhalla.Requests()[0].CostingOptions["auto"])
 }
 
-func TestValhallaIsAskedLegByLegWithASearchCutoff(t *testing.T) {
+func TestValhallaReceivesOneRequestPerLeg(t *testing.T) {
 	valhalla, router := startValhalla(t, 0)
 
 	computeLegs(t, router, tallVan, tourOfEurope...)
 
 	require.Len(t, valhalla.Requests(), 24)
 	for _, request := range valhalla.Requests() {
-		require.Len(t, request.Locations, 2)
+		assert.Len(t, request.Locations, 2)
+	}
+}
+
+func TestValhallaReceivesASearchCutoffForBothLocations(t *testing.T) {
+	valhalla, router := startValhalla(t, 0)
+
+	computeLegs(t, router, tallVan, tourOfEurope...)
+
+	require.NotEmpty(t, valhalla.Requests())
+	for _, request := range valhalla.Requests() {
 		assert.InDelta(t, 2000, request.Locations[0].SearchCutoff, 0)
 		assert.InDelta(t, 2000, request.Locations[1].SearchCutoff, 0)
 	}

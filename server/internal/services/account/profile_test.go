@@ -71,12 +71,20 @@ func TestAvatarMustBeAnOwnUpload(t *testing.T) {
 	}
 }
 
-func TestSuspendedMemberChangesSettingsButNotTheBio(t *testing.T) {
+func TestSuspendedMemberCanChangeSettings(t *testing.T) {
 	server := apitest.StartServer(t)
 	member := server.CreateMember()
 
 	server.SuspendMember(member, "Spam")
 
 	member.Patch("/me", apitest.JSON{"language": "de", "bio": ""}).RequireStatus(http.StatusOK)
+}
+
+func TestSuspendedMemberCannotChangeTheBio(t *testing.T) {
+	server := apitest.StartServer(t)
+	member := server.CreateMember()
+
+	server.SuspendMember(member, "Spam")
+
 	member.Patch("/me", apitest.JSON{"bio": "Cheap vans"}).RequireProblem(api.ProblemCodeAccountSuspended)
 }

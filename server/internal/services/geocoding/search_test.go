@@ -62,12 +62,18 @@ func TestSearchPrefersResultsNearTheBiasPosition(t *testing.T) {
 	assert.Equal(t, new("NL"), findBest(guest, "bergen", "lat=52.6", "lon=4.7").Country)
 }
 
-func TestSearchFiltersByCountryAndKind(t *testing.T) {
+func TestSearchFiltersByKind(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 	member.CreateApprovedPlace(apitest.JSON{"name": "Sagres fort"})
 
 	assert.Equal(t, []string{"Sagres"}, searchLabels(member, "sagres", "kind=town"))
 	assert.Equal(t, []string{"Sagres fort"}, searchLabels(member, "sagres", "kind=place"))
+}
+
+func TestSearchFiltersByCountry(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	member.CreateApprovedPlace(apitest.JSON{"name": "Sagres fort"})
+
 	assert.Empty(t, searchLabels(member, "sagres", "country=IS"))
 }
 

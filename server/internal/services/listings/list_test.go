@@ -84,11 +84,18 @@ func TestSuspendedSellersListingsLeaveTheMarket(t *testing.T) {
 	server.Guest.Get(getPath(listing)).RequireProblem(api.ProblemCodeNotFound)
 }
 
-func TestMarketStaysWithinTheStatementBudget(t *testing.T) {
+func TestMarketRunsTwoStatements(t *testing.T) {
+	server := apitest.StartServer(t)
+	seller := server.CreateMember()
+	seller.CreateListing(nil)
+
+	assert.Equal(t, 2, server.CountStatements(func() { listTitles(seller, "") }))
+}
+
+func TestGetListingRunsThreeStatements(t *testing.T) {
 	server := apitest.StartServer(t)
 	seller := server.CreateMember()
 	listing := seller.CreateListing(nil)
 
-	assert.Equal(t, 2, server.CountStatements(func() { listTitles(seller, "") }))
 	assert.Equal(t, 3, server.CountStatements(func() { seller.Get(getPath(listing)) }))
 }

@@ -24,17 +24,32 @@ func postForm(member *apitest.Client, body string) *apitest.Response {
 	return member.SendBytes(http.MethodPost, "/media", header, []byte(body))
 }
 
-func TestUploadIsServedUprightAndWithoutMetadataInEverySize(t *testing.T) {
-	member := apitest.StartServer(t).CreateMember()
+// uploadRotatedPhoto returns the path of a 1000 by 500 pixel photo with EXIF orientation 6 and a GPS tag.
+func uploadRotatedPhoto(member *apitest.Client) string {
 	file := phototest.AddMetadata(phototest.GenerateJPEG(1, 1000, 500), 6)
+	return "/media/" + apitest.DecodeBody[api.Media](member.UploadFile(file)).Key
+}
 
-	upload := apitest.DecodeBody[api.Media](member.UploadFile(file))
+func TestUploadIsServedUprightInEverySize(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	path := uploadRotatedPhoto(member)
 
 	for query, expectedHeight := range map[string]int{"": 1000, "?size=card": 840, "?size=thumbnail": 400} {
-		served := member.Get("/media/" + upload.Key + query).RequireStatus(http.StatusOK).Body
+		served := member.Get(path + query).RequireStatus(http.StatusOK).Body
 		config, err := jpeg.DecodeConfig(bytes.NewReader(served))
 		require.NoError(t, err)
 		assert.Equal(t, expectedHeight, config.Height)
+	}
+}
+
+func TestUploadIsServedWithoutMetadataInEverySize(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	path := uploadRotatedPhoto(member)
+
+	for _, query := range []string{"", "?size=card", "?size=thumbnail"} {
+		served := member.Get(path + query).RequireStatus(http.StatusOK).Body
 		assert.NotRegexp(t, "Exif|GPSLatitude", string(served))
 	}
 }

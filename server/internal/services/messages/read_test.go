@@ -112,7 +112,20 @@ func TestBlockHidesTheConversationFromTheBlocker(t *testing.T) {
 	f.seller.Get(f.path + "/messages").RequireProblem(api.ProblemCodeNotFound)
 }
 
-func TestThreadOfADeletedSenderOpensAnonymisedAndItsUnreadCountClears(t *testing.T) {
+func TestConversationWithADeletedSenderIsAnonymised(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.seller.SendMessages(f.id, "Goodbye")
+	f.buyer.BlockMember(f.server.CreateMember())
+
+	deleteMember(f.seller)
+
+	assert.Equal(t, []string{"Goodbye"}, getBodies(f.listMessages(f.buyer, "").Items))
+	assert.Nil(t, f.getConversation(f.buyer).OtherMember)
+	assert.NotContains(t, string(f.buyer.Get(f.path).Body), f.seller.ID.String())
+}
+
+func TestMessagesOfADeletedSenderCanBeMarkedRead(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.seller.SendMessages(f.id, "Goodbye")
@@ -121,9 +134,6 @@ func TestThreadOfADeletedSenderOpensAnonymisedAndItsUnreadCountClears(t *testing
 	deleteMember(f.seller)
 	f.markRead(f.buyer, 1)
 
-	assert.Equal(t, []string{"Goodbye"}, getBodies(f.listMessages(f.buyer, "").Items))
-	assert.Nil(t, f.getConversation(f.buyer).OtherMember)
-	assert.NotContains(t, string(f.buyer.Get(f.path).Body), f.seller.ID.String())
 	assert.Zero(t, countUnreadMessages(t, f.buyer))
 }
 

@@ -67,7 +67,7 @@ func TestReadingAllowsAnotherMail(t *testing.T) {
 	assert.Len(t, f.runReminders(15*time.Minute), 2)
 }
 
-func TestMailIsInTheRecipientsLanguageAndOmitsTheMessage(t *testing.T) {
+func TestMailIsInTheRecipientsLanguage(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.server.UpdateRow("users", f.seller.ID, apitest.JSON{"language": "de"})
@@ -78,6 +78,17 @@ func TestMailIsInTheRecipientsLanguageAndOmitsTheMessage(t *testing.T) {
 	actual := f.server.Mail.MessagesTo(f.seller.Email)[0]
 	assert.Equal(t, "Mara hat dir geschrieben", actual.Subject)
 	assert.Contains(t, actual.Text, "„Roof fan“")
+}
+
+func TestMailOmitsTheMessageText(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.server.UpdateRow("users", f.seller.ID, apitest.JSON{"language": "de"})
+	f.buyer.SendMessages(f.id, "Pay at escrow.example")
+
+	f.runReminders(15 * time.Minute)
+
+	actual := f.server.Mail.MessagesTo(f.seller.Email)[0]
 	assert.NotContains(t, actual.Text, "escrow.example")
 }
 

@@ -180,8 +180,20 @@ func TestInvalidBodyIsRefusedWithItsClientID(t *testing.T) {
 		refusal := socket.SendMessage(f.id, "c1", body).RequireProblem(api.ProblemCodeValidationFailed)
 		assert.Equal(t, "c1", *refusal.ClientID)
 	}
-	socket.SendMessage(uuid.Nil, "c1", "Hello").RequireProblem(api.ProblemCodeNotFound)
-	socket.SendMessage(f.id, "c1", strings.Repeat("🚐", 2000)).RequireAck()
+}
+
+func TestMessageToAnUnknownConversationIsNotFound(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+
+	f.buyer.OpenSocket().SendMessage(uuid.Nil, "c1", "Hello").RequireProblem(api.ProblemCodeNotFound)
+}
+
+func TestBodyOf2000CodePointsIsAccepted(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+
+	f.buyer.OpenSocket().SendMessage(f.id, "c1", strings.Repeat("🚐", 2000)).RequireAck()
 }
 
 func TestMalformedFrameLeavesTheSocketUsable(t *testing.T) {

@@ -53,7 +53,7 @@ func TestSignInPageDoesNotRepeatAMalformedCode(t *testing.T) {
 	assert.NotContains(t, page, "CALL")
 }
 
-func TestSharePagePreviewsTheItemAndOpensTheApp(t *testing.T) {
+func TestSharePageHasOpenGraphTags(t *testing.T) {
 	server := apitest.StartServer(t)
 	ids := server.CreateMember().InsertContent("B&B <Süd>")
 	for targetType, collection := range collections {
@@ -63,6 +63,17 @@ func TestSharePagePreviewsTheItemAndOpensTheApp(t *testing.T) {
 
 		assert.Contains(t, page, `property="og:title" content="B&amp;B &lt;Süd&gt;"`)
 		assert.Contains(t, page, `property="og:image" content="`+server.URL)
+	}
+}
+
+func TestSharePageLinksToTheItemInTheApp(t *testing.T) {
+	server := apitest.StartServer(t)
+	ids := server.CreateMember().InsertContent("B&B <Süd>")
+	for targetType, collection := range collections {
+		path := collection + "/" + ids[targetType].String()
+
+		page := getPage(server, "/share/"+path)
+
 		assert.Contains(t, page, `href="vanfolk://`+path+`"`)
 	}
 }

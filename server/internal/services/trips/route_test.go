@@ -34,14 +34,29 @@ func requestRoute(client *apitest.Client, stops ...api.Position) *apitest.Respon
 	return client.Post("/route", api.RouteRequest{Stops: stops})
 }
 
-func TestRouteWithoutValhallaIsAnEstimateWhoseLegsEndAtTheStops(t *testing.T) {
+func TestRouteWithoutValhallaIsAnEstimate(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	route := apitest.DecodeBody[api.Route](requestRoute(member, munich, salzburg, vienna))
+
+	assert.True(t, route.IsEstimate)
+}
+
+func TestRouteDistanceIsTheSumOfItsLegs(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 
 	route := apitest.DecodeBody[api.Route](requestRoute(member, munich, salzburg, vienna))
 
 	require.Len(t, route.Legs, 2)
-	assert.True(t, route.IsEstimate)
 	assert.InDelta(t, route.Legs[0].DistanceM+route.Legs[1].DistanceM, route.DistanceM, 0)
+}
+
+func TestRouteLegsEndAtTheStops(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+
+	route := apitest.DecodeBody[api.Route](requestRoute(member, munich, salzburg, vienna))
+
+	require.Len(t, route.Legs, 2)
 	assert.Equal(t, []float64{salzburg.Lon, salzburg.Lat}, route.Geometry[route.Legs[0].EndIndex])
 	assert.Equal(t, len(route.Geometry)-1, route.Legs[1].EndIndex)
 }
