@@ -29,7 +29,7 @@ func (h devHandler) serveInboxPage(c *gin.Context) {
 func (h devHandler) findMail(recipient string) []mailtest.Message {
 	messages := h.fakes.mailSink.Messages()
 	if recipient != "" {
-		messages = h.fakes.mailSink.MessagesTo(recipient)
+		messages = h.fakes.mailSink.ListMessagesTo(recipient)
 	}
 	slices.Reverse(messages)
 	return messages

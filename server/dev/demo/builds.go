@@ -30,7 +30,7 @@ type answerRecord struct {
 
 func (d *dataset) addBuilds() {
 	for _, record := range mustLoadData[[]buildRecord]("builds") {
-		authorID := d.users.mustGet(record.Author).ID
+		authorID := d.users.mustGetRow(record.Author).ID
 		post := models.BuildPost{
 			ID:         deriveID("post", record.Title),
 			AuthorID:   authorID,
@@ -55,7 +55,7 @@ func (d *dataset) addAnswers(post models.BuildPost, records []answerRecord) {
 		answer := models.Answer{
 			ID:         deriveID("answer", post.ID, index),
 			PostID:     post.ID,
-			AuthorID:   d.users.mustGet(record.Author).ID,
+			AuthorID:   d.users.mustGetRow(record.Author).ID,
 			Body:       record.Body,
 			IsAccepted: record.IsAccepted,
 			CreatedAt:  post.CreatedAt.Add(time.Duration(index+1) * answerInterval),

@@ -22,7 +22,7 @@ type conversationRecord struct {
 
 func (d *dataset) addConversations() {
 	for index, record := range mustLoadData[[]conversationRecord]("conversations") {
-		buyerID, sellerID := d.users.mustGet(record.Buyer).ID, d.users.mustGet(record.Seller).ID
+		buyerID, sellerID := d.users.mustGetRow(record.Buyer).ID, d.users.mustGetRow(record.Seller).ID
 		conversation := models.Conversation{
 			ID:           deriveID("conversation", index),
 			ListingTitle: record.Listing,
@@ -32,7 +32,7 @@ func (d *dataset) addConversations() {
 			CreatedAt:    d.now.Add(-record.Age - time.Duration(len(record.Messages)-1)*messageInterval),
 		}
 		if record.Listing != nil {
-			conversation.ListingID = new(d.listings.mustGet(*record.Listing).ID)
+			conversation.ListingID = new(d.listings.mustGetRow(*record.Listing).ID)
 		}
 		d.conversations = append(d.conversations, conversation)
 		d.addMessages(conversation, record)
@@ -49,7 +49,7 @@ func (d *dataset) addMessages(conversation models.Conversation, record conversat
 		d.messages = append(d.messages, models.Message{
 			ID:             id,
 			ConversationID: conversation.ID,
-			SenderID:       new(d.users.mustGet(message.Sender).ID),
+			SenderID:       new(d.users.mustGetRow(message.Sender).ID),
 			ClientID:       id.String(),
 			Sequence:       index + 1,
 			Body:           message.Body,

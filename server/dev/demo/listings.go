@@ -32,7 +32,7 @@ type listingRecord struct {
 
 func (d *dataset) addListings() {
 	for _, record := range mustLoadData[[]listingRecord]("listings") {
-		sellerID := d.users.mustGet(record.Seller).ID
+		sellerID := d.users.mustGetRow(record.Seller).ID
 		point := record.Location.mustFindPoint()
 		listing := models.Listing{
 			ID:          deriveID("listing", record.Title),

@@ -62,7 +62,7 @@ func mustLoadImage(entry fs.DirEntry, _ int) demoImage {
 // addUpload returns the media key of ownerID's copy of the image.
 func (l *mediaLibrary) addUpload(ownerID uuid.UUID, imageName string) string {
 	key := deriveID("media", ownerID, imageName).String()
-	l.uploadsByKey[key] = upload{ownerID: ownerID, image: l.images.mustGet(imageName)}
+	l.uploadsByKey[key] = upload{ownerID: ownerID, image: l.images.mustGetRow(imageName)}
 	return key
 }
 
@@ -71,7 +71,7 @@ func (l *mediaLibrary) addPhotos(ownerID uuid.UUID, imageNames []string) models.
 		return l.addUpload(ownerID, name)
 	})}
 	if len(imageNames) > 0 {
-		photos.CoverBlurhash = l.images.mustGet(imageNames[0]).hashes.Blurhash
+		photos.CoverBlurhash = l.images.mustGetRow(imageNames[0]).hashes.Blurhash
 	}
 	return photos
 }

@@ -84,8 +84,8 @@ func (d *dataset) addFavourites() {
 	for handle, placeNames := range mustLoadData[map[string][]string]("favourites") {
 		for index, placeName := range placeNames {
 			d.favourites = append(d.favourites, models.Favourite{
-				UserID:    d.users.mustGet(handle).ID,
-				PlaceID:   d.places.mustGet(placeName).ID,
+				UserID:    d.users.mustGetRow(handle).ID,
+				PlaceID:   d.places.mustGetRow(placeName).ID,
 				CreatedAt: d.now.Add(-time.Duration(index+1) * day),
 			})
 		}

@@ -28,15 +28,15 @@ func (d *dataset) addReports() {
 		report.Note = record.Note
 		report.CreatedAt = d.now.Add(-record.Age)
 		if record.Reporter != "" {
-			report.ReporterID = new(d.users.mustGet(record.Reporter).ID)
+			report.ReporterID = new(d.users.mustGetRow(record.Reporter).ID)
 		}
 		if record.HasMessages {
 			report.Messages = new(d.copyMessages(report.TargetID, *report.ReporterID))
 		}
 		if record.OriginalListing != "" {
-			original := d.listings.mustGet(record.OriginalListing)
+			original := d.listings.mustGetRow(record.OriginalListing)
 			report.PhotoMatch = &api.PhotoMatch{
-				PhotoKey:         d.listings.mustGet(record.Target).PhotoKeys[0],
+				PhotoKey:         d.listings.mustGetRow(record.Target).PhotoKeys[0],
 				OriginalType:     api.TargetTypeListing,
 				OriginalID:       original.ID,
 				OriginalPhotoKey: original.PhotoKeys[0],
@@ -49,11 +49,11 @@ func (d *dataset) addReports() {
 func (d *dataset) mustFindTargetID(record reportRecord) uuid.UUID {
 	switch record.Type {
 	case api.TargetTypeListing:
-		return d.listings.mustGet(record.Target).ID
+		return d.listings.mustGetRow(record.Target).ID
 	case api.TargetTypeAnswer:
-		return d.answers.mustGet(record.Target).ID
+		return d.answers.mustGetRow(record.Target).ID
 	case api.TargetTypePlace:
-		return d.places.mustGet(record.Target).ID
+		return d.places.mustGetRow(record.Target).ID
 	default:
 		panic(fmt.Sprintf("demo report has the unsupported type %q", record.Type))
 	}

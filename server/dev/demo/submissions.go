@@ -23,7 +23,7 @@ func (d *dataset) buildSubmission(record submissionRecord) (submission models.Su
 		RejectReason: record.RejectReason,
 	}
 	if record.Submitter != "" {
-		submission.SubmitterID = new(d.users.mustGet(record.Submitter).ID)
+		submission.SubmitterID = new(d.users.mustGetRow(record.Submitter).ID)
 	}
 	if submission.Status == api.SubmissionStatusApproved {
 		return submission, d.now.AddDate(0, 0, -establishedAgeDays)

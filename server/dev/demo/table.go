@@ -20,7 +20,7 @@ func (t *table[Row]) addRow(name string, row Row) {
 	t.rows = append(t.rows, row)
 }
 
-func (t *table[Row]) mustGet(name string) Row {
+func (t *table[Row]) mustGetRow(name string) Row {
 	index, exists := t.indexByName[name]
 	if !exists {
 		panic(fmt.Sprintf("demo data refers to %q, which is not in %T", name, t.rows))

@@ -40,7 +40,7 @@ func (d *dataset) addTrips(ctx context.Context) error {
 		route := trips.JoinLegs(legs)
 		trip := models.Trip{
 			ID:      deriveID("trip", record.Name),
-			OwnerID: d.users.mustGet(record.Owner).ID,
+			OwnerID: d.users.mustGetRow(record.Owner).ID,
 			Name:    record.Name,
 			Stops:   stops,
 			Route: models.TripRoute{
@@ -62,10 +62,10 @@ func (d *dataset) addTrips(ctx context.Context) error {
 func (d *dataset) buildStop(record stopRecord, order int) api.Stop {
 	switch {
 	case record.Place != "":
-		place := d.places.mustGet(record.Place)
+		place := d.places.mustGetRow(record.Place)
 		return api.Stop{Order: order, Label: place.Name, Lat: place.Lat, Lon: place.Lon, RefType: api.StopRefTypePlace, RefID: &place.ID}
 	case record.Event != "":
-		event := d.events.mustGet(record.Event)
+		event := d.events.mustGetRow(record.Event)
 		return api.Stop{Order: order, Label: event.Name, Lat: event.Lat, Lon: event.Lon, RefType: api.StopRefTypeEvent, RefID: &event.ID}
 	default:
 		point := record.Location.mustFindPoint()

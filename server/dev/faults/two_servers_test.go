@@ -24,8 +24,8 @@ func requestSignInCode(node node) *apitest.Response {
 }
 
 func (cluster *cluster) waitForSignInCode(t *testing.T) string {
-	waitUntil(t, func() bool { return len(cluster.mail.MessagesTo(email)) > 0 })
-	return regexp.MustCompile(`code=(\w+)`).FindStringSubmatch(cluster.mail.MessagesTo(email)[0].Text)[1]
+	waitUntil(t, func() bool { return len(cluster.mail.ListMessagesTo(email)) > 0 })
+	return regexp.MustCompile(`code=(\w+)`).FindStringSubmatch(cluster.mail.ListMessagesTo(email)[0].Text)[1]
 }
 
 func TestSignInCodeOfOneServerWorksOnTheOther(t *testing.T) {

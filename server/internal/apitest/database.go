@@ -24,9 +24,9 @@ func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) er
 	return migrations.Apply(ctx, pool)
 }
 
-// CreateDatabase clones a migrated, empty database beside the one at DATABASE_URL and returns
+// createDatabase clones a migrated, empty database beside the one at DATABASE_URL and returns
 // its URL. The database is dropped after a test that passes.
-func CreateDatabase(t testing.TB) string {
+func createDatabase(t testing.TB) string {
 	t.Helper()
 	serverURL, err := localdb.LoadURL()
 	require.NoError(t, err)

@@ -17,7 +17,7 @@ func (client *Client) UploadFile(content []byte) *Response {
 	return client.SendBytes(http.MethodPost, "/media", http.Header{"Content-Type": {contentType}}, body)
 }
 
-// UploadPhoto uploads a small photo and returns its key. Equal seeds give equal pictures.
+// UploadPhoto uploads a small photo and returns its key. Equal seeds give equal images.
 func (client *Client) UploadPhoto(seed byte) string {
 	return DecodeBody[api.Media](client.UploadFile(phototest.GenerateJPEG(seed, 120, 90))).Key
 }

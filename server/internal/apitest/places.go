@@ -12,14 +12,14 @@ func NewPlaceInput(overrides JSON) JSON {
 	return lo.Assign(JSON{"name": "Clifftop car park", "type": "sleep", "lat": 37.01, "lon": -8.95}, overrides)
 }
 
-// CreatePlace submits a place, which is then pending.
-func (client *Client) CreatePlace(overrides JSON) api.Place {
+// SubmitPlace submits a place, which is then pending.
+func (client *Client) SubmitPlace(overrides JSON) api.Place {
 	return DecodeBody[api.Place](client.Post("/places", NewPlaceInput(overrides)))
 }
 
 // CreateApprovedPlace submits a place and approves it.
 func (client *Client) CreateApprovedPlace(overrides JSON) api.Place {
-	place := client.CreatePlace(overrides)
+	place := client.SubmitPlace(overrides)
 	place.Status = api.SubmissionStatusApproved
 	client.Server.UpdateRow("places", place.ID, JSON{"status": place.Status})
 	return place

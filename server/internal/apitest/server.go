@@ -52,7 +52,7 @@ func StartServer(t *testing.T, configure ...func(*app.Options)) *Server {
 	server.Guest = &Client{Server: server}
 
 	options := app.NewOptions(config.Config{
-		DatabaseURL:     CreateDatabase(t),
+		DatabaseURL:     createDatabase(t),
 		RedisURL:        "redis://" + server.Redis.Addr(),
 		SMTPURL:         sink.URL(),
 		MailFrom:        "Vanfolk <mail@vanfolk.example>",

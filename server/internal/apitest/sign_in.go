@@ -15,11 +15,11 @@ var signInLinkPattern = regexp.MustCompile(`/sign-in\?code=(\w+)`)
 
 // RequestSignInCode asks for a sign-in mail, waits for it and returns the code in its link.
 func (server *Server) RequestSignInCode(email string, language api.Language) string {
-	mailIndex := len(server.Mail.MessagesTo(email))
+	mailIndex := len(server.Mail.ListMessagesTo(email))
 	server.Guest.Post("/auth/email", JSON{"email": email, "language": language}).RequireStatus(http.StatusAccepted)
-	hasArrived := func() bool { return len(server.Mail.MessagesTo(email)) > mailIndex }
-	require.Eventually(server.T, hasArrived, time.Minute, 10*time.Millisecond)
-	return signInLinkPattern.FindStringSubmatch(server.Mail.MessagesTo(email)[mailIndex].Text)[1]
+	isMailReceived := func() bool { return len(server.Mail.ListMessagesTo(email)) > mailIndex }
+	require.Eventually(server.T, isMailReceived, time.Minute, 10*time.Millisecond)
+	return signInLinkPattern.FindStringSubmatch(server.Mail.ListMessagesTo(email)[mailIndex].Text)[1]
 }
 
 // VerifySignInCode submits code for email.

@@ -15,7 +15,7 @@ import (
 const (
 	exactMatchBonus      = 2.0
 	alternateNamePenalty = 1.2
-	// minPopulation stands in for the population of a town that GeoNames lists with none.
+	// minPopulation is the default for a town that GeoNames lists without a population.
 	minPopulation = 100
 )
 

@@ -28,7 +28,7 @@ func NewGoogleProvider(clientIDs []string) Provider {
 	}
 }
 
-// IsEnabled reports whether any audience is accepted.
-func (p Provider) IsEnabled() bool {
+// isEnabled reports whether any audience is accepted.
+func (p Provider) isEnabled() bool {
 	return len(p.ClientIDs) > 0
 }

@@ -86,7 +86,7 @@ func newTokenVerifier(provider Provider, getTime func() time.Time) tokenVerifier
 
 func (v tokenVerifier) verifyToken(ctx context.Context, rawToken string) (tokenClaims, error) {
 	var claims tokenClaims
-	if !v.provider.IsEnabled() {
+	if !v.provider.isEnabled() {
 		return claims, ErrProviderDisabled
 	}
 	if err := v.verifySignature(ctx, rawToken); err != nil {

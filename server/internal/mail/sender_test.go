@@ -26,7 +26,7 @@ func deliverMessage(t *testing.T, message Message) mailtest.Message {
 	sender, sink := startSender(t)
 	message.To = "ida@example.org"
 	require.NoError(t, sender.Send(t.Context(), message))
-	received := sink.MessagesTo(message.To)
+	received := sink.ListMessagesTo(message.To)
 	require.Len(t, received, 1)
 	return received[0]
 }

@@ -13,7 +13,7 @@ import (
 
 const pointFeature = `{"type":"Feature","id":"node/1","geometry":{"type":"Point","coordinates":[7,48]},"properties":{"name":"Süd"}}`
 
-func readAll(document string) (features []osm.Feature, err error) {
+func readAllFeatures(document string) (features []osm.Feature, err error) {
 	err = osm.ReadFeatures(strings.NewReader(document), func(feature osm.Feature) error {
 		features = append(features, feature)
 		return nil
@@ -23,7 +23,7 @@ func readAll(document string) (features []osm.Feature, err error) {
 
 func readFeature(t *testing.T, members string) osm.Feature {
 	t.Helper()
-	features, err := readAll(`{"type":"Feature",` + members + `}`)
+	features, err := readAllFeatures(`{"type":"Feature",` + members + `}`)
 	require.NoError(t, err)
 	return features[0]
 }
@@ -40,7 +40,7 @@ func TestReadFeaturesAcceptsEachFileLayout(t *testing.T) {
 		"decomposed text":  strings.ReplaceAll(collection, "ü", "u\u0308"),
 		"with an altitude": strings.ReplaceAll(collection, "48]", "48,310]"),
 	} {
-		features, err := readAll(document)
+		features, err := readAllFeatures(document)
 
 		require.NoError(t, err, name)
 		assert.Equal(t, []osm.Feature{expected, expected}, features, name)
@@ -58,7 +58,7 @@ func TestReadFeaturesNamesThePositionOfAnError(t *testing.T) {
 		"null coordinate":   start + strings.Replace(pointFeature, "[7,", "[null,", 1) + "]}",
 		"Latin-1":           start + strings.Replace(pointFeature, "ü", "\xfc", 1) + "]}",
 	} {
-		_, err := readAll(document)
+		_, err := readAllFeatures(document)
 
 		assert.ErrorContains(t, err, "feature 2, near line 3", name)
 	}
@@ -66,7 +66,7 @@ func TestReadFeaturesNamesThePositionOfAnError(t *testing.T) {
 
 func TestReadFeaturesRefusesOtherFormats(t *testing.T) {
 	for _, document := range []string{"", "[]", `{"version":0.6,"elements":[]}`, `<?xml version="1.0"?><osm/>`} {
-		_, err := readAll(document)
+		_, err := readAllFeatures(document)
 
 		assert.ErrorContains(t, err, "expected a GeoJSON", document)
 	}

@@ -12,13 +12,13 @@ import (
 	_ "golang.org/x/image/webp" // Registers the WebP decoder.
 )
 
-// MaxPixelCount is the largest accepted width times height.
-const MaxPixelCount = 25_000_000
+// maxPixelCount is the largest accepted width times height.
+const maxPixelCount = 25_000_000
 
 var (
 	// ErrUnsupported reports data that is not a complete JPEG, PNG or WebP image.
 	ErrUnsupported = errors.New("photo is not a valid JPEG, PNG or WebP image")
-	// ErrTooLarge reports an image of more than MaxPixelCount pixels.
+	// ErrTooLarge reports an image of more than maxPixelCount pixels.
 	ErrTooLarge = errors.New("photo has more than 25 megapixels")
 )
 
@@ -32,7 +32,7 @@ func readPixelCount(source io.ReadSeeker) (int64, error) {
 	if err != nil || !slices.Contains(acceptedFormats, format) || pixelCount == 0 {
 		return 0, ErrUnsupported
 	}
-	if pixelCount > MaxPixelCount {
+	if pixelCount > maxPixelCount {
 		return 0, ErrTooLarge
 	}
 	if _, err := source.Seek(0, io.SeekStart); err != nil {

@@ -30,14 +30,14 @@ type Photo struct {
 	Hashes
 }
 
-// Processor bounds its memory by decoding at most MaxPixelCount pixels at a time, over all callers.
+// Processor bounds its memory by decoding at most maxPixelCount pixels at a time, over all callers.
 type Processor struct {
 	pixelSemaphore *semaphore.Weighted
 }
 
 // NewProcessor returns a Processor that is safe for concurrent use.
 func NewProcessor() *Processor {
-	return &Processor{pixelSemaphore: semaphore.NewWeighted(MaxPixelCount)}
+	return &Processor{pixelSemaphore: semaphore.NewWeighted(maxPixelCount)}
 }
 
 // Process fails with ErrUnsupported or ErrTooLarge if source is not an acceptable image.

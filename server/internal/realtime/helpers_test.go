@@ -33,11 +33,11 @@ func startHub(t *testing.T, redisAddress string) (*Hub, func()) {
 	client := redis.NewClient(&redis.Options{Addr: redisAddress, MaxRetries: -1})
 	hub := NewHub(client, slog.New(slog.DiscardHandler))
 	ctx, cancel := context.WithCancel(context.Background())
-	var running sync.WaitGroup
-	running.Go(func() { hub.Run(ctx) })
+	var runGroup sync.WaitGroup
+	runGroup.Go(func() { hub.Run(ctx) })
 	stopHub := func() {
 		cancel()
-		running.Wait()
+		runGroup.Wait()
 		_ = client.Close()
 	}
 	t.Cleanup(stopHub)

@@ -117,7 +117,7 @@ func createGenerator(caller, other *apitest.Client) valueGenerator {
 		"builds":        postID,
 		"answers":       caller.CreateAnswer(postID, "Answer").ID,
 		"events":        other.CreateApprovedEvent(nil).ID,
-		"places":        caller.CreatePlace(nil).ID,
+		"places":        caller.SubmitPlace(nil).ID,
 		"listings":      caller.CreateListing(nil).ID,
 		"conversations": caller.OpenConversation(other),
 		"users":         other.ID,

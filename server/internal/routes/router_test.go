@@ -51,7 +51,7 @@ func TestRequestLogOmitsTheQueryAndTheToken(t *testing.T) {
 	assert.NotContains(t, string(log), member.Token)
 }
 
-func TestUnknownPathIsAProblem(t *testing.T) {
+func TestUnknownPathIsNotFound(t *testing.T) {
 	apitest.StartServer(t).Guest.Get("/unknown").RequireProblem(api.ProblemCodeNotFound)
 }
 

@@ -14,12 +14,12 @@ import (
 // registerUnsubscribeRoutes adds the pages that the unread-conversation mail links to.
 func (h *Handler) registerUnsubscribeRoutes(router *gin.Engine) {
 	readMethods := []string{http.MethodGet, http.MethodHead}
-	router.Match(readMethods, messages.OpenPagePath+"/:id", showConversationLink)
-	router.Match(readMethods, messages.UnsubscribePath, showUnsubscribeForm)
+	router.Match(readMethods, messages.OpenPagePath+"/:id", serveConversationLink)
+	router.Match(readMethods, messages.UnsubscribePath, serveUnsubscribeForm)
 	router.POST(messages.UnsubscribePath, h.unsubscribeMember)
 }
 
-func showConversationLink(c *gin.Context) {
+func serveConversationLink(c *gin.Context) {
 	id, err := uuid.Parse(c.Param("id"))
 	if err != nil {
 		writeError(c, problem.NewNotFound())
@@ -28,7 +28,7 @@ func showConversationLink(c *gin.Context) {
 	webpage.Write(c.Writer, http.StatusOK, messages.BuildOpenPage(webpage.GetLanguage(c.Request), id))
 }
 
-func showUnsubscribeForm(c *gin.Context) {
+func serveUnsubscribeForm(c *gin.Context) {
 	webpage.Write(c.Writer, http.StatusOK, messages.BuildUnsubscribeForm(webpage.GetLanguage(c.Request)))
 }
 

@@ -50,11 +50,11 @@ type Router struct {
 }
 
 // NewRouter returns a router that only estimates if valhallaURL is empty.
-func NewRouter(valhallaURL string, now func() time.Time) *Router {
+func NewRouter(valhallaURL string, getTime func() time.Time) *Router {
 	if valhallaURL == "" {
 		return &Router{}
 	}
-	return &Router{valhalla: newValhallaClient(valhallaURL, now)}
+	return &Router{valhalla: newValhallaClient(valhallaURL, getTime)}
 }
 
 // ComputeLegs routes through two or more stops. The legs have at most MaxPointCount points in all.

@@ -7,11 +7,11 @@ import (
 	"github.com/paulmach/orb/geo"
 )
 
-// nodeLabel is the fastest known way from the start to a node.
+// nodeLabel is the fastest known path from the start to a node.
 type nodeLabel struct {
 	isReached bool
 	durationS float64
-	// arrivalEdge is nil where the way is part of the start's own edge.
+	// arrivalEdge is nil where the path is part of the start's own edge.
 	arrivalEdge *roadEdge
 }
 
@@ -71,7 +71,7 @@ type searchEntry struct {
 	nodeID    int
 	durationS float64
 	minTotalS float64
-	// isComplete marks a way that continues from nodeID to the end of the search.
+	// isComplete marks a path that continues from nodeID to the end of the search.
 	isComplete bool
 }
 

@@ -57,20 +57,20 @@ type valhallaResponse struct {
 
 type valhallaClient struct {
 	routeURL string
-	now      func() time.Time
+	getTime  func() time.Time
 	legCache *lru.Cache[legCacheKey, Leg]
 }
 
-func newValhallaClient(baseURL string, now func() time.Time) *valhallaClient {
+func newValhallaClient(baseURL string, getTime func() time.Time) *valhallaClient {
 	legCache := lo.Must(lru.New[legCacheKey, Leg](legCacheSize))
-	return &valhallaClient{routeURL: baseURL + "/route", now: now, legCache: legCache}
+	return &valhallaClient{routeURL: baseURL + "/route", getTime: getTime, legCache: legCache}
 }
 
 func (client *valhallaClient) computeLeg(ctx context.Context, from, to orb.Point, vehicle Vehicle) (Leg, error) {
-	if vehicle.exceeds(maxVehicle) {
+	if vehicle.exceedsLimit(maxVehicle) {
 		return Leg{}, fmt.Errorf("%w: %+v exceeds %+v", ErrNoRouteForVehicle, vehicle, maxVehicle)
 	}
-	key := legCacheKey{from, to, vehicle, client.now().Truncate(legCachePeriod).Unix()}
+	key := legCacheKey{from, to, vehicle, client.getTime().Truncate(legCachePeriod).Unix()}
 	if leg, isCached := client.legCache.Get(key); isCached {
 		return leg, nil
 	}
@@ -137,7 +137,7 @@ func (response *valhallaResponse) toLeg(vehicle Vehicle) (Leg, error) {
 	return Leg{DistanceM: leg.Summary.LengthKm * 1000, DurationS: leg.Summary.DurationS, Geometry: geometry}, nil
 }
 
-func (vehicle Vehicle) exceeds(limit Vehicle) bool {
+func (vehicle Vehicle) exceedsLimit(limit Vehicle) bool {
 	return vehicle.HeightM > limit.HeightM || vehicle.WidthM > limit.WidthM ||
 		vehicle.LengthM > limit.LengthM || vehicle.WeightT > limit.WeightT
 }

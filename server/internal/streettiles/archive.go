@@ -105,10 +105,10 @@ func (a *Archive) ReadTile(tile maptile.Tile) ([]byte, error) {
 			break
 		}
 		if !match.isLeafDirectory() {
-			return a.readSection(match.locateIn(a.header.TileData), a.header.TileCompression)
+			return a.readSection(match.getSection(a.header.TileData), a.header.TileCompression)
 		}
 		var err error
-		if entries, err = a.readDirectory(match.locateIn(a.header.LeafDirectories)); err != nil {
+		if entries, err = a.readDirectory(match.getSection(a.header.LeafDirectories)); err != nil {
 			return nil, err
 		}
 	}

@@ -24,7 +24,7 @@ func (e entry) isLeafDirectory() bool {
 	return e.runLength == 0
 }
 
-func (e entry) locateIn(parent section) section {
+func (e entry) getSection(parent section) section {
 	return section{Offset: parent.Offset + int64(e.offset), Length: int64(e.length)}
 }
 

@@ -14,9 +14,9 @@ import (
 
 // Sink is a running SMTP server. It is safe for concurrent use.
 type Sink struct {
-	server   *smtp.Server
-	listener net.Listener
-	serving  sync.WaitGroup
+	server     *smtp.Server
+	listener   net.Listener
+	serveGroup sync.WaitGroup
 
 	mutex           sync.Mutex
 	messages        []Message
@@ -40,7 +40,7 @@ func StartSinkAt(address string) (*Sink, error) {
 	}))
 	sink.server.EnableSMTPUTF8 = true
 	// Serve fails only when Close closes the listener.
-	sink.serving.Go(func() { _ = sink.server.Serve(listener) })
+	sink.serveGroup.Go(func() { _ = sink.server.Serve(listener) })
 	return sink, nil
 }
 
@@ -52,7 +52,7 @@ func (s *Sink) URL() string {
 // Close stops the server and its connections.
 func (s *Sink) Close() {
 	_ = s.listener.Close()
-	s.serving.Wait()
+	s.serveGroup.Wait()
 	_ = s.server.Close()
 }
 
@@ -63,8 +63,8 @@ func (s *Sink) Messages() []Message {
 	return append([]Message{}, s.messages...)
 }
 
-// MessagesTo returns the messages received for address, oldest first.
-func (s *Sink) MessagesTo(address string) []Message {
+// ListMessagesTo returns the messages received for address, oldest first.
+func (s *Sink) ListMessagesTo(address string) []Message {
 	return slices.DeleteFunc(s.Messages(), func(message Message) bool {
 		return !strings.EqualFold(message.To, address)
 	})

@@ -13,7 +13,7 @@ import (
 	"github.com/samber/lo"
 )
 
-// GenerateImage returns smooth random colour areas. The same seed gives the same picture at any size.
+// GenerateImage returns smooth random colour areas. The same seed gives the same image at any size.
 func GenerateImage(seed byte, width, height int) image.Image {
 	grid := imaging.New(12, 9, color.Black)
 	lo.Must(rand.NewChaCha8([32]byte{seed}).Read(grid.Pix))
@@ -60,12 +60,12 @@ func encodeAPP1Segment(payload []byte) []byte {
 // photo. 25 megapixels stay just under the upload limit.
 func GenerateGrainyJPEG(width, height int) []byte {
 	const grainAmplitude, quality = 28, 70
-	picture := imaging.Clone(GenerateImage(1, width, height))
+	grainyImage := imaging.Clone(GenerateImage(1, width, height))
 	random := rand.New(rand.NewPCG(1, 1))
-	for index, value := range picture.Pix {
+	for index, value := range grainyImage.Pix {
 		if isAlpha := index%4 == 3; !isAlpha {
-			picture.Pix[index] = uint8(min(255, int(value)+random.IntN(grainAmplitude)))
+			grainyImage.Pix[index] = uint8(min(255, int(value)+random.IntN(grainAmplitude)))
 		}
 	}
-	return EncodeImage(picture, imaging.JPEG, imaging.JPEGQuality(quality))
+	return EncodeImage(grainyImage, imaging.JPEG, imaging.JPEGQuality(quality))
 }

@@ -79,7 +79,7 @@ func TestDeletionCorrectsTheCountsOnOtherMembersContent(t *testing.T) {
 	assert.Equal(t, new(4.0), findOnlyRow[models.Place](server).ToSummary().Rating)
 }
 
-func TestModerationLogLosesTheNameOfADeletedMember(t *testing.T) {
+func TestDeletionClearsTheMembersNameInTheModerationLog(t *testing.T) {
 	server := apitest.StartServer(t)
 	member := server.CreateMember()
 	server.CreateModerator().ApplyAction("suspend", "user", member.ID)
@@ -103,7 +103,7 @@ func TestSuspensionAppliesToANewAccountWithTheSameAddress(t *testing.T) {
 	assert.Equal(t, new("Fake listings"), member.GetAccount().SuspensionReason)
 }
 
-func TestLiftedSuspensionDoesNotReturn(t *testing.T) {
+func TestRevokedSuspensionDoesNotApplyToANewAccount(t *testing.T) {
 	server := apitest.StartServer(t)
 	first := server.CreateMember()
 	server.SuspendMember(first, "Fake listings")

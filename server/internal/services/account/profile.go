@@ -48,7 +48,7 @@ func (s *Service) UpdateAccount(ctx context.Context, viewer access.Viewer, patch
 		if err != nil {
 			return err
 		}
-		if err := checkChange(tx, viewer, current, patched); err != nil {
+		if err := checkProfileChange(tx, viewer, current, patched); err != nil {
 			return err
 		}
 		return tx.Table("users").Where("id = ?", viewer.ID).Select("*").Updates(&patched).Error
@@ -59,7 +59,7 @@ func (s *Service) UpdateAccount(ctx context.Context, viewer access.Viewer, patch
 	return s.GetAccount(ctx, viewer)
 }
 
-func checkChange(tx *gorm.DB, viewer access.Viewer, current, patched editableFields) error {
+func checkProfileChange(tx *gorm.DB, viewer access.Viewer, current, patched editableFields) error {
 	hasNewAvatar := patched.AvatarKey != nil && (current.AvatarKey == nil || *patched.AvatarKey != *current.AvatarKey)
 	changesPublicContent := patched.DisplayName != current.DisplayName || patched.Bio != current.Bio ||
 		lo.FromPtr(patched.AvatarKey) != lo.FromPtr(current.AvatarKey)

@@ -113,7 +113,7 @@ func TestMailUsesTheRequestedLanguage(t *testing.T) {
 
 		server.RequestSignInCode(address, language)
 
-		assert.Equal(t, expectedSubject, server.Mail.MessagesTo(address)[0].Subject)
+		assert.Equal(t, expectedSubject, server.Mail.ListMessagesTo(address)[0].Subject)
 	}
 }
 

@@ -105,7 +105,7 @@ func TestSuspensionOfAProviderAccountSurvivesDeletion(t *testing.T) {
 	assert.Equal(t, api.UserStatusSuspended, fixture.signInWithGoogle("subject", "").GetAccount().Status)
 }
 
-func TestUnreachableKeyServerIsAnOutage(t *testing.T) {
+func TestSignInReturns503WhileTheKeyServerIsUnreachable(t *testing.T) {
 	fixture := startProviderFixture(t)
 
 	fixture.issuer.Close()

@@ -51,7 +51,7 @@ func TestFeedSearchMatchesText(t *testing.T) {
 	}
 }
 
-func TestFeedSearchFollowsAnEditedBody(t *testing.T) {
+func TestFeedSearchUsesTheEditedBody(t *testing.T) {
 	author := apitest.StartServer(t).CreateMember()
 	build := author.CreateBuild(apitest.JSON{"body": "plywood"})
 

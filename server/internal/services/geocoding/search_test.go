@@ -16,7 +16,7 @@ func searchLabels(client *apitest.Client, text string, parameters ...string) []s
 	return lo.Map(client.SearchLocations(text, parameters...), func(location api.Location, _ int) string { return location.Label })
 }
 
-func findBest(client *apitest.Client, text string, parameters ...string) api.Location {
+func findBestLocation(client *apitest.Client, text string, parameters ...string) api.Location {
 	return lo.FirstOrEmpty(client.SearchLocations(text, parameters...))
 }
 
@@ -30,7 +30,7 @@ func TestSearchIgnoresCaseAndAccents(t *testing.T) {
 	createAddress(server, "Lange Straße", 48, 8)
 
 	for text, expected := range map[string]string{"lodz": "Łódź", "tromso": "Tromsø", "DUSSELDORF": "Düsseldorf", "lange strasse": "Lange Straße"} {
-		assert.Equal(t, expected, findBest(server.Guest, text).Label)
+		assert.Equal(t, expected, findBestLocation(server.Guest, text).Label)
 	}
 }
 
@@ -58,8 +58,8 @@ func TestSearchWithoutAWordFindsNothing(t *testing.T) {
 func TestSearchPrefersResultsNearTheBiasPosition(t *testing.T) {
 	guest := apitest.StartServer(t).Guest
 
-	assert.Equal(t, new("NO"), findBest(guest, "bergen").Country)
-	assert.Equal(t, new("NL"), findBest(guest, "bergen", "lat=52.6", "lon=4.7").Country)
+	assert.Equal(t, new("NO"), findBestLocation(guest, "bergen").Country)
+	assert.Equal(t, new("NL"), findBestLocation(guest, "bergen", "lat=52.6", "lon=4.7").Country)
 }
 
 func TestSearchFiltersByKind(t *testing.T) {
@@ -81,14 +81,14 @@ func TestTownPrecedesThePlacesNamedAfterIt(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 	member.CreateApprovedPlace(apitest.JSON{"name": "Sagres"})
 
-	assert.Equal(t, api.LocationKindTown, findBest(member, "sagres").Kind)
+	assert.Equal(t, api.LocationKindTown, findBestLocation(member, "sagres").Kind)
 }
 
 func TestSearchFindsOnlyPublicPlaces(t *testing.T) {
 	server := apitest.StartServer(t)
 	member := server.CreateMember()
 	approved := member.CreateApprovedPlace(nil)
-	member.CreatePlace(nil)
+	member.SubmitPlace(nil)
 	server.HideRow("places", member.CreateApprovedPlace(nil).ID)
 
 	assert.Equal(t, []api.Location{{
@@ -108,7 +108,7 @@ func TestSearchFindsOnlyApprovedEventsThatHaveNotEnded(t *testing.T) {
 	assert.Equal(t, []string{"Vanfest upcoming"}, searchLabels(server.Guest, "vanfest"))
 }
 
-func TestSearchFindsAnAddressAsPeopleWriteIt(t *testing.T) {
+func TestSearchAcceptsCommonAddressFormats(t *testing.T) {
 	server := apitest.StartServer(t)
 	createAddress(server, "Leopoldstraße 52", 48.14, 11.58)
 	createAddress(server, "Leopoldstraße 5", 48.15, 11.58)
@@ -117,7 +117,7 @@ func TestSearchFindsAnAddressAsPeopleWriteIt(t *testing.T) {
 	for _, text := range []string{
 		"Leopoldstraße 5, 80802 München, Deutschland", "leopoldstr. 5 munich", "5 Leopoldstrasse, Munich", "Leopoldstraße, 5, München",
 	} {
-		assert.InDelta(t, 48.15, findBest(server.Guest, text).Lat, 0, text)
+		assert.InDelta(t, 48.15, findBestLocation(server.Guest, text).Lat, 0, text)
 	}
 }
 
@@ -125,7 +125,7 @@ func TestSearchFallsBackToALikelyTown(t *testing.T) {
 	guest := apitest.StartServer(t).Guest
 
 	for text, expected := range map[string]string{"amstredam": "Amsterdam", "Sagres, Portugal": "Sagres", "5 rue de Paris, Lille": "Lille"} {
-		assert.Equal(t, expected, findBest(guest, text).Label, text)
+		assert.Equal(t, expected, findBestLocation(guest, text).Label, text)
 	}
 }
 
@@ -141,7 +141,7 @@ func TestSearchAcceptsAnyBiasPosition(t *testing.T) {
 	guest := apitest.StartServer(t).Guest
 
 	for _, position := range []string{"lat=90&lon=0", "lat=0&lon=180", "lat=-90&lon=-180"} {
-		assert.Equal(t, "Sagres", findBest(guest, "sagres", position).Label, position)
+		assert.Equal(t, "Sagres", findBestLocation(guest, "sagres", position).Label, position)
 	}
 }
 

@@ -52,7 +52,7 @@ type Dataset struct {
 	valueColumns []string
 	// initialValues maps the further columns of a new row to SQL expressions.
 	initialValues map[string]string
-	// protectedKeysSQL, if set, selects the import keys that the import must leave alone.
+	// protectedKeysSQL, if set, selects the import keys that the import must not change.
 	protectedKeysSQL string
 	// convertFeature returns rows that hold the import key and then valueColumns.
 	convertFeature func(osm.Feature) ([][]any, SkipReason)

@@ -16,7 +16,7 @@ const (
 )
 
 // Places imports sites as approved places. It updates the places of an earlier import in place,
-// and leaves their status, favourites and reviews alone.
+// and preserves their status, favourites and reviews.
 var Places = Dataset{
 	table: "places",
 	valueColumns: []string{

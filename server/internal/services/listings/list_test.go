@@ -65,7 +65,7 @@ func TestSoldListingIsListedOnlyOnItsSellersOwnProfile(t *testing.T) {
 	assert.Empty(t, listTitles(server.Guest, profileQuery))
 }
 
-func TestRentalLeavesTheMarketAfterItsAvailability(t *testing.T) {
+func TestMarketOmitsARentalAfterItsAvailability(t *testing.T) {
 	seller := apitest.StartServer(t).CreateMember()
 
 	seller.CreateListing(apitest.JSON{"kind": "rental", "availableFrom": "2020-06-01", "availableTo": "2020-06-30"})
@@ -73,7 +73,7 @@ func TestRentalLeavesTheMarketAfterItsAvailability(t *testing.T) {
 	assert.Empty(t, listTitles(seller, "kind=rental"))
 }
 
-func TestSuspendedSellersListingsLeaveTheMarket(t *testing.T) {
+func TestListingOfASuspendedSellerIsNotPublic(t *testing.T) {
 	server := apitest.StartServer(t)
 	seller := server.CreateMember()
 	listing := seller.CreateListing(nil)

@@ -61,7 +61,7 @@ func TestUploadLimitIsFiveMegabytes(t *testing.T) {
 	member.UploadFile(padJPEG(5<<20 + 1)).RequireProblem(api.ProblemCodePhotoTooLarge)
 }
 
-func TestUploadRefusesAFileThatIsNoImage(t *testing.T) {
+func TestUploadRefusesAnUnsupportedFormat(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 
 	member.UploadFile([]byte("%PDF-1.7")).RequireProblem(api.ProblemCodePhotoUnsupported)

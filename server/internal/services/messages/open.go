@@ -18,10 +18,10 @@ import (
 )
 
 const (
-	limitPeriod          = 24 * time.Hour
-	dailyLimit           = 30
-	newAccountAge        = 24 * time.Hour
-	newAccountDailyLimit = 10
+	dailyLimitPeriod       = 24 * time.Hour
+	dailyConversationLimit = 30
+	newAccountPeriod       = 24 * time.Hour
+	newAccountDailyLimit   = 10
 )
 
 var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
@@ -110,18 +110,18 @@ func createConversation(tx *gorm.DB, viewer access.Viewer, conversation models.C
 
 func checkDailyLimit(tx *gorm.DB, viewer access.Viewer) error {
 	now := tx.NowFunc()
-	limit := dailyLimit
-	if now.Sub(viewer.CreatedAt) < newAccountAge {
+	limit := dailyConversationLimit
+	if now.Sub(viewer.CreatedAt) < newAccountPeriod {
 		limit = newAccountDailyLimit
 	}
 	var creationTimes []time.Time
-	err := tx.Model(&models.Conversation{}).Where("buyer_id = ? AND created_at > ?", viewer.ID, now.Add(-limitPeriod)).
+	err := tx.Model(&models.Conversation{}).Where("buyer_id = ? AND created_at > ?", viewer.ID, now.Add(-dailyLimitPeriod)).
 		Order("created_at").Pluck("created_at", &creationTimes).Error
 	if err != nil || len(creationTimes) < limit {
 		return err
 	}
 	return problem.New(api.ProblemCodeConversationLimit, "The limit is %d new conversations in 24 hours", limit).
-		WithRetryAfter(creationTimes[0].Add(limitPeriod).Sub(now))
+		WithRetryAfter(creationTimes[0].Add(dailyLimitPeriod).Sub(now))
 }
 
 // checkNotBlocked refuses contact if either member blocked the other.

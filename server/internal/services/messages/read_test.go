@@ -53,7 +53,7 @@ func TestMessagesAreListedAroundAMessage(t *testing.T) {
 	}
 }
 
-func TestMessageOfAnotherConversationIsNoPosition(t *testing.T) {
+func TestListMessagesRefusesABoundFromAnotherConversation(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	foreignID := f.buyer.SendMessages(f.buyer.OpenConversation(f.seller), "Hello")[0]

@@ -75,7 +75,7 @@ func TestMailIsInTheRecipientsLanguage(t *testing.T) {
 
 	f.runReminders(15 * time.Minute)
 
-	actual := f.server.Mail.MessagesTo(f.seller.Email)[0]
+	actual := f.server.Mail.ListMessagesTo(f.seller.Email)[0]
 	assert.Equal(t, "Mara hat dir geschrieben", actual.Subject)
 	assert.Contains(t, actual.Text, "„Roof fan“")
 }
@@ -88,7 +88,7 @@ func TestMailOmitsTheMessageText(t *testing.T) {
 
 	f.runReminders(15 * time.Minute)
 
-	actual := f.server.Mail.MessagesTo(f.seller.Email)[0]
+	actual := f.server.Mail.ListMessagesTo(f.seller.Email)[0]
 	assert.NotContains(t, actual.Text, "escrow.example")
 }
 

@@ -74,7 +74,7 @@ func TestPlaceWithoutASubmitterIsQueuedWithoutAnAuthor(t *testing.T) {
 	assert.Nil(t, f.moderator.GetModerationQueue("reports").Items[0].Author)
 }
 
-func TestDeletedItemLeavesTheQueue(t *testing.T) {
+func TestDeletedItemIsRemovedFromTheQueue(t *testing.T) {
 	f := startFixture(t)
 	f.addReports("answer", 1)
 

@@ -39,7 +39,7 @@ func (s *Service) CreateReport(ctx context.Context, viewer access.Viewer, input 
 		if err != nil {
 			return err
 		}
-		if id, err = saveReport(tx, viewer, target, id, input); err != nil || !reachesAutoHide(target, viewer) {
+		if id, err = saveReport(tx, viewer, target, id, input); err != nil || !reachesAutoHideThreshold(target, viewer) {
 			return err
 		}
 		action, change = newAction(api.RecordedActionKindHide, target, nil), getAutomaticHideTransition(tx.NowFunc())
@@ -97,8 +97,8 @@ func findLatestMessages(tx *gorm.DB, viewer access.Viewer, target lockedTarget, 
 	return messages, err
 }
 
-// reachesAutoHide counts neither the server's reports nor those of deleted accounts.
-func reachesAutoHide(target lockedTarget, reporter access.Viewer) bool {
+// reachesAutoHideThreshold counts neither the server's reports nor those of deleted accounts.
+func reachesAutoHideThreshold(target lockedTarget, reporter access.Viewer) bool {
 	otherReporterCount := lo.CountBy(target.openReports, func(report models.Report) bool {
 		return report.ReporterID != nil && *report.ReporterID != reporter.ID
 	})

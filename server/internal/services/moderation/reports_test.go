@@ -61,7 +61,7 @@ func TestConcurrentReportsHideOnce(t *testing.T) {
 	assert.True(t, actions[0].IsAutomatic)
 }
 
-func TestOwnerIsToldThatAHidingWasAutomatic(t *testing.T) {
+func TestOwnerIsNotifiedOfAnAutomaticHiding(t *testing.T) {
 	f := startFixture(t)
 
 	f.addReports("listing", 3)

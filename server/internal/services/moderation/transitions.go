@@ -12,7 +12,7 @@ type transition struct {
 	isAllowed       bool
 	columns         columnValues
 	resolvesReports bool
-	// notification is empty if the owner is not told.
+	// notification is empty if the owner is not notified.
 	notification api.NotificationKind
 }
 

@@ -11,7 +11,7 @@ import (
 	"vanfolk/server/internal/apitest"
 )
 
-func countUnread(member *apitest.Client) int {
+func countUnreadNotifications(member *apitest.Client) int {
 	return apitest.DecodeBody[api.UnreadCounts](member.Get("/me/unread-counts")).NotificationCount
 }
 
@@ -39,7 +39,7 @@ func TestMarkReadLeavesALaterNotificationUnread(t *testing.T) {
 
 	author.Put("/notifications/read", apitest.JSON{"until": shown.CreatedAt}).RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, 1, countUnread(author))
+	assert.Equal(t, 1, countUnreadNotifications(author))
 	assert.False(t, author.ListNotifications()[0].IsRead)
 }
 
@@ -51,7 +51,7 @@ func TestInboxOmitsABlockedMember(t *testing.T) {
 	author.BlockMember(answerer)
 
 	assert.Empty(t, author.ListNotifications())
-	assert.Zero(t, countUnread(author))
+	assert.Zero(t, countUnreadNotifications(author))
 }
 
 func TestUnreadCountsIncludeMessages(t *testing.T) {

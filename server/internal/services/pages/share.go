@@ -22,10 +22,10 @@ const excerptLength = 280
 
 // sharedItem is what a share page shows of an item.
 type sharedItem struct {
-	title     string
-	facts     []string
-	body      string
-	photoKeys []string
+	title         string
+	subtitleParts []string
+	body          string
+	photoKeys     []string
 }
 
 // itemFinders is keyed by the path segment that the page and the app's deep link share.
@@ -49,10 +49,10 @@ func (b Builder) BuildSharePage(ctx context.Context, collection, rawID string) (
 		return webpage.Page{}, fmt.Errorf("find %s: %w", path, err)
 	}
 
-	excerpt := truncateText(item.body)
+	excerpt := buildExcerpt(item.body)
 	page := webpage.Page{
 		Title:      item.title,
-		Subtitle:   joinFacts(item.facts...),
+		Subtitle:   joinTextParts(item.subtitleParts...),
 		Paragraphs: lo.Compact([]string{excerpt}),
 		Note:       b.texts.Tagline,
 	}
@@ -61,7 +61,7 @@ func (b Builder) BuildSharePage(ctx context.Context, collection, rawID string) (
 	}
 	page.Preview = &webpage.Preview{
 		URL:         b.Config.PublicURL + "/share/" + path,
-		Description: joinFacts(page.Subtitle, excerpt),
+		Description: joinTextParts(page.Subtitle, excerpt),
 		ImageURL:    b.Config.PublicURL + cmp.Or(page.ImageURL, "/icon.jpg"),
 	}
 	return b.addAppLink(page, path), nil
@@ -69,25 +69,25 @@ func (b Builder) BuildSharePage(ctx context.Context, collection, rawID string) (
 
 func (b Builder) findBuild(db *gorm.DB, id uuid.UUID) (sharedItem, error) {
 	post, err := findPublicRow[models.BuildPost](db.InnerJoins("Author"), visibility.BuildPosts, id)
-	return sharedItem{title: post.Title, facts: []string{post.Author.DisplayName}, body: post.Body, photoKeys: post.PhotoKeys}, err
+	return sharedItem{title: post.Title, subtitleParts: []string{post.Author.DisplayName}, body: post.Body, photoKeys: post.PhotoKeys}, err
 }
 
 func (b Builder) findEvent(db *gorm.DB, id uuid.UUID) (sharedItem, error) {
 	event, err := findPublicRow[models.Event](db, visibility.Events, id)
-	facts := []string{b.formatDateRange(event.StartDate, event.EndDate), event.Venue}
-	return sharedItem{title: event.Name, facts: facts, body: event.Description}, err
+	subtitleParts := []string{b.formatDateRange(event.StartDate, event.EndDate), event.Venue}
+	return sharedItem{title: event.Name, subtitleParts: subtitleParts, body: event.Description}, err
 }
 
 func (b Builder) findPlace(db *gorm.DB, id uuid.UUID) (sharedItem, error) {
 	place, err := findPublicRow[models.Place](db, visibility.Places, id)
-	return sharedItem{title: place.Name, facts: []string{place.Town}, body: place.Description, photoKeys: place.PhotoKeys}, err
+	return sharedItem{title: place.Name, subtitleParts: []string{place.Town}, body: place.Description, photoKeys: place.PhotoKeys}, err
 }
 
 func (b Builder) findListing(db *gorm.DB, id uuid.UUID) (sharedItem, error) {
 	listing, err := findPublicRow[models.Listing](db, visibility.Listings, id)
 	statusLabels := map[api.ListingStatus]string{api.ListingStatusSold: b.texts.Sold, api.ListingStatusRented: b.texts.Rented}
-	facts := []string{statusLabels[listing.Status], b.formatPrice(listing), listing.City}
-	return sharedItem{title: listing.Title, facts: facts, body: listing.Description, photoKeys: listing.PhotoKeys}, err
+	subtitleParts := []string{statusLabels[listing.Status], b.formatPrice(listing), listing.City}
+	return sharedItem{title: listing.Title, subtitleParts: subtitleParts, body: listing.Description, photoKeys: listing.PhotoKeys}, err
 }
 
 func findPublicRow[Row any](db *gorm.DB, table visibility.Table, id uuid.UUID) (Row, error) {
@@ -97,11 +97,11 @@ func findPublicRow[Row any](db *gorm.DB, table visibility.Table, id uuid.UUID) (
 	return row, err
 }
 
-func joinFacts(facts ...string) string {
-	return strings.Join(lo.Compact(facts), " · ")
+func joinTextParts(parts ...string) string {
+	return strings.Join(lo.Compact(parts), " · ")
 }
 
-func truncateText(text string) string {
+func buildExcerpt(text string) string {
 	if characters := []rune(text); len(characters) > excerptLength {
 		return string(characters[:excerptLength]) + "…"
 	}

@@ -25,9 +25,9 @@ func TestListsHoldPublicPlacesAndTheViewersOwn(t *testing.T) {
 	member, other := server.CreateMember(), server.CreateMember()
 	other.CreateApprovedPlace(apitest.JSON{"name": "Approved"})
 	server.HideRow("places", other.CreateApprovedPlace(nil).ID)
-	other.CreatePlace(nil)
-	member.CreatePlace(apitest.JSON{"name": "Own"})
-	member.CreatePlace(apitest.JSON{"name": "Own elsewhere", "lat": 38})
+	other.SubmitPlace(nil)
+	member.SubmitPlace(apitest.JSON{"name": "Own"})
+	member.SubmitPlace(apitest.JSON{"name": "Own elsewhere", "lat": 38})
 
 	for _, path := range listPaths {
 		assert.Equal(t, []string{"Approved"}, listNames(server.Guest, path+sagresCell))

@@ -35,7 +35,7 @@ func TestClusterOfAPartlyVisibleCellIsComplete(t *testing.T) {
 func TestClustersFollowEveryChangeOfAPlace(t *testing.T) {
 	server := apitest.StartServer(t)
 	moderator := server.CreateModerator()
-	moderator.CreatePlace(nil)
+	moderator.SubmitPlace(nil)
 	server.HideRow("places", moderator.CreateApprovedPlace(nil).ID)
 	moderator.Delete(getPath(moderator.CreateApprovedPlace(nil)))
 	moved := moderator.SaveReview(moderator.CreateApprovedPlace(nil).ID, nil)
@@ -50,7 +50,7 @@ func TestCellsOfACountryHoldItsPublicPlaces(t *testing.T) {
 	member.CreateApprovedPlace(nil)
 	member.CreateApprovedPlace(apitest.JSON{"type": "park"})
 	member.CreateApprovedPlace(apitest.JSON{"lat": 48, "lon": 8})
-	member.CreatePlace(apitest.JSON{"lat": 39})
+	member.SubmitPlace(apitest.JSON{"lat": 39})
 
 	cells := apitest.DecodeBody[api.PlaceCellList](member.Get("/places/cells?country=PT"))
 

@@ -17,7 +17,7 @@ func addFavourite(client *apitest.Client, place api.Place) {
 
 func TestFavouritesArePagedMostRecentFirst(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
-	older, newer := member.CreateApprovedPlace(nil), member.CreatePlace(nil)
+	older, newer := member.CreateApprovedPlace(nil), member.SubmitPlace(nil)
 	addFavourite(member, newer)
 	addFavourite(member, older)
 
@@ -55,12 +55,12 @@ func TestRemovingAnAbsentFavouriteSucceeds(t *testing.T) {
 
 func TestAnotherMembersPendingPlaceCannotBeSaved(t *testing.T) {
 	server := apitest.StartServer(t)
-	place := server.CreateMember().CreatePlace(nil)
+	place := server.CreateMember().SubmitPlace(nil)
 
 	server.CreateMember().Put("/favourites/"+place.ID.String(), nil).RequireProblem(api.ProblemCodeNotFound)
 }
 
-func TestHiddenAndDeletedPlacesLeaveFavourites(t *testing.T) {
+func TestFavouritesOmitHiddenAndDeletedPlaces(t *testing.T) {
 	server, member, hidden := startWithPlace(t)
 	deleted := member.SaveReview(member.CreateApprovedPlace(nil).ID, nil)
 	addFavourite(member, hidden)

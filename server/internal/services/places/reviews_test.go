@@ -49,7 +49,7 @@ func TestConcurrentReviewsAreAllCounted(t *testing.T) {
 	assert.Equal(t, 8, member.GetPlace(place.ID).ReviewCount)
 }
 
-func TestDeletedReviewLeavesNoTrace(t *testing.T) {
+func TestDeletingTheOnlyReviewResetsThePlaceDetails(t *testing.T) {
 	_, member, place := startWithPlace(t)
 	expected := member.GetPlace(place.ID)
 	member.SaveReview(place.ID, nil)
@@ -68,7 +68,7 @@ func TestHiddenReviewStaysHiddenAfterAnEdit(t *testing.T) {
 	assert.Equal(t, expected, server.Guest.GetPlace(place.ID))
 }
 
-func TestReviewsOfABlockedMemberAreLeftOut(t *testing.T) {
+func TestReviewsOfABlockedMemberAreOmitted(t *testing.T) {
 	server, member, place := startWithPlace(t)
 	blocked := server.CreateMember()
 	blocked.SaveReview(place.ID, nil)
@@ -116,7 +116,7 @@ func TestOnlyAPublicPlaceCanBeReviewed(t *testing.T) {
 	server, member, hidden := startWithPlace(t)
 	server.HideRow("places", hidden.ID)
 
-	for _, place := range []api.Place{hidden, member.CreatePlace(nil)} {
+	for _, place := range []api.Place{hidden, member.SubmitPlace(nil)} {
 		member.Put(getPath(place)+"/review", apitest.JSON{"rating": 4, "visitMonth": "2025-01"}).RequireProblem(api.ProblemCodeNotFound)
 	}
 }

@@ -16,7 +16,7 @@ func getPath(place api.Place) string {
 }
 
 func TestCreatePlaceDerivesCountryAndTown(t *testing.T) {
-	place := apitest.StartServer(t).CreateMember().CreatePlace(apitest.JSON{"country": "DE"})
+	place := apitest.StartServer(t).CreateMember().SubmitPlace(apitest.JSON{"country": "DE"})
 
 	assert.Equal(t, "PT", place.Country)
 	assert.Equal(t, "Sagres", place.Town)
@@ -36,15 +36,15 @@ func TestCreatePlaceRefusesInvalidInput(t *testing.T) {
 
 func TestReplayedCreateReturnsTheExistingPlace(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
-	expected := member.CreatePlace(nil)
+	expected := member.SubmitPlace(nil)
 
-	assert.Equal(t, expected, member.CreatePlace(apitest.JSON{"id": expected.ID}))
+	assert.Equal(t, expected, member.SubmitPlace(apitest.JSON{"id": expected.ID}))
 }
 
 func TestPendingPlaceIsVisibleOnlyToItsSubmitterAndModerators(t *testing.T) {
 	server := apitest.StartServer(t)
 
-	place := server.CreateMember().CreatePlace(apitest.JSON{"status": "approved"})
+	place := server.CreateMember().SubmitPlace(apitest.JSON{"status": "approved"})
 
 	assert.Equal(t, api.SubmissionStatusPending, place.Status)
 	assert.Equal(t, place, server.CreateModerator().GetPlace(place.ID))
@@ -70,7 +70,7 @@ func TestUpdatePlaceChangesOnlyTheNamedProperties(t *testing.T) {
 	}
 	patch := apitest.JSON{"name": "Renamed", "maxHeightM": nil}
 
-	updated := apitest.DecodeBody[apitest.JSON](member.Patch(getPath(member.CreatePlace(input)), patch))
+	updated := apitest.DecodeBody[apitest.JSON](member.Patch(getPath(member.SubmitPlace(input)), patch))
 
 	for property, expected := range lo.Assign(input, patch) {
 		assert.Equal(t, expected, updated[property], property)
@@ -80,7 +80,7 @@ func TestUpdatePlaceChangesOnlyTheNamedProperties(t *testing.T) {
 func TestEditReturnsARejectedPlaceToPending(t *testing.T) {
 	server := apitest.StartServer(t)
 	member := server.CreateMember()
-	place := member.CreatePlace(nil)
+	place := member.SubmitPlace(nil)
 	server.UpdateRow("places", place.ID, apitest.JSON{"status": "rejected", "reject_reason": "Wrong position"})
 
 	updated := apitest.DecodeBody[api.Place](member.Patch(getPath(place), apitest.JSON{"lat": 37.02}))
@@ -91,7 +91,7 @@ func TestEditReturnsARejectedPlaceToPending(t *testing.T) {
 
 func TestSubmitterWithdrawsAPendingPlace(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
-	path := getPath(member.CreatePlace(nil))
+	path := getPath(member.SubmitPlace(nil))
 
 	member.Delete(path).RequireStatus(http.StatusNoContent)
 

@@ -99,7 +99,7 @@ func TestRouteRequestsAreLimitedTo60AMinute(t *testing.T) {
 	requestRoute(member, munich, munich).RequireProblem(api.ProblemCodeRateLimited)
 }
 
-func TestLargestTripWithItsRouteStaysFarBelowTheBodyLimit(t *testing.T) {
+func TestLargestTripWithItsRouteIsUnder50KB(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 	input := newTripInput(strings.Repeat("🚐", 60), 0)
 	input.Stops = newStops(25)
