@@ -27,6 +27,9 @@ import (
 // max_connections of 100.
 const maxConnectionCount = 10
 
+// redisTimeoutQuery replaces the default timeouts of 1 s, which a busy machine can exceed.
+const redisTimeoutQuery = "?read_timeout=30s&dial_timeout=30s"
+
 // Server is a running server that stops with its test.
 type Server struct {
 	*app.App
@@ -53,7 +56,7 @@ func StartServer(t *testing.T, configure ...func(*app.Options)) *Server {
 
 	options := app.NewOptions(config.Config{
 		DatabaseURL:     createDatabase(t),
-		RedisURL:        "redis://" + server.Redis.Addr(),
+		RedisURL:        "redis://" + server.Redis.Addr() + redisTimeoutQuery,
 		SMTPURL:         sink.URL(),
 		MailFrom:        "Vanfolk <mail@vanfolk.example>",
 		PublicURL:       server.URL,
