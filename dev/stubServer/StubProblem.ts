@@ -15,7 +15,7 @@ const DEFAULT_CODES = {
 
 export type ProblemStatus = keyof typeof DEFAULT_CODES;
 
-/** Thrown by a route handler to answer with `application/problem+json`. */
+/** Thrown by a route handler to respond with `application/problem+json`. */
 export class StubProblem extends Error {
   readonly body: Schemas["Problem"];
 

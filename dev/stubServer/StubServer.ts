@@ -18,7 +18,7 @@ export interface StubRequest<Body = unknown> {
   /** Parsed JSON, or the text of any other body. */
   body: Body;
   account: Schemas["Account"] | undefined;
-  /** Returns `account`, or answers 401 for a guest. */
+  /** Returns `account`, or throws a 401 for a guest. */
   requireAccount: () => Schemas["Account"];
   authorization: string | undefined;
 }
@@ -29,10 +29,12 @@ export type RouteHandler<Body> = (request: StubRequest<Body>) => unknown;
 /** An in-memory API on a loopback port. Each area adds its tables and routes with `addRoute`. */
 export class StubServer {
   url = "";
-  /** `unreachable` drops each connection; `captive_portal` answers everything with HTML. */
+  /** `unreachable` drops each connection; `captive_portal` returns HTML for every request. */
   mode: "online" | "unreachable" | "captive_portal" = "online";
   readonly accounts = new StubAccounts();
-  readonly httpServer = createServer((request, response) => void this.respond(request, response));
+  readonly httpServer = createServer(
+    (request, response) => void this.handleRequest(request, response),
+  );
   private readonly handlers = new Map<string, RouteHandler<never>>();
   private readonly failures: { route: string; problem: StubProblem }[] = [];
   private readonly requests: StubRequest[] = [];
@@ -56,7 +58,7 @@ export class StubServer {
     this.handlers.set(route, handler);
   }
 
-  /** Answers the next request to `route` with a problem, without running its handler. */
+  /** Fails the next request to `route` with a problem, without running its handler. */
   failNext(route: string, status: ProblemStatus, fields?: Partial<Schemas["Problem"]>): void {
     this.failures.push({ route, problem: new StubProblem(status, fields) });
   }
@@ -65,7 +67,10 @@ export class StubServer {
     return this.requests.filter((request) => request.route === route);
   }
 
-  private async respond(message: IncomingMessage, response: ServerResponse): Promise<unknown> {
+  private async handleRequest(
+    message: IncomingMessage,
+    response: ServerResponse,
+  ): Promise<unknown> {
     if (this.mode === "unreachable") return response.destroy();
     if (this.mode === "captive_portal") {
       return response.writeHead(200, { "Content-Type": "text/html" }).end("<h1>Log in</h1>");

@@ -2,7 +2,7 @@ import type { Schemas } from "@/lib/api/types";
 
 import type { StubServer } from "./StubServer";
 
-/** Answers the uploads with the keys `key1`, `key2` and so on. */
+/** Responds to uploads with the keys `key1`, `key2` and so on. */
 export function addMediaRoutes(server: StubServer): void {
   let uploadCount = 0;
   server.addRoute("POST /media", ({ requireAccount }): Schemas["Media"] => {

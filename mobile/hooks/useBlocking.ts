@@ -10,7 +10,7 @@ type User = Schemas["UserSummary"];
 
 /** Both functions report their own errors and resolve to whether the change was saved. */
 interface Blocking {
-  /** Asks first. */
+  /** Shows a confirmation dialog first. */
   blockUser: (user: User) => Promise<boolean>;
   unblockUser: (user: User) => Promise<boolean>;
 }

@@ -40,7 +40,7 @@ export function useEditorSession<Values extends FieldValues, Output>(
     },
     finishEditing: (id) => {
       clearDraft();
-      // The member can leave while a slow request is under way.
+      // The member can leave while a slow request is in flight.
       if (!navigation.isFocused()) return;
       allowLeaving();
       if (draftName) navigation.dispatch(StackActions.replace(detailRoute, { id }));

@@ -6,7 +6,7 @@ import { useIsOnline } from "./useIsOnline";
 
 const GRACE_PERIOD_MS = 3_000;
 
-/** Returns whether changes are waiting, apart from the moment that each one takes when online. */
+/** Returns whether mutations are pending while offline, or for longer than `GRACE_PERIOD_MS`. */
 export function useIsSyncDelayed(): boolean {
   const isOnline = useIsOnline();
   const hasPendingMutations = useSyncState((state) => state.pendingMutationCount > 0);

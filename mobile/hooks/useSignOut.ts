@@ -25,7 +25,7 @@ export function useSignOut(): () => void {
       isDestructive: count > 0,
     });
     if (!isConfirmed) return;
-    // Offline, the token cannot be revoked, but the device forgets it either way.
+    // Offline, the token cannot be revoked, but the device deletes it either way.
     revokeSession(scope.api).catch(() => {});
     await eraseAccountData(scope);
   }

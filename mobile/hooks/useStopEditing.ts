@@ -37,14 +37,14 @@ export function useStopEditing(): StopEditing {
     return false;
   }
 
-  function tryInsert(tripId: string, stop: Stop, index = Infinity): boolean {
+  function tryInsertStop(tripId: string, stop: Stop, index = Infinity): boolean {
     const stops = getStops(tripId);
     if (!checkCapacity(stops)) return false;
     sync?.setStops(tripId, insertStop(stops, index, stop));
     return true;
   }
 
-  function tryRemove(tripId: string, index: number): boolean {
+  function tryRemoveStop(tripId: string, index: number): boolean {
     const stops = getStops(tripId);
     if (!checkRemovable(stops)) return false;
     sync?.setStops(tripId, removeStop(stops, index));
@@ -63,20 +63,20 @@ export function useStopEditing(): StopEditing {
   return {
     checkCapacity,
     addStop: (tripId, stop, index) => {
-      if (!tryInsert(tripId, stop, index)) return false;
+      if (!tryInsertStop(tripId, stop, index)) return false;
       const isRemovable = getStops(tripId).length !== MIN_STOP_COUNT;
       showToast({
         message: t("addToTrip.added", { label: stop.label, name: sync?.findTrip(tripId)?.name }),
-        onUndo: isRemovable ? () => tryRemove(tripId, findStopIndex(tripId, stop)) : undefined,
+        onUndo: isRemovable ? () => tryRemoveStop(tripId, findStopIndex(tripId, stop)) : undefined,
       });
       return true;
     },
     removeStopAt: (tripId, index) => {
       const stop = getStops(tripId).at(index);
-      if (!stop || !tryRemove(tripId, index)) return;
+      if (!stop || !tryRemoveStop(tripId, index)) return;
       showToast({
         message: t("stop.removed", { label: stop.label }),
-        onUndo: () => tryInsert(tripId, stop, index),
+        onUndo: () => tryInsertStop(tripId, stop, index),
       });
     },
     replaceStopAt: (tripId, index, stop) => {

@@ -6,7 +6,7 @@ import { useConfirm } from "./useOverlays";
 
 /**
  * Asks before Close, the back gesture or Android's back button discards changes.
- * Returns a function that lifts the guard, to call before navigating after a save.
+ * Returns a function that disables the guard, to call before navigating after a save.
  */
 export function useUnsavedChangesGuard(isDirty: boolean, onDiscard?: () => void): () => void {
   const { t } = useTranslation("common");

@@ -6,12 +6,12 @@ import type { AppServices, Unsubscribe } from "@/lib/services";
 export const INITIAL_PROBE_DELAY_MS = 2_000;
 const MAX_PROBE_DELAY_MS = 30_000;
 
-/** Online means that the API answers, which a network link alone does not show. */
+/** Online means that the API responds, which a network link alone does not show. */
 export interface ConnectivityMonitor {
   isOnline$: Observable<boolean>;
   /** Follows the network link and the app state until the returned function is called. */
   start: () => Unsubscribe;
-  /** Records that the API answered a request. */
+  /** Records that the API responded to a request. */
   markReachable: () => void;
   /** Requests `/healthz`. One failed or slow call is not proof of being offline. */
   probeApi: () => Promise<void>;

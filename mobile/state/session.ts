@@ -23,7 +23,7 @@ export interface SessionState {
 export interface SessionStore {
   state$: Observable<SessionState>;
   startSession: (session: Schemas["Session"]) => void;
-  /** Forgets the token. The account's data stays on the device. */
+  /** Deletes the token. The account's data stays on the device. */
   endSession: () => void;
   /** Ignores an `account` that is no longer signed in. */
   updateAccount: (account: Schemas["Account"]) => void;

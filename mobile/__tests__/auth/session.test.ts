@@ -47,7 +47,7 @@ test("the next account sees neither the storage nor the cache of the previous on
   expect(stores.queryClient.getQueryData(["conversations"])).toBeUndefined();
 });
 
-test("a late 401 for an old token leaves the new session alone", async () => {
+test("a late 401 for an old token does not end the new session", async () => {
   const { server, account, stores, requestAccount, getState } = await startSignedIn();
   const newSession = server.accounts.createSession(account);
   stores.session.endSession();

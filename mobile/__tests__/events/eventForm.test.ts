@@ -10,7 +10,7 @@ function parseKeywords(keywords: string) {
   return eventFormSchema.safeParse({ ...toEventFormValues(event), keywords });
 }
 
-test("an unedited form gives back the event's fields", () => {
+test("an unedited form returns the event's fields", () => {
   expect(event).toMatchObject(toEventInput(eventFormSchema.parse(toEventFormValues(event))));
 });
 

@@ -38,7 +38,7 @@ afterEach(() => {
 });
 
 describe("connection", () => {
-  it("reconnects at a random share of a delay that doubles up to 30 s", () => {
+  it("reconnects at a random fraction of a delay that doubles up to 30 s", () => {
     const { sockets } = startConnection();
 
     const delays = Array.from({ length: 7 }, (_, index) => {
@@ -51,7 +51,7 @@ describe("connection", () => {
     expect(delays).toEqual([500, 1000, 2000, 4000, 8000, 15000, 15000]);
   });
 
-  it("abandons a handshake that stalls", () => {
+  it("reconnects after a handshake timeout", () => {
     const { sockets } = startConnection();
 
     jest.advanceTimersByTime(REPLY_TIMEOUT_MS + 500);
@@ -59,7 +59,7 @@ describe("connection", () => {
     expect(sockets).toHaveLength(2);
   });
 
-  it("replaces an idle socket that does not answer a ping", () => {
+  it("replaces an idle socket after a ping timeout", () => {
     const { sockets } = startConnection();
     sockets[0].listener.onOpen();
 
@@ -68,7 +68,7 @@ describe("connection", () => {
     expect(sockets.map(({ frames }) => frames)).toEqual([[{ type: "ping" }], []]);
   });
 
-  it("keeps an idle socket that answers a ping", () => {
+  it("keeps an idle socket that receives a pong", () => {
     const { sockets } = startConnection();
     sockets[0].listener.onOpen();
 
@@ -126,7 +126,7 @@ describe("outbox", () => {
     expect(sockets.map(({ frames }) => frames)).toEqual([[first], [first]]);
   });
 
-  it("waits out a rate limit without letting a later message overtake", () => {
+  it("resends a rate-limited message after retryAfterS, before any later message", () => {
     const { outbox, sockets } = queueTwoMessages();
     const problem = { status: 429, code: "rate_limited", detail: "", retryAfterS: 20 } as const;
 

@@ -2,7 +2,7 @@ import { FakeEventSource } from "@dev/fakes/FakeEventSource";
 
 import { createConnectivityMonitor, INITIAL_PROBE_DELAY_MS } from "@/state/connectivity";
 
-const answerAsApi = async () => Response.json({ service: "vanfolk" });
+const respondAsApi = async () => Response.json({ service: "vanfolk" });
 const refuseConnection = () => Promise.reject(new Error("Connection refused"));
 
 function startMonitor(respond: () => Promise<Response>, isConnected = true) {
@@ -22,22 +22,22 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test("a start with a network link is online without a request", () => {
-  const { isOnline$, fetch } = startMonitor(answerAsApi);
+  const { isOnline$, fetch } = startMonitor(respondAsApi);
 
   expect(isOnline$.peek()).toBe(true);
   expect(fetch).not.toHaveBeenCalled();
 });
 
 test("losing the network link is offline at once", () => {
-  const { isOnline$, network } = startMonitor(answerAsApi);
+  const { isOnline$, network } = startMonitor(respondAsApi);
 
   network.emit(false);
 
   expect(isOnline$.peek()).toBe(false);
 });
 
-test("a probe that the API answers stays online", async () => {
-  const { isOnline$, probeApi } = startMonitor(answerAsApi);
+test("a successful probe keeps the online state", async () => {
+  const { isOnline$, probeApi } = startMonitor(respondAsApi);
 
   await probeApi();
 
@@ -59,7 +59,7 @@ test.each([
 test("an API that recovers is found without a network event", async () => {
   const { isOnline$, probeApi, fetch } = startMonitor(refuseConnection);
   await probeApi();
-  fetch.mockImplementation(answerAsApi);
+  fetch.mockImplementation(respondAsApi);
 
   await jest.advanceTimersByTimeAsync(INITIAL_PROBE_DELAY_MS);
 
@@ -69,7 +69,7 @@ test("an API that recovers is found without a network event", async () => {
 test.each(["network", "appState"] as const)(
   "a %s event probes without the delay",
   async (source) => {
-    const monitor = startMonitor(answerAsApi, false);
+    const monitor = startMonitor(respondAsApi, false);
 
     monitor[source].emit(true);
     await jest.advanceTimersByTimeAsync(0);
@@ -87,7 +87,7 @@ test("probes back off to one in 30 s", async () => {
 });
 
 test("simultaneous failures share one probe", async () => {
-  const { probeApi, fetch } = startMonitor(answerAsApi);
+  const { probeApi, fetch } = startMonitor(respondAsApi);
 
   await Promise.all([probeApi(), probeApi()]);
 

@@ -2,8 +2,8 @@ import type { FakeServices } from "@dev/fakes/createFakeServices";
 import { act } from "@testing-library/react-native";
 
 /**
- * Call before rendering. The returned function drops the network link and fails the requests under
- * way, whose responses would otherwise mark the app as online again.
+ * Call before rendering. The returned function drops the network link and fails the requests in
+ * flight, whose responses would otherwise mark the app as online again.
  */
 export function prepareDisconnect(device: FakeServices) {
   const { fetch } = device;

@@ -74,7 +74,7 @@ test("a route stored by another device does not conflict with an edit", async ()
   expect(summarizeTrips(server.trips)).toEqual(["Alps: A B P"]);
 });
 
-test("a route computed for an outdated trip yields to the other device's edit", async () => {
+test("a route computed for an outdated trip does not overwrite the other device's edit", async () => {
   await saveStopsOnTablet("A", "B", "T");
   phone.sync.setRoute(tripId, createStops("A", "B"), ROUTE);
 
@@ -101,7 +101,7 @@ test("a saved route reaches the other device", async () => {
   expect(tablet.sync.findTrip(tripId)?.route).toEqual(ROUTE);
 });
 
-test("an edit outlives an earlier deletion on another device", async () => {
+test("an edit overrides an earlier deletion on another device", async () => {
   tablet.sync.deleteTrip(tripId);
   await tablet.synchronize();
   phone.sync.setStops(tripId, createStops("A", "B", "P"));
@@ -111,7 +111,7 @@ test("an edit outlives an earlier deletion on another device", async () => {
   expect(summarizeTrips(server.trips)).toEqual(["Alps: A B P"]);
 });
 
-test("an edit outlives a later deletion on another device, which is told", async () => {
+test("an edit overrides a later deletion on another device, which gets a notice", async () => {
   await saveStopsOnTablet("A", "B", "T");
   phone.sync.deleteTrip(tripId);
 

@@ -35,7 +35,7 @@ class Simulation {
   }
 }
 
-/** Holds each request until a step decides its fate. */
+/** Holds each request until a step selects its `Transport`. */
 class SimulatedDevice extends FakeDevice {
   readonly lastFavouriteChoices = new Map<string, boolean>();
   private releaseRequest?: (transport: Transport) => void;

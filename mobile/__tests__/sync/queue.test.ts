@@ -25,7 +25,7 @@ function getWriteRequests() {
   return device.requests.filter((request) => !request.startsWith("GET"));
 }
 
-test("an offline favourite applies at once and counts as waiting", () => {
+test("an offline favourite applies at once and counts as pending", () => {
   device.sync.setFavourite(createPlace("lake"), true);
 
   expect(device.state.favouriteIds).toEqual(new Set(["lake"]));
@@ -127,7 +127,7 @@ test("retries double their delay", async () => {
   expect(getWriteRequests()).toHaveLength(3);
 });
 
-test("a rate-limited mutation is sent again after the time that the server names", async () => {
+test("a rate-limited mutation is sent again after retryAfterS", async () => {
   device.transport = respondWithProblem(429, { retryAfterS: 90 });
   device.sync.setFavourite(createPlace("lake"), true);
   await device.sync.setOnline(true);
@@ -210,14 +210,17 @@ test("an interrupted download keeps the trips that have arrived", async () => {
   expect(summarizeTrips(device.state.trips)).toEqual(["Alps: A B"]);
 });
 
-test.each(["{not json", "42"])("the corrupt replica %s does not cost the queue", (storedValue) => {
-  device.sync.createTrip("Alps", createStops("A", "B"));
-  device.storedValues.set(SYNC_STORAGE_KEYS.trips, storedValue);
+test.each(["{not json", "42"])(
+  "the corrupt replica %s does not invalidate the queue",
+  (storedValue) => {
+    device.sync.createTrip("Alps", createStops("A", "B"));
+    device.storedValues.set(SYNC_STORAGE_KEYS.trips, storedValue);
 
-  device.restart();
+    device.restart();
 
-  expect(summarizeTrips(device.state.trips)).toEqual(["Alps: A B"]);
-});
+    expect(summarizeTrips(device.state.trips)).toEqual(["Alps: A B"]);
+  },
+);
 
 test("after a sign-out, a late response writes nothing and no request follows", async () => {
   device.sync.setFavourite(createPlace("lake"), true);

@@ -2,10 +2,10 @@ import type { ZodMiniType } from "zod/mini";
 
 import { limits } from "@/lib/validation/limits.gen";
 import {
-  choiceSchema,
+  createChoiceSchema,
   dateRangeSchema,
-  optionalNumberSchema,
-  textSchema,
+  createOptionalNumberSchema,
+  createTextSchema,
   websiteSchema,
 } from "@/lib/validation/schemas";
 
@@ -13,8 +13,8 @@ function getFirstMessage(schema: ZodMiniType, input: unknown) {
   return schema.safeParse(input).error?.issues[0].message;
 }
 
-describe("textSchema", () => {
-  const schema = textSchema(limits.AccountPatch.displayName);
+describe("createTextSchema", () => {
+  const schema = createTextSchema(limits.AccountPatch.displayName);
 
   test("counts an emoji as one character", () => {
     expect(schema.safeParse("🚐".repeat(40)).success).toBe(true);
@@ -34,9 +34,9 @@ describe("textSchema", () => {
   });
 });
 
-describe("optionalNumberSchema", () => {
-  const heightSchema = optionalNumberSchema(limits.VehicleDimensions.heightM);
-  const mileageSchema = optionalNumberSchema(limits.ListingInput.mileageKm);
+describe("createOptionalNumberSchema", () => {
+  const heightSchema = createOptionalNumberSchema(limits.VehicleDimensions.heightM);
+  const mileageSchema = createOptionalNumberSchema(limits.ListingInput.mileageKm);
 
   test.each([
     ["2,85", 2.85],
@@ -81,7 +81,7 @@ describe("websiteSchema", () => {
 });
 
 test("a choice is required", () => {
-  expect(getFirstMessage(choiceSchema(["show"]), null)).toBe("errors:rules.choice");
+  expect(getFirstMessage(createChoiceSchema(["show"]), null)).toBe("errors:rules.choice");
 });
 
 test.each([

@@ -12,7 +12,7 @@ interface NumberFieldProps<Values extends FieldValues, Output> extends TextField
   isInteger?: boolean;
 }
 
-/** The value stays the typed text, which `optionalNumberSchema` parses. */
+/** The value stays the typed text, which `createOptionalNumberSchema` parses. */
 export function NumberField<Values extends FieldValues, Output>({
   label,
   unit,

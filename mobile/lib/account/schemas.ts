@@ -3,11 +3,15 @@ import * as z from "zod/mini";
 import type { Schemas } from "@/lib/api/types";
 import { limits } from "@/lib/validation/limits.gen";
 import { getFieldCodeMessage } from "@/lib/validation/messages";
-import { optionalNumberSchema, photosSchema, textSchema } from "@/lib/validation/schemas";
+import {
+  createOptionalNumberSchema,
+  createPhotosSchema,
+  createTextSchema,
+} from "@/lib/validation/schemas";
 
 const SIGN_IN_CODE_LENGTH = 10;
 
-const emailSchema = textSchema(limits.SignInCodeRequest.email).check(
+const emailSchema = createTextSchema(limits.SignInCodeRequest.email).check(
   z.toLowerCase(),
   z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, "auth:errors.email"),
 );
@@ -32,7 +36,7 @@ export const signInCodeSchema = z.object({
 });
 
 export const profileSetupSchema = z.object({
-  displayName: textSchema(limits.AccountPatch.displayName),
+  displayName: createTextSchema(limits.AccountPatch.displayName),
   country: z.nullable(z.string()),
   vanType: z.custom<Schemas["VanType"] | null>(),
 });
@@ -40,13 +44,13 @@ export const profileSetupSchema = z.object({
 export type ProfileSetupValues = z.infer<typeof profileSetupSchema>;
 
 export const profileSchema = z.extend(profileSetupSchema, {
-  bio: textSchema(limits.AccountPatch.bio),
-  photos: photosSchema({ maxItems: 1 }),
+  bio: createTextSchema(limits.AccountPatch.bio),
+  photos: createPhotosSchema({ maxItems: 1 }),
   vehicleDimensions: z.object({
-    heightM: optionalNumberSchema(limits.VehicleDimensions.heightM, "profile:errors.heightM"),
-    widthM: optionalNumberSchema(limits.VehicleDimensions.widthM, "profile:errors.widthM"),
-    lengthM: optionalNumberSchema(limits.VehicleDimensions.lengthM, "profile:errors.lengthM"),
-    weightT: optionalNumberSchema(limits.VehicleDimensions.weightT, "profile:errors.weightT"),
+    heightM: createOptionalNumberSchema(limits.VehicleDimensions.heightM, "profile:errors.heightM"),
+    widthM: createOptionalNumberSchema(limits.VehicleDimensions.widthM, "profile:errors.widthM"),
+    lengthM: createOptionalNumberSchema(limits.VehicleDimensions.lengthM, "profile:errors.lengthM"),
+    weightT: createOptionalNumberSchema(limits.VehicleDimensions.weightT, "profile:errors.weightT"),
   }),
 });
 

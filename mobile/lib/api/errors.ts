@@ -1,6 +1,6 @@
 import type { Schemas } from "./types";
 
-/** `network_error` and `timeout` mean that the API's answer, if there was one, did not arrive. */
+/** `network_error` and `timeout` mean that the API's response, if there was one, did not arrive. */
 export type ApiErrorCode = Schemas["ProblemCode"] | "network_error" | "timeout";
 
 type ApiErrorFields = Omit<Schemas["Problem"], "code"> & { code: ApiErrorCode };

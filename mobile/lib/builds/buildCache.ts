@@ -48,7 +48,7 @@ function updateThread(
   updatePages: (pages: ThreadPage[]) => ThreadPage[],
 ): void {
   const queryKey = buildKeys.detail(id);
-  // A response that is already under way predates this change.
+  // A response that is already in flight predates this change.
   void queryClient.cancelQueries({ queryKey });
   const pages = updatePages(queryClient.getQueryData<Thread>(queryKey)?.pages ?? []);
   const build = pages.at(0)?.build;

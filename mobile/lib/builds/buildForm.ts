@@ -2,16 +2,16 @@ import * as z from "zod/mini";
 
 import { toDraftPhotos } from "@/lib/photos/draftPhoto";
 import { limits } from "@/lib/validation/limits.gen";
-import { choiceSchema, photosSchema, textSchema } from "@/lib/validation/schemas";
+import { createChoiceSchema, createPhotosSchema, createTextSchema } from "@/lib/validation/schemas";
 
 import type { BuildDetail } from "./buildCache";
 import { BUILD_CATEGORIES } from "./categories";
 
 export const buildFormSchema = z.object({
-  photos: photosSchema(limits.BuildInput.photoKeys),
-  title: textSchema(limits.BuildInput.title),
-  body: textSchema(limits.BuildInput.body),
-  category: choiceSchema(BUILD_CATEGORIES),
+  photos: createPhotosSchema(limits.BuildInput.photoKeys),
+  title: createTextSchema(limits.BuildInput.title),
+  body: createTextSchema(limits.BuildInput.body),
+  category: createChoiceSchema(BUILD_CATEGORIES),
   isQuestion: z.boolean(),
 });
 
@@ -29,4 +29,4 @@ export function toBuildFormValues(build: BuildDetail | undefined): BuildFormValu
   };
 }
 
-export const answerFormSchema = z.object({ body: textSchema(limits.AnswerInput.body) });
+export const answerFormSchema = z.object({ body: createTextSchema(limits.AnswerInput.body) });

@@ -1,11 +1,11 @@
 import type { Schemas } from "@/lib/api/types";
 import type { Socket, SocketListener } from "@/lib/services";
 
-/** Applies to the handshake, to an ack and to the answer to a ping. */
+/** Applies to the handshake, to an ack and to a pong. */
 export const REPLY_TIMEOUT_MS = 15_000;
 export const PING_INTERVAL_MS = 30_000;
-export const INITIAL_RECONNECT_DELAY_MS = 1_000;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+const INITIAL_RECONNECT_DELAY_MS = 1_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
 
@@ -30,7 +30,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   let socket: Socket | undefined;
   let isOpen = false;
   let failureCount = 0;
-  // Each state has one deadline: the handshake, the next ping, its answer or the next attempt.
+  // Each state has one deadline: the handshake, the next ping, its pong or the next attempt.
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function setTimer(callback: () => void, delayMs: number): void {
@@ -73,7 +73,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     return isOpen;
   }
 
-  /** A socket that lost its signal reports nothing, so only a missing answer reveals it. */
+  /** A socket that lost its signal reports nothing, so only a missing pong reveals it. */
   function sendPing(): void {
     setTimer(scheduleReconnect, REPLY_TIMEOUT_MS);
     sendFrame({ type: "ping" });

@@ -66,7 +66,7 @@ export function createMessageHistory(api: ApiClient, queryClient: QueryClient): 
     try {
       if (await loadMissingMessages(id, signal)) return getMessages(id);
     } catch (error) {
-      // This is the answer to an `after` that the server does not know.
+      // The server returns `validation_failed` for an unknown `after` id.
       if (!hasErrorCode(error, "validation_failed")) throw error;
     }
     queryClient.setQueryData(conversationKeys.messages(id), []);

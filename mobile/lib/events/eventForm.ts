@@ -6,11 +6,11 @@ import type { Position } from "@/lib/geo/position";
 import { limits } from "@/lib/validation/limits.gen";
 import { createMessage } from "@/lib/validation/messages";
 import {
-  choiceSchema,
+  createChoiceSchema,
   countrySchema,
   dateRangeSchema,
-  selectionSchema,
-  textSchema,
+  createSelectionSchema,
+  createTextSchema,
   websiteSchema,
 } from "@/lib/validation/schemas";
 
@@ -32,13 +32,13 @@ const keywordsSchema = z.pipe(z.string(), z.transform(parseKeywords)).check(
 );
 
 export const eventFormSchema = z.object({
-  name: textSchema(limits.EventInput.name),
-  kind: choiceSchema(EVENT_KINDS),
+  name: createTextSchema(limits.EventInput.name),
+  kind: createChoiceSchema(EVENT_KINDS),
   dates: dateRangeSchema,
-  position: selectionSchema<Position>(createMessage("events:editor.positionRequired")),
-  venue: textSchema(limits.EventInput.venue),
+  position: createSelectionSchema<Position>(createMessage("events:editor.positionRequired")),
+  venue: createTextSchema(limits.EventInput.venue),
   country: countrySchema,
-  description: textSchema(limits.EventInput.description),
+  description: createTextSchema(limits.EventInput.description),
   url: websiteSchema,
   keywords: keywordsSchema,
 });

@@ -8,7 +8,7 @@ import { reloadLists, updateListItems } from "@/lib/query/pages";
 
 export function storeListing(queryClient: QueryClient, listing: Schemas["Listing"]): void {
   const queryKey = listingKeys.detail(listing.id);
-  // A response that is already under way predates this change.
+  // A response that is already in flight predates this change.
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, listing);
   refetchDependentQueries(queryClient);

@@ -8,9 +8,9 @@ import { limits } from "@/lib/validation/limits.gen";
 import {
   countrySchema,
   dateRangeSchema,
-  optionalNumberSchema,
-  photosSchema,
-  textSchema,
+  createOptionalNumberSchema,
+  createPhotosSchema,
+  createTextSchema,
 } from "@/lib/validation/schemas";
 
 import { getDefaultCurrency, type Currency } from "./currencies";
@@ -88,21 +88,21 @@ export function createListingSchema(
 ): z.ZodMiniType<ListingFields, ListingFormValues> {
   const fieldLimits = limits.ListingInput;
   const createVehicleSchema = (name: VehicleField): z.ZodMiniType<number | null, string> =>
-    isVehicle(kind) ? optionalNumberSchema(fieldLimits[name]) : z.transform(() => null);
+    isVehicle(kind) ? createOptionalNumberSchema(fieldLimits[name]) : z.transform(() => null);
   const availability: z.ZodMiniType<DateRange | null, DateRange | null> =
     kind === "rental" ? dateRangeSchema : z.transform(() => null);
 
   const valuesSchema = z.object({
     kind: z.custom<ListingKind>(),
-    photos: photosSchema(fieldLimits.photoKeys),
-    title: textSchema(fieldLimits.title),
-    description: textSchema(fieldLimits.description),
+    photos: createPhotosSchema(fieldLimits.photoKeys),
+    title: createTextSchema(fieldLimits.title),
+    description: createTextSchema(fieldLimits.description),
     condition: z.custom<Schemas["ListingCondition"]>(),
     price: createPriceSchema(currency, priceCap),
     currency: z.custom<Currency>(),
     availability,
     country: countrySchema,
-    city: textSchema(fieldLimits.city),
+    city: createTextSchema(fieldLimits.city),
     cityPosition: z.custom<Position | null>(),
     year: createVehicleSchema("year"),
     mileageKm: createVehicleSchema("mileageKm"),

@@ -63,7 +63,7 @@ export class PlaceCellCache {
     return cells.every(isLoaded);
   }
 
-  /** Revalidates `cells` after a write, which a request that is already under way may have missed. */
+  /** Revalidates `cells` after a write, which a request that is already in flight may have missed. */
   async refreshCells(cells: readonly Cell[]): Promise<void> {
     await Promise.all(cells.flatMap((cell) => this.findRequest(cell) ?? []));
     await this.loadCells(cells, 0);
@@ -80,7 +80,7 @@ export class PlaceCellCache {
   private async readStoredCells(cells: readonly Cell[]): Promise<void> {
     for (const cell of cells) {
       let file = findNewestFile(this.listStores(), cell);
-      // An unreadable file leaves the index, so the next round finds an older one.
+      // An unreadable file leaves the index, so the next iteration finds an older one.
       while (file && file.entry.fetchedAt > this.getFetchedAt(cell)) {
         const batch = await file.store.readBatch(file.entry).catch(() => null);
         if (batch) this.addBatch(batch);

@@ -19,7 +19,7 @@ import type { LoadedCells, PlacePredicate, PlaceSummary } from "./types";
 
 export const INITIAL_NEARBY_RADIUS_M = 15_000;
 export const MAX_NEARBY_RADIUS_M = 3_000_000;
-const MIN_REACH_M = 1_000;
+const MIN_SEARCH_RADIUS_M = 1_000;
 const SEARCH_RADII_M = [INITIAL_NEARBY_RADIUS_M, 45_000, 400_000, MAX_NEARBY_RADIUS_M];
 
 export interface NearbyPlace {
@@ -67,8 +67,8 @@ export function findNearestPlaces(
 ): NearbyPlace[] {
   const candidates: NearbyPlace[] = [];
   const unvisitedCells = new Set(cells.values());
-  for (let reachM = MIN_REACH_M; ; reachM *= 2) {
-    const searchRadiusM = Math.min(reachM, radiusM, MAX_NEARBY_RADIUS_M);
+  for (let unclampedRadiusM = MIN_SEARCH_RADIUS_M; ; unclampedRadiusM *= 2) {
+    const searchRadiusM = Math.min(unclampedRadiusM, radiusM, MAX_NEARBY_RADIUS_M);
     const range = getCellRange(getBoundsAround(origin, searchRadiusM));
     for (const cell of unvisitedCells) {
       if (!containsCell(range, cell)) continue;
@@ -78,14 +78,14 @@ export function findNearestPlaces(
       }
     }
     const nearest = candidates.filter((candidate) => candidate.distanceM <= searchRadiusM);
-    if (nearest.length >= limit || searchRadiusM < reachM)
+    if (nearest.length >= limit || searchRadiusM < unclampedRadiusM)
       return nearest.sort(compareDistances).slice(0, limit);
   }
 }
 
 /**
  * Loads cells outwards from `origin` until its `placeCount` nearest places are certain. Filters
- * play no part, so that changing one never causes a request.
+ * are not applied, so that changing one never causes a request.
  */
 export async function loadNearbyCells(
   source: NearbySource,

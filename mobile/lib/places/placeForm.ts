@@ -5,11 +5,11 @@ import type { Position } from "@/lib/geo/position";
 import { toDraftPhotos } from "@/lib/photos/draftPhoto";
 import { limits } from "@/lib/validation/limits.gen";
 import {
-  choiceSchema,
-  optionalNumberSchema,
-  photosSchema,
-  selectionSchema,
-  textSchema,
+  createChoiceSchema,
+  createOptionalNumberSchema,
+  createPhotosSchema,
+  createSelectionSchema,
+  createTextSchema,
   websiteSchema,
 } from "@/lib/validation/schemas";
 
@@ -18,21 +18,21 @@ import { AMENITIES, type Place, PLACE_TYPES } from "./types";
 const placeLimits = limits.PlaceInput;
 
 export const placeFormSchema = z.object({
-  position: selectionSchema<Position>("places:editor.positionRequired"),
-  name: textSchema(placeLimits.name),
-  type: choiceSchema(PLACE_TYPES),
-  description: textSchema(placeLimits.description),
-  photos: photosSchema(placeLimits.photoKeys),
+  position: createSelectionSchema<Position>("places:editor.positionRequired"),
+  name: createTextSchema(placeLimits.name),
+  type: createChoiceSchema(PLACE_TYPES),
+  description: createTextSchema(placeLimits.description),
+  photos: createPhotosSchema(placeLimits.photoKeys),
   amenities: z.array(z.enum(AMENITIES)),
   isOvernightAllowed: z.nullable(z.boolean()),
   isFree: z.nullable(z.boolean()),
-  priceText: textSchema(placeLimits.priceText),
-  maxStayHours: optionalNumberSchema(placeLimits.maxStayHours),
+  priceText: createTextSchema(placeLimits.priceText),
+  maxStayHours: createOptionalNumberSchema(placeLimits.maxStayHours),
   url: websiteSchema,
-  maxHeightM: optionalNumberSchema(placeLimits.maxHeightM, "places:editor.metres"),
-  maxWidthM: optionalNumberSchema(placeLimits.maxWidthM, "places:editor.metres"),
-  maxLengthM: optionalNumberSchema(placeLimits.maxLengthM, "places:editor.metres"),
-  maxWeightT: optionalNumberSchema(placeLimits.maxWeightT, "places:editor.tonnes"),
+  maxHeightM: createOptionalNumberSchema(placeLimits.maxHeightM, "places:editor.metres"),
+  maxWidthM: createOptionalNumberSchema(placeLimits.maxWidthM, "places:editor.metres"),
+  maxLengthM: createOptionalNumberSchema(placeLimits.maxLengthM, "places:editor.metres"),
+  maxWeightT: createOptionalNumberSchema(placeLimits.maxWeightT, "places:editor.tonnes"),
 });
 
 export type PlaceFormValues = z.input<typeof placeFormSchema>;
@@ -73,5 +73,5 @@ export const reviewFormSchema = z.object({
     .number()
     .check(z.minimum(limits.ReviewInput.rating.minimum, "places:reviews.ratingRequired")),
   visitMonth: z.string(),
-  body: textSchema(limits.ReviewInput.body),
+  body: createTextSchema(limits.ReviewInput.body),
 });

@@ -35,9 +35,9 @@ export interface CorridorPlace {
 export function buildRouteCorridor(geometry: readonly number[][], radiusM: number): RouteCorridor {
   const cells = new Map<number, RouteCorridor["cells"][number]>();
   for (const segment of splitIntoSegments(geometry)) {
-    const reachM = radiusM + getDistanceM(segment.start, segment.end) / 2;
-    const middle = interpolatePosition(segment.start, segment.end, 0.5);
-    for (const cell of listCells(getCellRange(getBoundsAround(middle, reachM)))) {
+    const searchRadiusM = radiusM + getDistanceM(segment.start, segment.end) / 2;
+    const midpoint = interpolatePosition(segment.start, segment.end, 0.5);
+    for (const cell of listCells(getCellRange(getBoundsAround(midpoint, searchRadiusM)))) {
       const corridorCell = cells.get(getCellKey(cell)) ?? { ...cell, segments: [] };
       corridorCell.segments.push(segment);
       cells.set(getCellKey(cell), corridorCell);

@@ -19,7 +19,7 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         // A member can be off-grid for weeks. `persistQueryCache` evicts by size instead.
         gcTime: Infinity,
-        retry: (failureCount, error) => failureCount === 0 && isWorthRetrying(error),
+        retry: (failureCount, error) => failureCount === 0 && isRetryableError(error),
         retryDelay: RETRY_DELAY_MS,
       },
       // A paused mutation would post long after the member left its screen, so it fails instead.
@@ -28,6 +28,6 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function isWorthRetrying(error: Error): boolean {
+function isRetryableError(error: Error): boolean {
   return error instanceof ApiError && (error.code === "network_error" || error.status >= 500);
 }

@@ -22,7 +22,7 @@ import {
   type Mutation,
   NEW_TRIP_BASE,
   removeNotice,
-  removeUnsent,
+  removeUnsentChanges,
   type TripBase,
 } from "./queue";
 import { SyncScheduler } from "./SyncScheduler";
@@ -65,7 +65,10 @@ export class SyncEngine {
   async refresh(...collections: Collection[]): Promise<void> {
     const { scheduler } = this;
     scheduler.cancelRetry();
-    await Promise.all([scheduler.push(), ...collections.map((name) => scheduler.pull(name))]);
+    await Promise.all([
+      scheduler.pushQueue(),
+      ...collections.map((name) => scheduler.pullReplica(name)),
+    ]);
   }
 
   getState(): SyncState {
@@ -118,9 +121,9 @@ export class SyncEngine {
     const trip = this.findTrip(tripId);
     if (!trip) return;
     const base = this.findBase(trip.id) ?? NEW_TRIP_BASE;
-    const remaining = removeUnsent(this.store.getQueue(), trip.id);
-    const hasLeftDevice = base.version > 0 || findTripMutation(remaining, trip.id) !== undefined;
-    if (hasLeftDevice) {
+    const remaining = removeUnsentChanges(this.store.getQueue(), trip.id);
+    const mayExistOnServer = base.version > 0 || findTripMutation(remaining, trip.id) !== undefined;
+    if (mayExistOnServer) {
       const id = this.options.createId();
       this.enqueueMutation({ id, isSent: false, type: "deleteTrip", trip, base });
     } else {
@@ -166,6 +169,6 @@ export class SyncEngine {
 
   private enqueueMutation(mutation: Mutation): void {
     this.store.updateQueue((queue) => appendMutation(queue, mutation));
-    void this.scheduler.push();
+    void this.scheduler.pushQueue();
   }
 }

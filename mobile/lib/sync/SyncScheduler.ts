@@ -27,7 +27,7 @@ export class SyncScheduler {
   }
 
   /** Sends the queue, unless it is waiting for a retry. Never rejects. */
-  push(): Promise<void> {
+  pushQueue(): Promise<void> {
     return this.enqueueTask(async () => {
       try {
         while (this.isEnabled && this.retryTimer === undefined) {
@@ -43,7 +43,7 @@ export class SyncScheduler {
   }
 
   /** Downloads `collection`. A failure keeps the replica, is recorded, and never rejects. */
-  pull(collection: Collection): Promise<void> {
+  pullReplica(collection: Collection): Promise<void> {
     const { api, store } = this.context;
     return this.enqueueTask(async () => {
       store.setLoadError(collection, this.isEnabled ? undefined : OFFLINE_ERROR);
@@ -65,7 +65,7 @@ export class SyncScheduler {
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     this.retryTimer = setTimeout(() => {
       this.retryTimer = undefined;
-      void this.push();
+      void this.pushQueue();
     }, delayMs);
   }
 

@@ -41,7 +41,7 @@ export interface SyncState {
   loadErrors: LoadErrors;
 }
 
-/** Each part has its own key, so that a corrupt replica never costs the queue. */
+/** Each part has its own key, so that a corrupt replica never invalidates the queue. */
 export const SYNC_STORAGE_KEYS = {
   queue: "sync.v1.queue",
   trips: "sync.v1.trips",
@@ -83,7 +83,7 @@ export class SyncStore {
 
   updateQueue(update: (queue: SyncQueue) => SyncQueue): void {
     const queue = update(this.queue);
-    this.persist(SYNC_STORAGE_KEYS.queue, queue);
+    this.persistValue(SYNC_STORAGE_KEYS.queue, queue);
     this.queue = queue;
     this.publishState();
   }
@@ -93,7 +93,7 @@ export class SyncStore {
   }
 
   setReplica<Name extends Collection>(collection: Name, items: Replica[Name]): void {
-    this.persist(SYNC_STORAGE_KEYS[collection], items);
+    this.persistValue(SYNC_STORAGE_KEYS[collection], items);
     this.replica[collection] = items;
     this.publishState();
   }
@@ -113,7 +113,7 @@ export class SyncStore {
     this.publishState();
   }
 
-  private persist(key: string, value: unknown): void {
+  private persistValue(key: string, value: unknown): void {
     if (this.isWritable) writeJson(this.storage, key, value);
   }
 

@@ -9,7 +9,7 @@ import { applyFavouriteMutation } from "./projection";
 import {
   type FavouriteMutation,
   isTripMutation,
-  markSent,
+  markMutationSent,
   type Mutation,
   rebaseTrip,
   removeMutation,
@@ -30,7 +30,7 @@ export interface PushContext {
  */
 export async function pushMutation(context: PushContext, mutation: Mutation): Promise<void> {
   const { api, store, copyTrip } = context;
-  store.updateQueue((queue) => markSent(queue, mutation.id));
+  store.updateQueue((queue) => markMutationSent(queue, mutation.id));
   try {
     if (!isTripMutation(mutation)) await pushFavourite(context, mutation);
     else if (mutation.type === "saveTrip") await pushTripSave(context, mutation);

@@ -66,7 +66,7 @@ export function findTripMutation(queue: SyncQueue, tripId: string): TripMutation
 }
 
 /** Removes the draft and the unsent mutation of a trip or place. */
-export function removeUnsent(queue: SyncQueue, targetId: string): SyncQueue {
+export function removeUnsentChanges(queue: SyncQueue, targetId: string): SyncQueue {
   return {
     ...queue,
     mutations: queue.mutations.filter(
@@ -78,12 +78,12 @@ export function removeUnsent(queue: SyncQueue, targetId: string): SyncQueue {
 
 /** Appends `mutation`. It carries its target's whole state, so it replaces an unsent predecessor. */
 export function appendMutation(queue: SyncQueue, mutation: Mutation): SyncQueue {
-  const remaining = removeUnsent(queue, getTargetId(mutation));
+  const remaining = removeUnsentChanges(queue, getTargetId(mutation));
   return { ...remaining, mutations: [...remaining.mutations, mutation] };
 }
 
 export function appendDraft(queue: SyncQueue, draft: Trip): SyncQueue {
-  const remaining = removeUnsent(queue, draft.id);
+  const remaining = removeUnsentChanges(queue, draft.id);
   return { ...remaining, drafts: [...remaining.drafts, draft] };
 }
 
@@ -99,7 +99,7 @@ export function removeMutation(queue: SyncQueue, mutationId: string): SyncQueue 
   return { ...queue, mutations: queue.mutations.filter(({ id }) => id !== mutationId) };
 }
 
-export function markSent(queue: SyncQueue, mutationId: string): SyncQueue {
+export function markMutationSent(queue: SyncQueue, mutationId: string): SyncQueue {
   const mutations = queue.mutations.map((queued) =>
     queued.id === mutationId ? { ...queued, isSent: true } : queued,
   );

@@ -21,14 +21,14 @@ export function simplifyToCount<Point extends Position>(
   const keptIndexes = new Set([0, points.length - 1]);
   let spans = createSpans(points, 0, points.length - 1);
   while (keptIndexes.size < maxCount) {
-    const widest = spans.reduce((best, span) =>
+    const maxDeviationSpan = spans.reduce((best, span) =>
       span.squaredDeviation > best.squaredDeviation ? span : best,
     );
-    keptIndexes.add(widest.splitIndex);
+    keptIndexes.add(maxDeviationSpan.splitIndex);
     spans = [
-      ...spans.filter((span) => span !== widest),
-      ...createSpans(points, widest.startIndex, widest.splitIndex),
-      ...createSpans(points, widest.splitIndex, widest.endIndex),
+      ...spans.filter((span) => span !== maxDeviationSpan),
+      ...createSpans(points, maxDeviationSpan.startIndex, maxDeviationSpan.splitIndex),
+      ...createSpans(points, maxDeviationSpan.splitIndex, maxDeviationSpan.endIndex),
     ];
   }
   return points.filter((_, index) => keptIndexes.has(index));

@@ -20,7 +20,7 @@ interface FieldLimits {
   maxItems?: number;
 }
 
-export function textSchema({
+export function createTextSchema({
   minLength = 0,
   maxLength = Infinity,
 }: FieldLimits): z.ZodMiniString<string> {
@@ -34,7 +34,7 @@ export function textSchema({
 }
 
 /** Parses the text of a `NumberField`; empty text is null. `rangeMessage` replaces both range errors. */
-export function optionalNumberSchema(
+export function createOptionalNumberSchema(
   { minimum = -Infinity, maximum = Infinity, isInteger = false }: FieldLimits,
   rangeMessage?: string,
 ): z.ZodMiniType<number | null, string> {
@@ -57,7 +57,7 @@ export function optionalNumberSchema(
 }
 
 /** A required value that is null until the member selects it. */
-export function selectionSchema<Value>(
+export function createSelectionSchema<Value>(
   message = getRuleMessage("choice"),
 ): z.ZodMiniType<Value, Value | null> {
   return z.pipe(
@@ -67,29 +67,29 @@ export function selectionSchema<Value>(
 }
 
 /** A required choice of `values`, null until the member chooses. */
-export function choiceSchema<Value extends string>(
+export function createChoiceSchema<Value extends string>(
   values: readonly Value[],
 ): z.ZodMiniType<Value, Value | null> {
-  return selectionSchema<Value>().check(
+  return createSelectionSchema<Value>().check(
     z.refine((value) => values.includes(value), getRuleMessage("choice")),
   );
 }
 
-export const countrySchema = selectionSchema<string>();
+export const countrySchema = createSelectionSchema<string>();
 
-export const dateRangeSchema = selectionSchema<DateRange>(getRuleMessage("dates")).check(
+export const dateRangeSchema = createSelectionSchema<DateRange>(getRuleMessage("dates")).check(
   z.refine(({ start, end }) => end >= start, getFieldCodeMessage("before_start")),
 );
 
 /** Empty text is null. */
 export const websiteSchema = z.pipe(
-  textSchema(limits.EventInput.url).check(
+  createTextSchema(limits.EventInput.url).check(
     z.refine((text) => text === "" || normalizeWebsite(text) !== null, getRuleMessage("website")),
   ),
   z.transform(normalizeWebsite),
 );
 
-export function photosSchema({
+export function createPhotosSchema({
   minItems = 0,
   maxItems = Infinity,
 }: FieldLimits): z.ZodMiniType<DraftPhoto[], DraftPhoto[]> {

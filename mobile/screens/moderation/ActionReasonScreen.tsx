@@ -15,14 +15,14 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { limits } from "@/lib/validation/limits.gen";
-import { textSchema } from "@/lib/validation/schemas";
+import { createTextSchema } from "@/lib/validation/schemas";
 import type { ScreenProps } from "@/navigation/types";
 
 import { targetIcons } from "./targetIcons";
 import { useModerationAction } from "./useModerationAction";
 
 const { maxLength } = limits.ModerationActionInput.reason;
-const reasonFormSchema = z.object({ reason: textSchema({ minLength: 1, maxLength }) });
+const reasonFormSchema = z.object({ reason: createTextSchema({ minLength: 1, maxLength }) });
 
 const suggestionsByAction = {
   reject: ["duplicate", "incomplete", "location", "spam"],

@@ -15,14 +15,14 @@ import { useToast } from "@/hooks/useOverlays";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { createReport } from "@/lib/api/moderation";
 import { limits } from "@/lib/validation/limits.gen";
-import { choiceSchema, textSchema } from "@/lib/validation/schemas";
+import { createChoiceSchema, createTextSchema } from "@/lib/validation/schemas";
 import type { ScreenProps } from "@/navigation/types";
 
 import { REPORT_REASONS, ReportReasonOptions } from "./ReportReasonOptions";
 
 const reportFormSchema = z.object({
-  reason: choiceSchema(REPORT_REASONS),
-  note: textSchema(limits.ReportInput.note),
+  reason: createChoiceSchema(REPORT_REASONS),
+  note: createTextSchema(limits.ReportInput.note),
 });
 
 export function ReportScreen({ route, navigation }: ScreenProps<"Report">): ReactElement {

@@ -9,9 +9,9 @@ import { Button } from "@/components/ui/Button";
 import { useSync } from "@/contexts/SyncContext";
 import { MAX_TRIP_NAME_LENGTH, type Trip } from "@/lib/trips/trip";
 import { limits } from "@/lib/validation/limits.gen";
-import { textSchema } from "@/lib/validation/schemas";
+import { createTextSchema } from "@/lib/validation/schemas";
 
-const resolver = zodResolver(z.object({ name: textSchema(limits.TripInput.name) }));
+const resolver = zodResolver(z.object({ name: createTextSchema(limits.TripInput.name) }));
 
 export function RenameForm({ trip, onSaved }: { trip: Trip; onSaved: () => void }): ReactElement {
   const { t } = useTranslation(["trips", "common"]);

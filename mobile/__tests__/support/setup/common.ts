@@ -16,7 +16,7 @@ Reflect.deleteProperty(Intl.NumberFormat.prototype, "formatToParts");
 const consoleErrors: string[] = [];
 console.error = (...args: unknown[]) => {
   const message = format(...args);
-  // The stub server answers over real sockets, so a response can arrive between two act() scopes.
+  // The stub server responds over real sockets, so a response can arrive between two act() scopes.
   if (!message.includes("was not wrapped in act(")) consoleErrors.push(message);
 };
 

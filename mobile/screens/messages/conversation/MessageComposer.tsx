@@ -14,9 +14,9 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Schemas } from "@/lib/api/types";
 import { limits } from "@/lib/validation/limits.gen";
-import { textSchema } from "@/lib/validation/schemas";
+import { createTextSchema } from "@/lib/validation/schemas";
 
-const bodySchema = textSchema(limits.MessageInput.body);
+const bodySchema = createTextSchema(limits.MessageInput.body);
 
 interface MessageComposerProps {
   conversation: Schemas["Conversation"];
