@@ -1,7 +1,8 @@
 import { useInfiniteQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { flattenPages, truncateLists, type Page } from "@/lib/query/pages";
+import type { Page } from "@/lib/api/pages";
+import { flattenPages, truncateLists } from "@/lib/query/pages";
 
 const UNPERSISTED_GC_TIME_MS = 60_000;
 

@@ -1,6 +1,6 @@
 const MAX_PAGE_SIZE = 100;
 
-interface Page<Item> {
+export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }

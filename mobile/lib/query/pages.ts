@@ -6,10 +6,7 @@ import {
   type QueryKey,
 } from "@tanstack/react-query";
 
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
+import type { Page } from "@/lib/api/pages";
 
 interface Identified {
   id: string;
