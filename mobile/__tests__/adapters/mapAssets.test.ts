@@ -46,12 +46,22 @@ beforeEach(() => {
   mockDisk.set("file:///bundle/glyphs", zipSync({ "NotoSans-Bold/0-255.pbf": strToU8("glyphs") }));
 });
 
-test("copies the archive and unpacks the glyphs", async () => {
+test("returns the URLs of the installed assets", async () => {
   expect(await installMapAssets()).toEqual({
     archiveUrl: ARCHIVE_URI,
     glyphsUrl: "file:///documents/map/{fontstack}/{range}.pbf",
   });
+});
+
+test("copies the archive", async () => {
+  await installMapAssets();
+
   expect(mockDisk.get(ARCHIVE_URI)).toEqual(strToU8("tiles"));
+});
+
+test("unpacks the glyphs", async () => {
+  await installMapAssets();
+
   expect(mockDisk.get("file:///documents/map/NotoSans-Bold/0-255.pbf")).toEqual(strToU8("glyphs"));
 });
 

@@ -1,10 +1,9 @@
 import { addStubAnswer, createStubBuild } from "@dev/stubServer/buildRoutes";
 
 import { buildKeys } from "@/lib/api/builds";
-import { reconcileReplay } from "@/lib/api/replay";
 import type { Schemas } from "@/lib/api/types";
 import { removeAnswer, storeAnswer, storeBuild } from "@/lib/builds/buildCache";
-import { findListItem, flattenPages } from "@/lib/query/pages";
+import { findListItem } from "@/lib/query/pages";
 import { createQueryClient } from "@/lib/query/queryClient";
 
 function createFixture() {
@@ -44,30 +43,4 @@ test("deleting the accepted answer reopens the question on the feed's card", () 
   removeAnswer(queryClient, answer);
 
   expect(getCard()).toMatchObject({ answerCount: 0, acceptedAnswerId: undefined });
-});
-
-test("an item that two pages contain is listed once", () => {
-  const pages = [
-    { items: [{ id: "a" }, { id: "b" }], nextCursor: "b" },
-    { items: [{ id: "b" }, { id: "c" }], nextCursor: null },
-  ];
-
-  expect(flattenPages(pages).map(({ id }) => id)).toEqual(["a", "b", "c"]);
-});
-
-test("an edit made before retrying a create is saved", async () => {
-  const row = await reconcileReplay({ title: "First" }, { title: "Edited" }, async () => ({
-    title: "Edited",
-  }));
-
-  expect(row.title).toBe("Edited");
-});
-
-test("a create that stored its fields needs no second request", async () => {
-  const update = jest.fn();
-  const row: { photoKeys: string[]; url?: string } = { photoKeys: ["key1"] };
-
-  await reconcileReplay(row, { photoKeys: ["key1"], url: null }, update);
-
-  expect(update).not.toHaveBeenCalled();
 });

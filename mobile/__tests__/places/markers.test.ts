@@ -45,9 +45,16 @@ test("merges overlapping cell counts at their weighted centre", () => {
   expect(buildOverviewMarkers(clusters, [], 4)).toMatchObject([{ count: 40, lat: 46, lon: 6.25 }]);
 });
 
-test("counts only the chosen types, and draws a single place as its pin", () => {
+test("counts only the selected types", () => {
   expect(buildOverviewMarkers(clusters, ["park", "explore"], 7)).toMatchObject([
-    { kind: "cluster", count: 10 },
+    { count: 10 },
+    { count: 1 },
+  ]);
+});
+
+test("draws a cell with one matching place as a pin", () => {
+  expect(buildOverviewMarkers(clusters, ["park", "explore"], 7)).toMatchObject([
+    { kind: "cluster" },
     { kind: "pin", icon: "explore" },
   ]);
 });

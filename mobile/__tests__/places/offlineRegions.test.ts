@@ -19,13 +19,18 @@ async function downloadFrance() {
   return { ...device, places, offlineRegions };
 }
 
-test("serves a downloaded country offline after a restart, and nothing outside it", async () => {
+test("serves a downloaded country offline after a restart", async () => {
   const { server, startApp } = await downloadFrance();
   server.mode = "unreachable";
-  const { cellCache } = startApp();
 
-  expect(await loadNamesAt(cellCache, brest)).toEqual(["Brest"]);
-  expect(await loadNamesAt(cellCache, porto)).toBeUndefined();
+  expect(await loadNamesAt(startApp().cellCache, brest)).toEqual(["Brest"]);
+});
+
+test("has no cell outside the downloaded country offline", async () => {
+  const { server, startApp } = await downloadFrance();
+  server.mode = "unreachable";
+
+  expect(await loadNamesAt(startApp().cellCache, porto)).toBeUndefined();
 });
 
 test("stores each place in full", async () => {

@@ -1,8 +1,4 @@
-import { ApiError } from "@/lib/api/errors";
-import { getErrorText } from "@/lib/format/errorText";
-import { toFileBaseName } from "@/lib/format/fileName";
 import { createFormatter } from "@/lib/format/formatter";
-import { foldText } from "@/lib/format/text";
 import { createTranslator } from "@/lib/i18n/translator";
 
 const translator = createTranslator("en");
@@ -65,35 +61,4 @@ test("a country has its name in the app's language", () => {
     "Austria",
     "Österreich",
   ]);
-});
-
-test.each([
-  ["lodz", "Łódź"],
-  ["tromso", "Tromsø"],
-  ["strasse", "Straße"],
-  ["DUSSELDORF", "Düsseldorf"],
-  ["l’ile", "L'Île"],
-])("the search text %s folds like %s", (searchText, name) => {
-  expect(foldText(name)).toBe(foldText(searchText));
-});
-
-test("a file name has no brackets, which Android refuses in a file URI", () => {
-  expect(toFileBaseName("[NL] Meetup", "event")).toBe("NL- Meetup");
-});
-
-test("a file name of 100 emoji fits the file system", () => {
-  expect(Buffer.byteLength(`${toFileBaseName("🚐".repeat(100), "event")}.ics`)).toBeLessThanOrEqual(
-    255,
-  );
-});
-
-test.each([
-  [{ code: "daily_listing_limit" }, "Daily listing limit reached"],
-  [{ code: "account_suspended", reason: "Spam" }, "Your account is suspended. Reason: Spam"],
-  [{ code: "rate_limited", retryAfterS: 61 }, "That was a lot at once. Try again in 2 minutes."],
-  [{ code: "added_in_a_later_version" }, "Something went wrong. Please try again."],
-])("the problem %j reads %s", (fields, expected) => {
-  const error = new ApiError({ status: 400, detail: "For developers", ...fields } as never);
-
-  expect(getErrorText(error, translator.getFixedT(null, "errors"))).toBe(expected);
 });

@@ -91,14 +91,21 @@ test("expired keys are replaced by new uploads, and attached photos keep theirs"
   expect(save).toHaveBeenLastCalledWith(["attached", "key2"]);
 });
 
-test("the files are deleted only after a successful save", async () => {
+test("a failed save keeps the files", async () => {
   const { services, uploader } = createFixture();
   uploader.addPhotos(createPickedPhotos(2));
 
   await expect(uploader.submitPhotos(() => Promise.reject(NETWORK_ERROR))).rejects.toThrow();
   expect(services.files.textByPath.size).toBe(2);
+});
+
+test("a successful retry deletes the files", async () => {
+  const { services, uploader } = createFixture();
+  uploader.addPhotos(createPickedPhotos(2));
+  await uploader.submitPhotos(() => Promise.reject(NETWORK_ERROR)).catch(() => {});
 
   await uploader.submitPhotos(async () => {});
+
   expect(services.files.textByPath.size).toBe(0);
 });
 
