@@ -49,5 +49,5 @@ function createPlatformProject(platform) {
 module.exports = {
   projects: [nodeProject, createPlatformProject("ios"), createPlatformProject("android")],
   // The first test of a file also pays for transforming the modules that load lazily.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

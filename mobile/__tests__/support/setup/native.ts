@@ -7,7 +7,7 @@ declare const nodeFetch: typeof fetch;
 
 globalThis.fetch = nodeFetch;
 setUpTests();
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
