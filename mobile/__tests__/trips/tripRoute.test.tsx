@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import type { Schemas } from "@/lib/api/types";
 
@@ -8,14 +8,45 @@ import { createRoute, setUpTrips } from "./renderTrips";
 
 const STOPS = createStops("A", "B", "C", "D");
 
-test("the computed route is shown with its legs and saved with the trip", async () => {
-  const { trips, tripId, renderRoute } = await setUpTrips(STOPS);
+test("the computed route is shown with its legs", async () => {
+  const { renderRoute } = await setUpTrips(STOPS);
 
   await renderRoute("TripEditor");
 
   expect(await screen.findByText("300 km · 3 h")).toBeOnTheScreen();
   expect(screen.getAllByText("100 km · 1 h")).toHaveLength(3);
+});
+
+test("the computed route is saved with the trip", async () => {
+  const { trips, tripId, renderRoute } = await setUpTrips(STOPS);
+
+  await renderRoute("TripEditor");
+
   await waitFor(() => expect(trips.getTrip(tripId)).toMatchObject(createRoute(STOPS)));
+});
+
+describe("after a trip edit", () => {
+  afterEach(() => jest.useRealTimers());
+
+  test("the route is requested only once the 1 s debounce has passed", async () => {
+    const { device, renderRoute } = await setUpTrips(STOPS);
+    const fetchSpy = jest.spyOn(device, "fetch");
+    const countRouteRequests = () =>
+      fetchSpy.mock.calls.filter(([request]) => (request as Request).url.endsWith("/route")).length;
+    await renderRoute("TripEditor");
+    await screen.findByTestId("map-line");
+    fetchSpy.mockClear();
+    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
+    await fireEventAsync(screen.getByLabelText("Stop 1: A"), "accessibilityAction", {
+      nativeEvent: { actionName: "Move down" },
+    });
+
+    await act(() => jest.advanceTimersByTimeAsync(999));
+    expect(countRouteRequests()).toBe(0);
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    expect(countRouteRequests()).toBe(1);
+  });
 });
 
 test("an estimate says that it ignores the van's size", async () => {
