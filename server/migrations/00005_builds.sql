@@ -32,7 +32,8 @@ CREATE TABLE build_post_search (
     post_id uuid PRIMARY KEY REFERENCES build_posts ON DELETE CASCADE,
     search_text text NOT NULL
 );
-CREATE INDEX build_post_search_text ON build_post_search USING gin (search_text gin_trgm_ops);
+CREATE INDEX build_post_search_text ON build_post_search USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+ALTER TABLE build_post_search ALTER search_text SET STATISTICS 500;
 
 -- +goose StatementBegin
 CREATE FUNCTION update_build_post_search() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -25,9 +25,11 @@ CREATE TABLE events (
 -- The trailing end_date lets a scan skip past events without reading their rows.
 CREATE INDEX events_start ON events (start_date, id, end_date);
 CREATE INDEX events_country_start ON events (country, start_date, id, end_date);
+CREATE INDEX events_duration ON events ((end_date - start_date));
 CREATE INDEX events_submitter ON events (submitter_id, created_at, id);
 CREATE INDEX events_pending ON events (created_at, id) WHERE status = 'pending';
-CREATE INDEX events_search ON events USING gin (search_text gin_trgm_ops);
+CREATE INDEX events_search ON events USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+ALTER TABLE events ALTER search_text SET STATISTICS 500;
 
 CREATE TABLE attendances (
     event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,

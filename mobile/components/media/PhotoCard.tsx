@@ -48,7 +48,7 @@ export function PhotoCard({
       <View style={[styles.photo, { aspectRatio }]}>
         <RemoteImage
           mediaKey={mediaKey}
-          size="card"
+          size={isCompact ? "thumbnail" : "card"}
           blurhash={blurhash}
           style={StyleSheet.absoluteFill}
         />

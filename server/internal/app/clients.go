@@ -1,6 +1,7 @@
 package app
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"net/url"
@@ -21,8 +22,8 @@ func newRedisClient(redisURL string) (*redis.Client, error) {
 		return nil, errors.New("REDIS_URL is not a redis:// or rediss:// URL")
 	}
 	options.MaxRetries = -1
-	options.DialTimeout = redisTimeout
-	options.ReadTimeout = redisTimeout
+	options.DialTimeout = cmp.Or(options.DialTimeout, redisTimeout)
+	options.ReadTimeout = cmp.Or(options.ReadTimeout, redisTimeout)
 	return redis.NewClient(options), nil
 }
 

@@ -15,7 +15,7 @@ import (
 
 const (
 	readHeaderTimeout = 15 * time.Second
-	// transferTimeout lets a 5 MB photo or an offline region pass over a weak signal.
+	// transferTimeout lets a 5 MB photo or an offline region pass over a slow connection.
 	transferTimeout = 10 * time.Minute
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 20 * time.Second

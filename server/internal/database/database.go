@@ -21,8 +21,8 @@ const (
 	defaultConnectTimeout = 3 * time.Second
 )
 
-// Open connects to databaseURL and applies the pending migrations. now supplies row timestamps.
-func Open(ctx context.Context, databaseURL string, now func() time.Time) (*gorm.DB, error) {
+// Open connects to databaseURL and applies the pending migrations. getTime supplies row timestamps.
+func Open(ctx context.Context, databaseURL string, getTime func() time.Time) (*gorm.DB, error) {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -36,7 +36,7 @@ func Open(ctx context.Context, databaseURL string, now func() time.Time) (*gorm.
 
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// PostgreSQL keeps microseconds, and a created row must equal the row that is read back.
-		NowFunc: func() time.Time { return now().UTC().Truncate(time.Microsecond) },
+		NowFunc: func() time.Time { return getTime().UTC().Truncate(time.Microsecond) },
 		// GORM's logger prints parameter values. Callers log the returned errors instead.
 		Logger: logger.Discard,
 		// Services open a transaction where they write more than one statement.

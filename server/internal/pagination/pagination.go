@@ -6,12 +6,10 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
-	"strconv"
 	"strings"
 
 	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"vanfolk/server/api"
 	"vanfolk/server/internal/problem"
@@ -51,9 +49,9 @@ func FindPage[Row, Item any](
 	}
 
 	limit := lo.FromPtrOr(request.Limit, defaultLimit)
-	rows := make([]Row, 0, limit+1)
 	query = query.Order(strings.Join(order.Columns, direction+", ") + direction).Clauses(LiteralLimit(limit + 1))
-	if err := query.Find(&rows).Error; err != nil {
+	rows, err := findRows(query, make([]Row, 0, limit+1))
+	if err != nil {
 		return nil, nil, fmt.Errorf("find page ordered by %v: %w", order.Columns, err)
 	}
 
@@ -79,18 +77,3 @@ func (order Order[Row]) decodeCursor(cursor string) ([]any, error) {
 	}
 	return order.GetKey(&row), nil
 }
-
-// LiteralLimit is a LIMIT clause written into the SQL. GORM's Limit binds a parameter,
-// which makes PostgreSQL plan a prepared statement again on every execution.
-type LiteralLimit int
-
-// Name implements clause.Interface.
-func (LiteralLimit) Name() string { return "LIMIT" }
-
-// Build implements clause.Interface.
-func (limit LiteralLimit) Build(builder clause.Builder) {
-	_, _ = builder.WriteString(strconv.Itoa(int(limit)))
-}
-
-// MergeClause implements clause.Interface.
-func (limit LiteralLimit) MergeClause(target *clause.Clause) { target.Expression = limit }

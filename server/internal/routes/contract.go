@@ -17,14 +17,14 @@ import (
 	"vanfolk/server/internal/validation"
 )
 
-// operationTimeout ends a request before the app's 15 s timeout if PostgreSQL stops answering.
+// operationTimeout ends a request before the app's 15 s timeout if PostgreSQL stops responding.
 const operationTimeout = 10 * time.Second
 
 // enforceContract applies the security and the schemas that the contract declares for the route.
 // The generated server enforces neither.
 func (h *Handler) enforceContract(c *gin.Context) {
 	declared := getOperations()[routeKey{c.Request.Method, c.FullPath()}]
-	// The body arrives before the timeout starts, because it can be slow on a weak signal.
+	// The body arrives before the timeout starts, because the connection can be slow.
 	body, err := readJSONBody(c, declared)
 	if err != nil {
 		writeError(c, err)

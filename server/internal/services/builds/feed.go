@@ -15,12 +15,10 @@ import (
 	"vanfolk/server/internal/visibility"
 )
 
-// feedRow holds only what a card shows. A flat row scans much faster than a joined association.
+// feedRow holds only what a card shows.
 type feedRow struct {
 	ID               uuid.UUID
-	AuthorID         uuid.UUID
-	DisplayName      string
-	PublicAvatarKey  *string
+	Author           models.UserSummary
 	Title            string
 	Category         api.BuildCategory
 	IsQuestion       bool
@@ -35,6 +33,14 @@ type feedRow struct {
 const feedColumns = `build_posts.id, author_id, display_name, public_avatar_key, title, category, is_question,
 	photo_keys[1] AS cover_key, cover_blurhash, answer_count, accepted_answer_id,
 	build_posts.hidden_at, build_posts.created_at`
+
+// ListScanTargets implements pagination.DirectRow for feedColumns.
+func (row *feedRow) ListScanTargets() []any {
+	return []any{
+		&row.ID, &row.Author.ID, &row.Author.DisplayName, &row.Author.PublicAvatarKey, &row.Title, &row.Category, &row.IsQuestion,
+		&row.CoverKey, &row.CoverBlurhash, &row.AnswerCount, &row.AcceptedAnswerID, &row.HiddenAt, &row.CreatedAt,
+	}
+}
 
 var feedOrders = map[api.BuildSort]pagination.Order[feedRow]{
 	api.BuildSortNewest: {
@@ -75,11 +81,10 @@ func (s *Service) ListBuilds(ctx context.Context, viewer access.Viewer, params a
 }
 
 func convertFeedRow(row feedRow) api.BuildSummary {
-	author := models.UserSummary{ID: row.AuthorID, DisplayName: row.DisplayName, PublicAvatarKey: row.PublicAvatarKey}
 	return api.BuildSummary{
 		ID:               row.ID,
-		AuthorID:         row.AuthorID,
-		Author:           author.ToAPI(),
+		AuthorID:         row.Author.ID,
+		Author:           row.Author.ToAPI(),
 		Title:            row.Title,
 		Category:         row.Category,
 		IsQuestion:       row.IsQuestion,

@@ -24,6 +24,14 @@ type eventRow struct {
 
 const summaryColumns = "id, name, kind, start_date, end_date, venue, lat, lon, country, attendee_count, status, hidden_at, is_listed"
 
+// ListScanTargets implements pagination.DirectRow for summaryColumns.
+func (row *eventRow) ListScanTargets() []any {
+	return []any{
+		&row.ID, &row.Name, &row.Kind, &row.StartDate, &row.EndDate, &row.Venue, &row.Lat, &row.Lon, &row.Country,
+		&row.AttendeeCount, &row.Status, &row.HiddenAt, &row.IsListed,
+	}
+}
+
 var startDateOrder = pagination.Order[eventRow]{
 	Columns: []string{"start_date", "id"},
 	GetKey:  func(row *eventRow) []any { return []any{&row.StartDate, &row.ID} },
@@ -33,28 +41,29 @@ var startDateOrder = pagination.Order[eventRow]{
 func (s *Service) ListEvents(ctx context.Context, viewer access.Viewer, params api.ListEventsParams) (api.EventPage, error) {
 	db := s.DB.WithContext(ctx)
 	query := filterEvents(db, viewer, params).Select(summaryColumns).Scopes(joinOwnAttendance(viewer))
-	if params.From != nil {
-		query = query.Where("end_date >= ?", params.From.Time)
-	}
-	if params.To != nil {
-		query = query.Where("start_date <= ?", params.To.Time)
-	}
 	request := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
 	items, nextCursor, err := pagination.FindPage(query, startDateOrder, request, convertSummary)
 	page := api.EventPage{Items: items, NextCursor: nextCursor}
 	if err != nil || params.CalendarMonth == nil || params.Cursor != nil {
 		return page, err
 	}
-	spans, err := findSpans(filterEvents(db, viewer, params), *params.CalendarMonth)
+	spans, err := findSpans(db, viewer, params)
 	page.Spans = &spans
 	return page, err
 }
 
-// filterEvents applies the filters that the list and the calendar share.
 func filterEvents(db *gorm.DB, viewer access.Viewer, params api.ListEventsParams) *gorm.DB {
 	query := db.Table("events").Scopes(visibility.FilterRows(visibility.Events, viewer))
+	minEndDate := lo.FromPtr(params.From).Time
 	if !lo.FromPtr(params.Past) {
-		query = query.Where("end_date >= ?", lo.FromPtrOr(params.Today, api.Date{Time: db.NowFunc()}).Time)
+		minEndDate = lo.Latest(minEndDate, lo.FromPtrOr(params.Today, api.Date{Time: db.NowFunc()}).Time)
+	}
+	if !minEndDate.IsZero() {
+		// The second condition follows from the first and lets the index scan start after the past events.
+		query = query.Where("end_date >= ? AND start_date >= ?::date - (SELECT max(end_date - start_date) FROM events)", minEndDate, minEndDate)
+	}
+	if params.To != nil {
+		query = query.Where("start_date <= ?", params.To.Time)
 	}
 	if params.Country != nil {
 		query = query.Where("country = ?", *params.Country)
@@ -68,16 +77,17 @@ func filterEvents(db *gorm.DB, viewer access.Viewer, params api.ListEventsParams
 	return query
 }
 
-// findSpans returns the distinct date ranges that overlap month, which bounds the response
-// however many events the month has.
-func findSpans(query *gorm.DB, month api.Month) ([]api.EventSpan, error) {
+// findSpans returns the distinct date ranges that overlap params.CalendarMonth,
+// which bounds the response however many events the month has.
+func findSpans(db *gorm.DB, viewer access.Viewer, params api.ListEventsParams) ([]api.EventSpan, error) {
+	month := *params.CalendarMonth
 	firstDay, err := time.Parse("2006-01", month)
 	if err != nil {
 		return nil, fmt.Errorf("parse calendarMonth: %w", err)
 	}
+	params.From, params.To = &api.Date{Time: firstDay}, &api.Date{Time: firstDay.AddDate(0, 1, -1)}
 	var events []models.Event
-	err = query.Distinct("start_date", "end_date", "kind").
-		Where("end_date >= ? AND start_date < ?", firstDay, firstDay.AddDate(0, 1, 0)).
+	err = filterEvents(db, viewer, params).Distinct("start_date", "end_date", "kind").
 		Order("start_date, end_date, kind").Find(&events).Error
 	if err != nil {
 		return nil, fmt.Errorf("find event spans of %s: %w", month, err)

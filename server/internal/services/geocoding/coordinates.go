@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	// maxQueryLength is where the app cuts a pasted link, possibly inside its longitude.
+	// maxQueryLength is where the app truncates a pasted link, possibly inside its longitude.
 	maxQueryLength = 100
 
 	numberPattern = `\d+(?:[.,]\d+)?`

@@ -51,7 +51,7 @@ func (s *Service) SearchLocations(ctx context.Context, params api.SearchLocation
 	}
 	candidates := slices.Concat(query.selectTowns(geodata.SearchTowns(query.text)), storedCandidates)
 	if len(candidates) == 0 {
-		candidates = query.guessTowns(address)
+		candidates = query.findFallbackTowns(address)
 	}
 	best := lo.Slice(sortCandidates(candidates), 0, maxResultCount)
 	return api.LocationList{Items: lo.Map(best, func(match candidate, _ int) api.Location { return match.Location })}, nil

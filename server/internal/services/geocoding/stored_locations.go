@@ -26,14 +26,14 @@ const (
 	sampleSize = 300
 )
 
-// source is a table with the columns name, country, lat, lon and search_text.
-type source struct {
+// searchTable is a table with the columns name, country, lat, lon and search_text.
+type searchTable struct {
 	kind       api.LocationKind
 	refIDSQL   string
 	selectRows func(db *gorm.DB) *gorm.DB
 }
 
-var sources = []source{
+var searchTables = []searchTable{
 	{api.LocationKindPlace, "id", func(db *gorm.DB) *gorm.DB {
 		return db.Table("places").Where(visibility.Places.PublicCondition)
 	}},
@@ -53,12 +53,12 @@ type searchScope struct {
 // around the bias position, and around the town that address names.
 func findStoredCandidates(db *gorm.DB, query searchQuery, address parsedAddress) ([]candidate, error) {
 	var subqueries []any
-	for _, source := range sources {
-		if !query.includesKind(source.kind) {
+	for _, table := range searchTables {
+		if !query.includesKind(table.kind) {
 			continue
 		}
 		for _, scope := range listScopes(query, address) {
-			subqueries = append(subqueries, source.buildSubquery(db, query, scope))
+			subqueries = append(subqueries, table.buildSubquery(db, query, scope))
 		}
 	}
 	if len(subqueries) == 0 {
@@ -92,11 +92,11 @@ func listScopes(query searchQuery, address parsedAddress) []searchScope {
 
 // buildSubquery selects the best rows of a sample. Within a bound, these are the exact matches and
 // then the nearest to its centre; otherwise the shortest names, of which the words cover the most.
-func (source source) buildSubquery(db *gorm.DB, query searchQuery, scope searchScope) *gorm.DB {
-	sample := source.selectRows(db).Clauses(pagination.LiteralLimit(sampleSize)).
-		Select("?::text AS kind, "+source.refIDSQL+" AS ref_id, name::text AS label, country, lat, lon", source.kind)
+func (table searchTable) buildSubquery(db *gorm.DB, query searchQuery, scope searchScope) *gorm.DB {
+	sample := table.selectRows(db).Clauses(pagination.LiteralLimit(sampleSize)).
+		Select("?::text AS kind, "+table.refIDSQL+" AS ref_id, name::text AS label, country, lat, lon", table.kind)
 	textColumn := "search_text"
-	if scope.bound != nil && source.kind == api.LocationKindPlace {
+	if scope.bound != nil && table.kind == api.LocationKindPlace {
 		// A bound holds a few thousand places. Filtering them is faster than reading a common
 		// word's entries in the trigram index, which this expression keeps the planner from using.
 		textColumn = "search_text || ''"

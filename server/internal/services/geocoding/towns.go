@@ -32,9 +32,9 @@ func (query searchQuery) selectTowns(matches []geodata.TownMatch) []candidate {
 	})
 }
 
-// guessTowns answers a query that matches nothing as typed: a misspelt town, the town of an
+// findFallbackTowns answers a query that matches nothing as typed: a misspelt town, the town of an
 // unknown address, or a town followed by its region or country.
-func (query searchQuery) guessTowns(address parsedAddress) []candidate {
+func (query searchQuery) findFallbackTowns(address parsedAddress) []candidate {
 	guesses := [][]geodata.TownMatch{geodata.SearchSimilarTowns(query.text), address.towns}
 	words := splitWords(query.text)
 	for wordCount := len(words) - 1; wordCount > 0; wordCount-- {

@@ -27,7 +27,7 @@ func applyInput(tx *gorm.DB, viewer access.Viewer, listing *models.Listing, inpu
 		return err
 	}
 	applyTown(listing, input)
-	applyVehicleFacts(listing, input)
+	applyVehicleDetails(listing, input)
 	listing.Title = input.Title
 	listing.Description = lo.FromPtr(input.Description)
 	listing.Price, listing.Currency = input.Price, input.Currency
@@ -72,7 +72,7 @@ func applyTown(listing *models.Listing, input api.ListingInput) {
 	}
 }
 
-func applyVehicleFacts(listing *models.Listing, input api.ListingInput) {
+func applyVehicleDetails(listing *models.Listing, input api.ListingInput) {
 	if input.Kind != api.ListingKindVan && input.Kind != api.ListingKindRental {
 		input = api.ListingInput{}
 	}

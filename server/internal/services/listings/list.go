@@ -17,15 +17,28 @@ import (
 const summaryColumns = `id, seller_id, kind, title, price, currency, condition, country, city,
 	photo_keys[1:1], cover_blurhash, available_from, available_to, status, hidden_at, created_at`
 
-var listingOrders = map[api.ListingSort]pagination.Order[models.Listing]{
+// summaryRow is a listing of which only summaryColumns are loaded.
+type summaryRow struct {
+	models.Listing
+}
+
+// ListScanTargets implements pagination.DirectRow for summaryColumns.
+func (row *summaryRow) ListScanTargets() []any {
+	return []any{
+		&row.ID, &row.SellerID, &row.Kind, &row.Title, &row.Price, &row.Currency, &row.Condition, &row.Country, &row.City,
+		&row.PhotoKeys, &row.CoverBlurhash, &row.AvailableFrom, &row.AvailableTo, &row.Status, &row.HiddenAt, &row.CreatedAt,
+	}
+}
+
+var listingOrders = map[api.ListingSort]pagination.Order[summaryRow]{
 	api.ListingSortNewest:    {Columns: []string{"created_at", "id"}, IsDescending: true, GetKey: getCreationKey},
 	api.ListingSortPriceAsc:  {Columns: []string{"price", "id"}, GetKey: getPriceKey},
 	api.ListingSortPriceDesc: {Columns: []string{"price", "id"}, IsDescending: true, GetKey: getPriceKey},
 }
 
-func getCreationKey(listing *models.Listing) []any { return []any{&listing.CreatedAt, &listing.ID} }
+func getCreationKey(listing *summaryRow) []any { return []any{&listing.CreatedAt, &listing.ID} }
 
-func getPriceKey(listing *models.Listing) []any { return []any{&listing.Price, &listing.ID} }
+func getPriceKey(listing *summaryRow) []any { return []any{&listing.Price, &listing.ID} }
 
 // ListListings returns one page of the market, or of one seller's listings.
 func (s *Service) ListListings(ctx context.Context, viewer access.Viewer, params api.ListListingsParams) (api.ListingPage, error) {
@@ -56,7 +69,7 @@ func (s *Service) ListListings(ctx context.Context, viewer access.Viewer, params
 	}
 
 	request := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
-	items, nextCursor, err := pagination.FindPage(query, listingOrders[sort], request, models.Listing.ToSummary)
+	items, nextCursor, err := pagination.FindPage(query, listingOrders[sort], request, summaryRow.ToSummary)
 	return api.ListingPage{Items: items, NextCursor: nextCursor}, err
 }
 
