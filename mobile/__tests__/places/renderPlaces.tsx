@@ -2,9 +2,7 @@ import { DEFAULT_POSITION } from "@dev/defaultPosition";
 import { FakeMapView } from "@dev/map/FakeMapView";
 import { addPlaceRoutes, buildPlace } from "@dev/stubServer/placeRoutes";
 import { addSyncRoutes } from "@dev/stubServer/syncRoutes";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { fireEventAsync, screen } from "@testing-library/react-native";
-import type { ComponentType } from "react";
 
 import type { Schemas } from "@/lib/api/types";
 import { METRES_PER_DEGREE, type Position } from "@/lib/geo/position";
@@ -12,13 +10,11 @@ import type { Place } from "@/lib/places/types";
 import { MapTab, placesRoutes } from "@/screens/places/routes";
 
 import { createDevice } from "../support/createDevice";
-import { renderScreen } from "../support/renderScreen";
+import { renderScreen, RouteStack } from "../support/renderScreen";
 import { startStubServer } from "../support/stubServer";
 
 // The test renderer has no native views, and the Nearby sheet warns without its list's handle.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
-
-const Stack = createNativeStackNavigator();
 
 /** Builds a place `distanceM` north of the fake device. */
 export function buildPlaceAt(distanceM: number, fields: Partial<Place>) {
@@ -36,15 +32,10 @@ export async function setUpPlaces(places: Place[], accountFields?: Partial<Schem
   const { favouriteIds } = addSyncRoutes(server, (id) => places.find((place) => place.id === id));
   const device = createDevice(server, server.accounts.addAccount(accountFields));
   const renderMap = () =>
-    renderScreen(
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Map" component={MapTab} />
-        {Object.entries(placesRoutes).map(([name, route]) => (
-          <Stack.Screen key={name} name={name} component={route.component as ComponentType} />
-        ))}
-      </Stack.Navigator>,
-      { ...device, MapView: FakeMapView },
-    );
+    renderScreen(<RouteStack routes={{ Map: { component: MapTab }, ...placesRoutes }} />, {
+      ...device,
+      MapView: FakeMapView,
+    });
   return { server, device, favouriteIds, renderMap };
 }
 

@@ -3,23 +3,17 @@ import { randomUUID } from "node:crypto";
 import { FakeMapView } from "@dev/map/FakeMapView";
 import { addPlaceRoutes } from "@dev/stubServer/placeRoutes";
 import { addSyncRoutes } from "@dev/stubServer/syncRoutes";
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { renderAsync, screen } from "@testing-library/react-native";
-import type { ComponentType, ReactNode } from "react";
+import { screen } from "@testing-library/react-native";
+import type { ReactNode } from "react";
 
 import { SyncNotices } from "@/components/sync/SyncNotices";
-import { OverlayProvider } from "@/components/ui/OverlayProvider";
-import { AccountProviders } from "@/contexts/AccountProviders";
-import { AppProviders } from "@/contexts/AppProviders";
 import type { Schemas } from "@/lib/api/types";
 import { type Route, type Stop, toTripInput } from "@/lib/trips/trip";
 import { tripsRoutes } from "@/screens/trips/routes";
 
 import { createDevice } from "../support/createDevice";
+import { renderNavigator, RouteStack } from "../support/renderScreen";
 import { startStubServer } from "../support/stubServer";
-
-const Stack = createNativeStackNavigator();
 
 /** Returns a route of 100 km and one hour a leg. */
 export function createRoute(stops: Schemas["Position"][], isEstimate = false): Route {
@@ -57,26 +51,14 @@ export async function setUpTrips(stops?: Stop[], route?: Route) {
   if (stops) saveOnServer(stops, 0, route);
 
   function renderRoute(name: "Trips" | "TripEditor", sibling?: ReactNode) {
-    return renderAsync(
-      <AppProviders services={device}>
-        <NavigationContainer initialState={{ routes: [{ name, params: { tripId } }] }}>
-          <AccountProviders>
-            <OverlayProvider>
-              <Stack.Navigator screenOptions={{ headerShown: false }}>
-                {Object.entries(tripsRoutes).map(([routeName, { component }]) => (
-                  <Stack.Screen
-                    key={routeName}
-                    name={routeName}
-                    component={component as ComponentType}
-                  />
-                ))}
-              </Stack.Navigator>
-              <SyncNotices />
-              {sibling}
-            </OverlayProvider>
-          </AccountProviders>
-        </NavigationContainer>
-      </AppProviders>,
+    return renderNavigator(
+      <>
+        <RouteStack routes={tripsRoutes} />
+        <SyncNotices />
+        {sibling}
+      </>,
+      [{ name, params: { tripId } }],
+      device,
     );
   }
 
