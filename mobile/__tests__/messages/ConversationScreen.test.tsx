@@ -126,9 +126,14 @@ it("shows a suspended member the reason in place of the field", async () => {
   expect(screen.queryByLabelText("Write a message")).toBeNull();
 });
 
-it("opens a deleted member's thread anonymised and clears its unread count", async () => {
-  const { conversation } = await openConversation({}, { otherMember: undefined });
+it("anonymises a deleted member's conversation", async () => {
+  await openConversation({}, { otherMember: undefined });
 
   expect(screen.getByText("Deleted member")).toBeOnTheScreen();
+});
+
+it("clears the unread count of a deleted member's conversation", async () => {
+  const { conversation } = await openConversation({}, { otherMember: undefined });
+
   await waitFor(() => expect(conversation.unreadCount).toBe(0));
 });

@@ -13,7 +13,7 @@ const viewpoints = Array.from({ length: 10 }, () =>
 const harbour = buildPlace({ name: "Harbour", lat: 48.4, lon: -4.5, description: "Gulls at dawn" });
 const places = [hilltop, lakeside, ...viewpoints, harbour];
 
-async function expectNearest(text: RegExp) {
+async function expectNearestPlace(text: RegExp) {
   await waitFor(() =>
     expect(within(screen.getByTestId("nearby-list")).getAllByRole("button")[0]).toHaveTextContent(
       text,
@@ -21,13 +21,21 @@ async function expectNearest(text: RegExp) {
   );
 }
 
-test("asks for the location and lists the nearest place first", async () => {
+test("requests the location permission", async () => {
   const { device, renderMap } = await setUpPlaces(places);
 
   await renderMap();
 
-  await expectNearest(/Lakeside3\.0 km/);
+  await screen.findByLabelText("sleep pin");
   expect(device.location.permission).toBe("granted");
+});
+
+test("lists the nearest place first", async () => {
+  const { renderMap } = await setUpPlaces(places);
+
+  await renderMap();
+
+  await expectNearestPlace(/Lakeside3\.0 km/);
 });
 
 test("needs one request for the first view, and none for a filter or a pan over loaded cells", async () => {
@@ -38,20 +46,21 @@ test("needs one request for the first view, and none for a filter or a pan over 
   await fireEventAsync.press(screen.getByLabelText("Park"));
   await panMap({ lat: 45.88, lon: 6.13 }, 10);
 
-  await expectNearest(/Hilltop12\.0 km/);
+  await expectNearestPlace(/Hilltop12\.0 km/);
   expect(screen.queryByLabelText("sleep pin")).toBeNull();
   expect(server.listRequests("GET /places")).toHaveLength(1);
 });
 
 test("keeps places of unknown height in Fits my van", async () => {
-  await (await setUpPlaces(places, { vehicleDimensions: { heightM: 2.85 } })).renderMap();
-  await expectNearest(/Lakeside/);
+  const { renderMap } = await setUpPlaces(places, { vehicleDimensions: { heightM: 2.85 } });
+  await renderMap();
+  await expectNearestPlace(/Lakeside/);
 
   await pressButton("Filters");
   await fireEventAsync.press(screen.getByRole("switch", { name: "Fits my van" }));
   await pressButton("Apply");
 
-  await expectNearest(/Hilltop/);
+  await expectNearestPlace(/Hilltop/);
 });
 
 test("without permission, lists the places nearest to the centre of a zoomed-out map", async () => {
@@ -61,7 +70,7 @@ test("without permission, lists the places nearest to the centre of a zoomed-out
 
   await panMap({ lat: 49, lon: -9 }, 4);
 
-  await expectNearest(/Harbour/);
+  await expectNearestPlace(/Harbour/);
   expect(screen.getByRole("button", { name: "Allow location" })).toBeOnTheScreen();
 });
 
@@ -76,13 +85,13 @@ test("opens the settings from centre on me, and uses the position after they all
   await act(async () => device.appState.emit(true));
 
   expect(device.links.settingsOpenCount).toBe(1);
-  await expectNearest(/Lakeside3\.0 km/);
+  await expectNearestPlace(/Lakeside3\.0 km/);
 });
 
 test.each([
   ["services_off", "Location is turned off"],
   ["no_fix", "Your position wasn't found"],
-] as const)("explains %s in its own words", async (status, title) => {
+] as const)("shows a specific message for status %s", async (status, title) => {
   const { device, renderMap } = await setUpPlaces(places);
   device.location.result = { status };
   await renderMap();
@@ -93,7 +102,8 @@ test.each([
 });
 
 test("shows counts when zoomed out, and zooms in on a tapped cluster", async () => {
-  await (await setUpPlaces(places)).renderMap();
+  const { renderMap } = await setUpPlaces(places);
+  await renderMap();
   await screen.findByLabelText("sleep pin");
   await panMap(DEFAULT_POSITION, 7);
 
@@ -111,7 +121,7 @@ test("saves a favourite from the selected pin and filters by it", async () => {
   await pressButton("Close");
   await pressButton("Favourites");
 
-  await expectNearest(/Hilltop/);
+  await expectNearestPlace(/Hilltop/);
   expect(screen.queryByLabelText("sleep pin")).toBeNull();
   await waitFor(() => expect([...favouriteIds]).toEqual([hilltop.id]));
 });
@@ -144,7 +154,7 @@ test("shows a downloaded country's clusters, Nearby and details after an offline
   await panMap({ lat: 48, lon: -4 }, 3);
 
   expect(await screen.findByLabelText("cluster of 12")).toBeOnTheScreen();
-  await expectNearest(/Harbour/);
+  await expectNearestPlace(/Harbour/);
   await pressButton(/Harbour/);
   expect(await screen.findByText("Gulls at dawn")).toBeOnTheScreen();
 });

@@ -17,28 +17,30 @@ async function openPlace(fields: Partial<Place>, accountFields?: Partial<Schemas
   return { ...context, places, place: places[0] };
 }
 
-test("shows unknown facts as unknown, and credits OpenStreetMap", async () => {
+test("shows unknown facts as unknown", async () => {
   await openPlace({ source: "osm" });
 
   expect(screen.getAllByText("Unknown")).toHaveLength(5);
+});
+
+test("credits OpenStreetMap for an imported place", async () => {
+  await openPlace({ source: "osm" });
+
   expect(screen.getByText("Place data © OpenStreetMap contributors")).toBeOnTheScreen();
 });
 
-test("shows known facts, and warns when the van is too high", async () => {
-  await openPlace(
-    { isOvernightAllowed: false, isFree: false, maxHeightM: 2.1, maxStayHours: 72 },
-    { vehicleDimensions: { heightM: 2.85 } },
-  );
+test("shows known facts", async () => {
+  await openPlace({ isOvernightAllowed: false, isFree: false, maxHeightM: 2.1, maxStayHours: 72 });
 
-  for (const text of [
-    "Not allowed",
-    "Paid",
-    "2.1 m",
-    "3 days",
-    "Your van is over a size limit of this place.",
-  ]) {
+  for (const text of ["Not allowed", "Paid", "2.1 m", "3 days"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test("warns when the van's height exceeds maxHeightM", async () => {
+  await openPlace({ maxHeightM: 2.1 }, { vehicleDimensions: { heightM: 2.85 } });
+
+  expect(screen.getByText("Your van is over a size limit of this place.")).toBeOnTheScreen();
 });
 
 test("shows the summary before the details arrive", async () => {
@@ -140,7 +142,8 @@ test.each([
   [99, 1],
   [101, 0],
 ])("a position %d m from a place gets %d duplicate warnings", async (distanceM, warningCount) => {
-  await (await setUpPlaces([buildPlaceAt(distanceM, { name: "Lakeside" })])).renderMap();
+  const { renderMap } = await setUpPlaces([buildPlaceAt(distanceM, { name: "Lakeside" })]);
+  await renderMap();
   await screen.findByLabelText("sleep pin");
   await pressButton("Add place");
 

@@ -26,13 +26,21 @@ test("a removed stop returns to its index on Undo", async () => {
   expect(getStopLabels()).toEqual(["A", "B", "C"]);
 });
 
-test("the last two stops can be replaced but not removed", async () => {
+test("the last two stops cannot be removed", async () => {
+  await openEditor("A", "B");
+
+  await pressButton("Stop 1: A");
+
+  expect(screen.getByText("Replace stop")).toBeOnTheScreen();
+  expect(screen.queryByText("Remove stop")).toBeNull();
+});
+
+test("one of the last two stops can be replaced", async () => {
   const { places, favouriteIds, renderRoute } = await setUpTrips(createStops("A", "B"));
   places.push(buildPlace({ name: "Lakeside" }));
   favouriteIds.add(places[0].id);
   await renderRoute("TripEditor");
   await pressButton("Stop 1: A");
-  expect(screen.queryByText("Remove stop")).toBeNull();
 
   await pressButton("Replace stop");
   await pressButton(/Lakeside/);
