@@ -3,8 +3,7 @@ CREATE EXTENSION IF NOT EXISTS unaccent WITH SCHEMA public;
 CREATE EXTENSION IF NOT EXISTS pg_trgm WITH SCHEMA public;
 
 -- Each searched table has a search_text column with a trigram index. Its raised statistics target lets
--- the planner tell a rare term from a common one, and the index's short pending list bounds the
--- entries that a search reads linearly.
+-- the planner tell a rare term from a common one.
 
 -- Stored text and search terms pass through this one function, so they always agree.
 CREATE FUNCTION normalize_search_text(value text) RETURNS text

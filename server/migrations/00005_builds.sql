@@ -17,7 +17,7 @@ CREATE TABLE build_posts (
     hidden_reason text,
     body varchar(5000) NOT NULL
 );
-CREATE INDEX build_posts_newest ON build_posts (created_at, id);
+CREATE UNIQUE INDEX build_posts_newest ON build_posts (created_at, id);
 CREATE INDEX build_posts_category_newest ON build_posts (category, created_at, id);
 CREATE INDEX build_posts_most_answered ON build_posts (answer_count, created_at, id);
 CREATE INDEX build_posts_category_most_answered ON build_posts (category, answer_count, created_at, id);
@@ -28,19 +28,23 @@ CREATE TRIGGER build_posts_media AFTER INSERT OR UPDATE OF photo_keys OR DELETE 
 FOR EACH ROW EXECUTE FUNCTION sync_media_attachments('post');
 
 -- A separate table, because each change of answer_count would otherwise rewrite the trigram index.
+-- Its key is the feed's order, so that a search for a common term scans this table alone.
 CREATE TABLE build_post_search (
-    post_id uuid PRIMARY KEY REFERENCES build_posts ON DELETE CASCADE,
-    search_text text NOT NULL
+    created_at timestamptz NOT NULL,
+    id uuid NOT NULL,
+    search_text text NOT NULL,
+    PRIMARY KEY (created_at, id),
+    FOREIGN KEY (created_at, id) REFERENCES build_posts (created_at, id) ON DELETE CASCADE
 );
-CREATE INDEX build_post_search_text ON build_post_search USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+CREATE INDEX build_post_search_text ON build_post_search USING gin (search_text gin_trgm_ops);
 ALTER TABLE build_post_search ALTER search_text SET STATISTICS 500;
 
 -- +goose StatementBegin
 CREATE FUNCTION update_build_post_search() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    INSERT INTO build_post_search (post_id, search_text)
-    VALUES (NEW.id, normalize_search_text(' ' || NEW.title || ' ' || NEW.body))
-    ON CONFLICT (post_id) DO UPDATE SET search_text = excluded.search_text;
+    INSERT INTO build_post_search (created_at, id, search_text)
+    VALUES (NEW.created_at, NEW.id, normalize_search_text(' ' || NEW.title || ' ' || NEW.body))
+    ON CONFLICT (created_at, id) DO UPDATE SET search_text = excluded.search_text;
     RETURN NULL;
 END
 $$;

@@ -28,7 +28,7 @@ CREATE INDEX events_country_start ON events (country, start_date, id, end_date);
 CREATE INDEX events_duration ON events ((end_date - start_date));
 CREATE INDEX events_submitter ON events (submitter_id, created_at, id);
 CREATE INDEX events_pending ON events (created_at, id) WHERE status = 'pending';
-CREATE INDEX events_search ON events USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+CREATE INDEX events_search ON events USING gin (search_text gin_trgm_ops);
 ALTER TABLE events ALTER search_text SET STATISTICS 500;
 
 CREATE TABLE attendances (

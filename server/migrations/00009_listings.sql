@@ -34,9 +34,10 @@ CREATE INDEX listings_country_newest ON listings (country, kind, created_at, id)
 CREATE INDEX listings_price ON listings (currency, price, id) WHERE status = 'active';
 CREATE INDEX listings_kind_price ON listings (kind, currency, price, id) WHERE status = 'active';
 CREATE INDEX listings_country_price ON listings (country, kind, currency, price, id) WHERE status = 'active';
-CREATE INDEX listings_availability ON listings (available_to, available_from) WHERE available_to IS NOT NULL;
+CREATE INDEX listings_availability ON listings (created_at, id, available_from, available_to)
+WHERE status = 'active' AND kind = 'rental';
 CREATE INDEX listings_seller ON listings (seller_id, created_at, id);
-CREATE INDEX listings_search ON listings USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+CREATE INDEX listings_search ON listings USING gin (search_text gin_trgm_ops);
 ALTER TABLE listings ALTER search_text SET STATISTICS 500;
 
 CREATE TRIGGER listings_media AFTER INSERT OR UPDATE OF photo_keys OR DELETE ON listings

@@ -12,6 +12,8 @@ import (
 	"vanfolk/server/internal/problem"
 )
 
+const newAccountPeriod = 24 * time.Hour
+
 // Viewer is the caller of a request. The zero value is a guest.
 type Viewer struct {
 	models.UserSummary
@@ -30,6 +32,11 @@ func (viewer Viewer) IsGuest() bool {
 // IsModerator reports whether the viewer may moderate. A suspension withdraws that right.
 func (viewer Viewer) IsModerator() bool {
 	return viewer.Role == api.RoleModerator && viewer.Status == api.UserStatusActive
+}
+
+// GetNewAccountEnd returns the time at which the stricter limits of a new account end.
+func (viewer Viewer) GetNewAccountEnd() time.Time {
+	return viewer.CreatedAt.Add(newAccountPeriod)
 }
 
 // CheckCanPublish refuses a write that other members would see,

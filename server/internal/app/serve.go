@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -25,8 +26,12 @@ const (
 // Serve runs the API, the job worker and the socket hub until ctx ends.
 // It then finishes the requests in progress before it stops the worker and closes the sockets.
 func (app *App) Serve(ctx context.Context, listener net.Listener) error {
+	compressResponses, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed))
+	if err != nil {
+		return fmt.Errorf("configure compression: %w", err)
+	}
 	server := &http.Server{
-		Handler:           gzhttp.GzipHandler(app.Router),
+		Handler:           compressResponses(app.Router),
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       transferTimeout,
 		WriteTimeout:      transferTimeout,

@@ -30,7 +30,7 @@ func Open(ctx context.Context, databaseURL string, getTime func() time.Time) (*g
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = defaultConnectTimeout
 	}
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 
@@ -68,11 +68,13 @@ func PlanPerExecution(db *gorm.DB) *gorm.DB {
 	return db
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	// Starting parallel workers or the JIT compiler takes longer than any query of a request.
+	_, err := connection.Exec(ctx, "SET max_parallel_workers_per_gather = 0; SET jit = off")
+	return err
 }

@@ -70,7 +70,7 @@ func (s *Service) ListBuilds(ctx context.Context, viewer access.Viewer, params a
 		query = query.Where("is_question AND answer_count = 0")
 	}
 	if params.Q != nil {
-		query = query.Joins("JOIN build_post_search ON post_id = build_posts.id").
+		query = query.Joins("JOIN build_post_search AS search ON (search.created_at, search.id) = (build_posts.created_at, build_posts.id)").
 			Scopes(database.MatchSearchText("search_text", *params.Q))
 	}
 

@@ -19,14 +19,13 @@ const (
 	dailyLimitPeriod  = 24 * time.Hour
 	// newAccountPriceCap is 20,000 major units. Every supported currency has 100 minor units.
 	newAccountPriceCap = 20_000 * 100
-	newAccountPeriod   = 24 * time.Hour
 )
 
 // GetLimits returns the limits that apply to the viewer's next listing.
 func (s *Service) GetLimits(ctx context.Context, viewer access.Viewer) (api.ListingLimits, error) {
 	creationTimes, err := findCountedCreationTimes(s.DB.WithContext(ctx), viewer)
 	limits := api.ListingLimits{RemainingDailyCount: max(0, dailyListingLimit-len(creationTimes))}
-	if endsAt := getPriceCapEnd(viewer); s.DB.NowFunc().Before(endsAt) {
+	if endsAt := viewer.GetNewAccountEnd(); s.DB.NowFunc().Before(endsAt) {
 		limits.PriceCap, limits.PriceCapEndsAt = new(newAccountPriceCap), &endsAt
 	}
 	return limits, err
@@ -68,13 +67,9 @@ func checkReactivation(tx *gorm.DB, viewer access.Viewer, listing models.Listing
 }
 
 func checkPriceCap(viewer access.Viewer, price int, now time.Time) error {
-	if endsAt := getPriceCapEnd(viewer); price > newAccountPriceCap && now.Before(endsAt) {
+	if endsAt := viewer.GetNewAccountEnd(); price > newAccountPriceCap && now.Before(endsAt) {
 		return problem.New(api.ProblemCodeNewAccountPriceCap,
 			"price %d exceeds the new-account cap of %d, which ends at %s", price, newAccountPriceCap, endsAt.Format(time.RFC3339))
 	}
 	return nil
-}
-
-func getPriceCapEnd(viewer access.Viewer) time.Time {
-	return viewer.CreatedAt.Add(newAccountPeriod)
 }

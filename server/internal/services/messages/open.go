@@ -20,7 +20,6 @@ import (
 const (
 	dailyLimitPeriod       = 24 * time.Hour
 	dailyConversationLimit = 30
-	newAccountPeriod       = 24 * time.Hour
 	newAccountDailyLimit   = 10
 )
 
@@ -111,7 +110,7 @@ func createConversation(tx *gorm.DB, viewer access.Viewer, conversation models.C
 func checkDailyLimit(tx *gorm.DB, viewer access.Viewer) error {
 	now := tx.NowFunc()
 	limit := dailyConversationLimit
-	if now.Sub(viewer.CreatedAt) < newAccountPeriod {
+	if now.Before(viewer.GetNewAccountEnd()) {
 		limit = newAccountDailyLimit
 	}
 	var creationTimes []time.Time

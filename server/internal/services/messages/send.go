@@ -6,9 +6,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"vanfolk/server/api"
 	"vanfolk/server/internal/access"
@@ -19,7 +17,26 @@ import (
 
 const newMessageFrame = "message:new"
 
-var errRepeatedClientID = errors.New("a message with this clientId exists")
+// insertMessageSQL locks the conversation until the commit, so sequence order is commit order.
+// A repeated clientId violates a unique constraint, and the rollback leaves no gap.
+const insertMessageSQL = `
+	WITH conversation AS (
+		UPDATE conversations SET last_sequence = last_sequence + 1 WHERE id = @ConversationID
+		RETURNING id, last_sequence
+	),
+	members AS (
+		UPDATE conversation_members SET
+			last_message_id = @ID,
+			last_message_at = @CreatedAt,
+			unread_count = unread_count + (user_id <> @SenderID)::integer,
+			mail_pending_since = CASE
+				WHEN user_id <> @SenderID AND unread_count = 0 THEN @CreatedAt ELSE mail_pending_since
+			END
+		FROM conversation WHERE conversation_id = conversation.id
+	)
+	INSERT INTO messages (id, conversation_id, sender_id, client_id, body, created_at, sequence)
+	SELECT @ID, id, @SenderID, @ClientID, @Body, @CreatedAt, last_sequence FROM conversation
+	RETURNING sequence`
 
 // SendMessage stores a message, announces it to both members and returns its id.
 //
@@ -60,52 +77,17 @@ func (s *Service) storeMessage(ctx context.Context, viewer access.Viewer, messag
 		return uuid.Nil, err
 	}
 
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		conversation, err := incrementSequence(tx, message.ConversationID, viewer.ID)
-		if err != nil {
-			return err
-		}
-		if conversation.BuyerID == nil || conversation.SellerID == nil {
-			return problem.New(api.ProblemCodeMemberDeleted, "The other member deleted their account")
-		}
-		recipientID = lo.Ternary(*conversation.BuyerID == viewer.ID, *conversation.SellerID, *conversation.BuyerID)
-		if err := checkNotBlocked(tx, viewer.ID, recipientID); err != nil {
-			return err
-		}
-		message.Sequence = conversation.LastSequence
-		return insertMessage(tx, message)
-	})
-	return recipientID, err
-}
-
-// incrementSequence locks the conversation until the commit, so sequence order is commit order
-// and a rollback leaves no gap.
-func incrementSequence(tx *gorm.DB, conversationID, senderID uuid.UUID) (models.Conversation, error) {
-	var conversation models.Conversation
-	result := tx.Model(&conversation).Clauses(clause.Returning{}).
-		Where("id = ? AND ? IN (buyer_id, seller_id)", conversationID, senderID).
-		Update("last_sequence", gorm.Expr("last_sequence + 1"))
-	if result.Error == nil && result.RowsAffected == 0 {
-		return conversation, problem.NewNotFound()
+	db := s.DB.WithContext(ctx)
+	var sender models.ConversationMember
+	if err := db.Take(&sender, "conversation_id = ? AND user_id = ?", message.ConversationID, viewer.ID).Error; err != nil {
+		return uuid.Nil, err
 	}
-	return conversation, result.Error
-}
-
-func insertMessage(tx *gorm.DB, message *models.Message) error {
-	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(message)
-	if result.Error != nil {
-		return result.Error
+	if sender.OtherUserID == nil {
+		return uuid.Nil, problem.New(api.ProblemCodeMemberDeleted, "The other member deleted their account")
 	}
-	if result.RowsAffected == 0 {
-		return errRepeatedClientID
+	if err := checkNotBlocked(db, viewer.ID, *sender.OtherUserID); err != nil {
+		return uuid.Nil, err
 	}
-	return tx.Exec(`
-		UPDATE conversation_members SET
-			last_message_id = @ID,
-			last_message_at = @CreatedAt,
-			unread_count = unread_count + (user_id <> @SenderID)::integer,
-			mail_pending_since = CASE
-				WHEN user_id <> @SenderID AND unread_count = 0 THEN @CreatedAt ELSE mail_pending_since
-			END
-		WHERE conversation_id = @ConversationID`, message).Error
+	message.CreatedAt = db.NowFunc()
+	return *sender.OtherUserID, db.Raw(insertMessageSQL, message).Row().Scan(&message.Sequence)
 }
