@@ -6,6 +6,8 @@ import type { Feature, Geometry } from "geojson";
 import { runOgr2ogr } from "./gdal";
 
 export const MAX_ZOOM = 9;
+/** Up to this zoom, Natural Earth's generalised shores replace OpenStreetMap's. */
+export const OVERVIEW_MAX_ZOOM = 5;
 
 /** `minzoom` and `maxzoom` select the tiles that hold the feature; the rest are its attributes. */
 export type TileFeature = Feature<

@@ -2,13 +2,12 @@ import { join } from "node:path";
 
 import { EUROPE_BOUNDS, OVERVIEW_BOUNDS } from "./bounds";
 import { queryFeatures } from "./gdal";
+import { readLakes } from "./lakes";
 import { readRoads } from "./roads";
-import type { TileFeature } from "./tileArchive";
+import { OVERVIEW_MAX_ZOOM, type TileFeature } from "./tileArchive";
 import { buildTownLabels } from "./townLabels";
 import { readTowns } from "./towns";
 
-/** Up to this zoom, Natural Earth's generalised coastline replaces OpenStreetMap's. */
-const OVERVIEW_MAX_ZOOM = 5;
 /**
  * GDAL clips a whole feature for each tile, so continents are cut into pieces first.
  * A style can therefore fill `land` but not outline it.
@@ -25,10 +24,7 @@ export function readTileLayers(
   const roads = readRoads(naturalEarthDirectory);
   return {
     land: readLand(countryDatabasePath, physicalDirectory),
-    lakes: queryFeatures(
-      physicalDirectory,
-      "SELECT geometry, MIN(CAST(min_zoom AS INTEGER), 5) AS minzoom FROM ne_10m_lakes",
-    ),
+    lakes: readLakes(physicalDirectory),
     rivers: queryFeatures(
       physicalDirectory,
       `SELECT geometry, MAX(3, MIN(CAST(min_zoom AS INTEGER), 6)) AS minzoom
