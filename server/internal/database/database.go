@@ -21,6 +21,10 @@ const (
 	defaultConnectTimeout = 3 * time.Second
 )
 
+// plannerSettingsSQL suits short queries on cached or solid-state data. Starting parallel workers or
+// the JIT compiler takes longer than such a query, and the default page cost avoids the trigram indexes.
+const plannerSettingsSQL = "SET max_parallel_workers_per_gather = 0; SET jit = off; SET random_page_cost = 1.1"
+
 // Open connects to databaseURL and applies the pending migrations. getTime supplies row timestamps.
 func Open(ctx context.Context, databaseURL string, getTime func() time.Time) (*gorm.DB, error) {
 	config, err := pgx.ParseConfig(databaseURL)
@@ -74,7 +78,6 @@ func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	// Starting parallel workers or the JIT compiler takes longer than any query of a request.
-	_, err := connection.Exec(ctx, "SET max_parallel_workers_per_gather = 0; SET jit = off")
+	_, err := connection.Exec(ctx, plannerSettingsSQL)
 	return err
 }
