@@ -36,7 +36,8 @@ CREATE TABLE places (
     edited_at timestamptz,
     description varchar(5000) NOT NULL DEFAULT ''
 );
-CREATE INDEX places_position ON places (floor(lon * 4), lat);
+-- The included columns let geocoding search an area without reading its rows.
+CREATE INDEX places_position ON places (floor(lon * 4), lat) INCLUDE (lon, id, name, country, search_text, status, hidden_at);
 CREATE INDEX places_submitter ON places (submitter_id, created_at, id) WHERE submitter_id IS NOT NULL;
 CREATE INDEX places_pending ON places (created_at, id) WHERE status = 'pending';
 CREATE INDEX places_search ON places USING gin (search_text gin_trgm_ops);

@@ -64,7 +64,8 @@ func (s *Service) ListPendingItems(ctx context.Context, targetType api.TargetTyp
 func (s *Service) ListReportedItems(ctx context.Context, request pagination.Request) (api.ModerationQueue, error) {
 	db := s.DB.WithContext(ctx)
 	query := db.Joins(`JOIN (
-		SELECT target_id, target_type, min(created_at) AS queued_at FROM reports WHERE status = 'open' GROUP BY 1, 2
+		SELECT target_id, target_type, min(created_at) AS queued_at FROM reports WHERE status = 'open'
+		GROUP BY target_id, target_type ORDER BY queued_at, target_id
 	) AS queue USING (target_id, target_type)`)
 	return findQueuePage(db, query, request)
 }
