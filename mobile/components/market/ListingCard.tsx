@@ -38,7 +38,12 @@ export const ListingCard = memo(function ListingCard({
   // A two-line title would cover half of a small photo, so the price takes its position.
   if (!isWide) {
     return (
-      <PhotoCard {...cardProps} title={amount + unit} aspectRatio={GRID_PHOTO_ASPECT_RATIO}>
+      <PhotoCard
+        {...cardProps}
+        title={amount + unit}
+        aspectRatio={GRID_PHOTO_ASPECT_RATIO}
+        photoSize="thumbnail"
+      >
         <Text variant="labelStrong" numberOfLines={2} style={styles.gridTitle}>
           {title}
         </Text>

@@ -21,11 +21,9 @@ interface PhotoCardProps {
   mediaKey: string;
   blurhash?: string;
   title: string;
-  subtitle?: string;
   tags?: ReactNode;
   aspectRatio?: number;
-  /** Smaller text, for a two-column grid. */
-  isCompact?: boolean;
+  photoSize?: "card" | "thumbnail";
   onPress: () => void;
   /** The caption below the photo. */
   children?: ReactNode;
@@ -35,10 +33,9 @@ export function PhotoCard({
   mediaKey,
   blurhash,
   title,
-  subtitle,
   tags,
   aspectRatio = aspectRatios.photoCard,
-  isCompact = false,
+  photoSize = "card",
   onPress,
   children,
 }: PhotoCardProps): ReactElement {
@@ -48,7 +45,7 @@ export function PhotoCard({
       <View style={[styles.photo, { aspectRatio }]}>
         <RemoteImage
           mediaKey={mediaKey}
-          size={isCompact ? "thumbnail" : "card"}
+          size={photoSize}
           blurhash={blurhash}
           style={StyleSheet.absoluteFill}
         />
@@ -56,23 +53,13 @@ export function PhotoCard({
         <LinearGradient colors={FADE_COLORS} style={styles.fade} />
         <LinearGradient colors={TEXT_BACKGROUND_COLORS} style={styles.texts}>
           <Text
-            variant={isCompact ? "labelStrong" : "section"}
+            variant="section"
             color="onFill"
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
-          {subtitle ? (
-            <Text
-              variant="bodyStrong"
-              color="onFill"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          ) : null}
         </LinearGradient>
         <View style={styles.tags}>{tags}</View>
       </View>

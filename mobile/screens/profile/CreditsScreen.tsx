@@ -20,7 +20,7 @@ const SOURCES = [
   { name: "GeoNames", use: "towns", licence: "CC BY 4.0", url: "https://www.geonames.org" },
   {
     name: "Natural Earth",
-    use: "borders",
+    use: "mainRoads",
     licence: "Public domain",
     url: "https://www.naturalearthdata.com",
   },
