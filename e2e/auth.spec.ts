@@ -53,3 +53,12 @@ test("a revoked session returns to Welcome", async ({ openApp }) => {
 
   await expect(page.getByRole("button", { name: "Look around first" })).toBeVisible();
 });
+
+test("a test login signs in with one tap", async ({ page }) => {
+  await page.goto("/");
+
+  await page.getByRole("button", { name: "Second member" }).click();
+  await page.getByRole("tab", { name: "Profile" }).click();
+
+  await expect(page.getByRole("heading", { name: "Jonas Berger" })).toBeVisible();
+});

@@ -80,3 +80,19 @@ test("revoking a session signs out the device that holds its socket", async ({ o
 
   await expect(page.getByRole("button", { name: "Look around first" })).toBeVisible();
 });
+
+test("a report from a conversation shows its messages to a moderator", async ({ openApp }) => {
+  const { buyer, seller, path } = await createConversation();
+  const page = await openApp(seller, { path });
+
+  await page.getByRole("button", { name: "More options" }).click();
+  await page.getByRole("button", { name: "Report conversation" }).click();
+  await page.getByRole("radio", { name: /Spam/ }).click();
+  await page.getByRole("button", { name: "Send report" }).click();
+  await expect(page.getByText("A moderator will take a look.")).toBeVisible();
+
+  const { api } = await createMember({ role: "moderator" });
+  const { data } = await api.GET("/moderation/reports");
+  const item = data?.items.find(({ targetId }) => targetId === buyer.user.id);
+  expect(item?.reports[0].messages).toMatchObject([{ body: "First question" }]);
+});

@@ -1,5 +1,6 @@
+import { addPhotos } from "./support/builds";
 import { expect, test } from "./support/fixtures";
-import { createMember } from "./support/members";
+import { createMember, createPhoto } from "./support/members";
 import { createApprovedPlace, getNearbyRows, moveNorth, waitForMap } from "./support/places";
 
 // Each test has its own part of the Icelandic highlands, far from the demo places.
@@ -130,4 +131,18 @@ test("a downloaded country can be searched and read offline", async ({ openApp }
   await page.getByRole("button", { name: "Details" }).click();
 
   await expect(page.getByText(description)).toBeVisible();
+});
+
+test("a moderator corrects a place's name and adds photos", async ({ openApp }) => {
+  const { id } = await createApprovedPlace({ name: "Lava feild", type: "park", lat: 65, lon: -16 });
+  const page = await openApp("moderator", { path: `/places/${id}` });
+  await page.getByRole("button", { name: "More options" }).click();
+  await page.getByRole("button", { name: "Edit", exact: true }).click();
+
+  await page.getByRole("textbox", { name: "Name" }).fill("Lava field");
+  await addPhotos(page, [await createPhoto(), await createPhoto()]);
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+
+  await expect(page.getByRole("heading", { name: "Lava field" })).toBeVisible();
+  await expect(page.getByText("1 / 2")).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { getTrip } from "@/lib/api/trips";
 
 import { expect, test } from "./support/fixtures";
 import { createMember } from "./support/members";
+import { createApprovedPlace } from "./support/places";
 import { addStopBySearch, ALPINE_TOWNS, createTrip } from "./support/trips";
 
 test("acceptance 9: a trip with 3 stops exports 3 rtept elements in stop order", async ({
@@ -63,4 +64,36 @@ test("dragging a stop's handle reorders the saved trip", async ({ openApp }) => 
   await expect
     .poll(async () => (await getTrip(member.api, tripId)).stops.map(({ label }) => label))
     .toEqual(["Innsbruck", "München", "Bolzano"]);
+});
+
+test("Add to trip appends a place to the chosen trip", async ({ openApp }) => {
+  const member = await createMember();
+  const tripId = await createTrip(member, "Alps", ALPINE_TOWNS.slice(0, 2));
+  const place = await createApprovedPlace({ name: "Top hut", type: "park", lat: 47, lon: 11.5 });
+  const page = await openApp(member, { path: `/places/${place.id}` });
+
+  await page.getByRole("button", { name: "Add to trip" }).click();
+  await page.getByRole("button", { name: /^Alps/ }).click();
+
+  await expect
+    .poll(async () => (await getTrip(member.api, tripId)).stops.at(-1)?.refId)
+    .toBe(place.id);
+});
+
+test("a place of a downloaded trip corridor becomes a stop offline", async ({ openApp }) => {
+  await createApprovedPlace({ name: "Pass meadow", type: "sleep", lat: 65.27, lon: -14.2 });
+  const member = await createMember();
+  const tripId = await createTrip(member, "East fjords", [
+    ["Egilsstaðir", 65.265, -14.395],
+    ["Seyðisfjörður", 65.26, -14.01],
+  ]);
+  const page = await openApp(member, { path: `/trips/${tripId}` });
+  await page.getByRole("button", { name: /Download for offline/ }).click();
+  await expect(page.getByText(/1 place ·/)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.getByRole("button", { name: "Sleep along the route" }).click();
+  await page.getByRole("button", { name: "Add Pass meadow to the trip" }).click();
+
+  await expect(page.getByLabel("Stop 2: Pass meadow")).toBeVisible();
 });
