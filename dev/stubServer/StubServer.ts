@@ -59,7 +59,11 @@ export class StubServer {
   }
 
   /** Fails the next request to `route` with a problem, without running its handler. */
-  failNext(route: string, status: ProblemStatus, fields?: Partial<Schemas["Problem"]>): void {
+  failNextRequest(
+    route: string,
+    status: ProblemStatus,
+    fields?: Partial<Schemas["Problem"]>,
+  ): void {
     this.failures.push({ route, problem: new StubProblem(status, fields) });
   }
 

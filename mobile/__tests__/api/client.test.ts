@@ -39,7 +39,7 @@ test.each([
   [500, "internal_error", true],
 ] as const)("status %i rejects with code %s", async (status, code, isTransient) => {
   const server = await startStubServer();
-  server.failNext("GET /config", status);
+  server.failNextRequest("GET /config", status);
 
   const call = createApiClient({ apiUrl: server.url, fetch }).GET("/config");
 
@@ -49,7 +49,7 @@ test.each([
 test("a validation problem keeps its field errors", async () => {
   const server = await startStubServer();
   const errors = [{ field: "email", code: "invalid" as const }];
-  server.failNext("POST /auth/email", 400, { errors });
+  server.failNextRequest("POST /auth/email", 400, { errors });
   const api = createApiClient({ apiUrl: server.url, fetch });
 
   const call = api.POST("/auth/email", { body: { email: "mara" } });

@@ -16,7 +16,7 @@ async function startSignedIn() {
 
 test("a 401 ends the session and deletes the token", async () => {
   const { server, device, requestAccount, getState } = await startSignedIn();
-  server.failNext("GET /me", 401);
+  server.failNextRequest("GET /me", 401);
 
   await requestAccount();
 
@@ -27,7 +27,7 @@ test("a 401 ends the session and deletes the token", async () => {
 test("a 401 keeps the account's storage for its next sign-in", async () => {
   const { server, account, stores, scope, requestAccount } = await startSignedIn();
   scope.storage.set("queue", "unsent");
-  server.failNext("GET /me", 401);
+  server.failNextRequest("GET /me", 401);
   await requestAccount();
 
   stores.session.startSession(server.accounts.createSession(account));
@@ -52,7 +52,7 @@ test("a late 401 for an old token does not end the new session", async () => {
   const newSession = server.accounts.createSession(account);
   stores.session.endSession();
   stores.session.startSession(newSession);
-  server.failNext("GET /me", 401);
+  server.failNextRequest("GET /me", 401);
 
   await requestAccount();
 
@@ -73,7 +73,7 @@ test.each(["unreachable", "captive_portal"] as const)(
 
 test("a 403 for a suspension stores its reason", async () => {
   const { server, requestAccount, getState } = await startSignedIn();
-  server.failNext("GET /me", 403, { code: "account_suspended", reason: "Spam" });
+  server.failNextRequest("GET /me", 403, { code: "account_suspended", reason: "Spam" });
 
   await requestAccount();
 

@@ -109,7 +109,7 @@ test("a 401 closes the open screens and returns to Welcome", async () => {
   const device = createDevice(server, server.accounts.addAccount());
   device.links.initialUrl = "vanfolk://settings";
   await renderApp(device);
-  server.failNext("GET /me/export", 401);
+  server.failNextRequest("GET /me/export", 401);
 
   await pressButton("Export my data");
 

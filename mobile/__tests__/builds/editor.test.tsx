@@ -39,7 +39,7 @@ test("an empty form shows each field's error", async () => {
 
 test("a failed upload keeps the draft and succeeds on Retry", async () => {
   const { server } = await openEditor();
-  server.failNext("POST /media", 500);
+  server.failNextRequest("POST /media", 500);
   await fillForm();
   await screen.findByText("1 photo wasn't uploaded");
 
@@ -80,7 +80,10 @@ test("the editor is empty again after posting", async () => {
 
 test("a 403 shows the reason of the suspension", async () => {
   const { server } = await openEditor();
-  server.failNext("POST /builds", 403, { code: "account_suspended", reason: "Repeated spam" });
+  server.failNextRequest("POST /builds", 403, {
+    code: "account_suspended",
+    reason: "Repeated spam",
+  });
   await fillForm();
 
   await pressButton("Post");
@@ -90,7 +93,9 @@ test("a 403 shows the reason of the suspension", async () => {
 
 test("the server's field error appears at its field", async () => {
   const { server } = await openEditor();
-  server.failNext("POST /builds", 422, { errors: [{ field: "photoKeys", code: "too_many" }] });
+  server.failNextRequest("POST /builds", 422, {
+    errors: [{ field: "photoKeys", code: "too_many" }],
+  });
   await fillForm();
 
   await pressButton("Post");

@@ -19,7 +19,7 @@ async function createFixture() {
 describe("the feed", () => {
   test("loads on Retry after a failure", async () => {
     const { server, build, device } = await createFixture();
-    server.failNext("GET /builds", 429);
+    server.failNextRequest("GET /builds", 429);
     await renderApp(device);
 
     await pressButton("Retry");
@@ -67,7 +67,7 @@ describe("the detail", () => {
 
   test("says that a deleted post is gone, although its card is cached", async () => {
     const { server, build, device } = await createFixture();
-    server.failNext("GET /builds/:id", 404);
+    server.failNextRequest("GET /builds/:id", 404);
     await renderApp(device);
 
     await pressButton(build.title);
@@ -89,7 +89,7 @@ describe("the detail", () => {
 
   test("resends a failed answer with the same id and text", async () => {
     const { server, build, device } = await createFixture();
-    server.failNext("POST /answers", 500);
+    server.failNextRequest("POST /answers", 500);
     await renderApp(device);
     await pressButton(build.title);
     await enterText("Your answer", "Use 20 A.");

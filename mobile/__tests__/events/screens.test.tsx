@@ -63,7 +63,7 @@ test("a rejected event shows its submitter the reason", async () => {
 
 test("an end before the start is a field error, and the form keeps its content", async () => {
   const { server } = await openOwnEvent({ status: "pending" });
-  server.failNext("PATCH /events/:id", 422, {
+  server.failNextRequest("PATCH /events/:id", 422, {
     errors: [{ field: "endDate", code: "before_start" }],
   });
   await pressButton("More options");

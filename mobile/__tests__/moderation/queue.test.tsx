@@ -59,7 +59,7 @@ test("an approval names the revision that the moderator saw", async () => {
 test("an item that another moderator decided leaves the queue with a message", async () => {
   const { server, queue } = await openQueue();
   queue.items = [];
-  server.failNext(ACTION_ROUTE, 409, { code: "already_moderated" });
+  server.failNextRequest(ACTION_ROUTE, 409, { code: "already_moderated" });
 
   await pressButton("Approve");
 
@@ -70,7 +70,7 @@ test("an item that another moderator decided leaves the queue with a message", a
 test("an item that was edited before its approval is shown again", async () => {
   const { server, queue } = await openQueue();
   queue.items = [{ ...pendingEvent, title: "Discount codes", revision: "2" }];
-  server.failNext(ACTION_ROUTE, 409, { code: "version_conflict" });
+  server.failNextRequest(ACTION_ROUTE, 409, { code: "version_conflict" });
 
   await pressButton("Approve");
 
@@ -80,7 +80,7 @@ test("an item that was edited before its approval is shown again", async () => {
 
 test("a failed action keeps the item and shows the error", async () => {
   const { server } = await openQueue();
-  server.failNext(ACTION_ROUTE, 500);
+  server.failNextRequest(ACTION_ROUTE, 500);
 
   await pressButton("Approve");
 

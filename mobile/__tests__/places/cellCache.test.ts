@@ -93,7 +93,7 @@ test("drops a deleted place on revalidation", async () => {
 test("reports a failed request and loads on the next attempt", async () => {
   const { server, startApp } = await createPlacesDevice([aire]);
   const { cellCache } = startApp();
-  server.failNext("GET /places", 500);
+  server.failNextRequest("GET /places", 500);
 
   expect(await cellCache.loadCells(viewCells)).toBe(false);
   expect(await cellCache.loadCells(viewCells)).toBe(true);

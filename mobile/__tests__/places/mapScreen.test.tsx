@@ -130,7 +130,7 @@ test("offers Retry when places fail to load", async () => {
   const { server, renderMap } = await setUpPlaces(places);
   await renderMap();
   await screen.findByLabelText("sleep pin");
-  server.failNext("GET /places", 500);
+  server.failNextRequest("GET /places", 500);
   await panMap(harbour, 10);
 
   await pressButton("Places didn't load. Retry");

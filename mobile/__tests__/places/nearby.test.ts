@@ -99,7 +99,7 @@ test("sends only grid coordinates, never the origin", async () => {
 
 test("reports incomplete coverage when cells cannot be loaded", async () => {
   const { source, server } = await createSource([]);
-  server.failNext("GET /places", 500);
+  server.failNextRequest("GET /places", 500);
 
   expect(
     await loadNearbyCells(source, { origin: { lat: 45.9, lon: 6.1 }, placeCount: 1 }),

@@ -30,7 +30,7 @@ test("a height of 285 asks for metres and is not sent", async () => {
 
 test("a failed save keeps the typed text", async () => {
   const server = await openEditor();
-  server.failNext("PATCH /me", 500);
+  server.failNextRequest("PATCH /me", 500);
   await enterText("Bio", "Sprinter, mostly in Norway");
 
   await pressButton("Save");

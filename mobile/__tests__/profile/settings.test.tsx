@@ -52,7 +52,7 @@ test("signing out works while the server is unreachable", async () => {
 
 test("a failed account deletion is shown and keeps the member signed in", async () => {
   const { server, device } = await openSettings();
-  server.failNext("DELETE /me", 500);
+  server.failNextRequest("DELETE /me", 500);
   await pressButton("Delete account");
 
   await pressButton("Delete for good");

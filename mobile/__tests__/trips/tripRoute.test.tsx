@@ -83,7 +83,7 @@ test("a late response for older stops is neither shown nor saved", async () => {
 
 test("a routing failure shows straight segments without a distance, until Retry succeeds", async () => {
   const { server, renderRoute } = await setUpTrips(STOPS);
-  server.failNext("POST /route", 503, { code: "route_unavailable" });
+  server.failNextRequest("POST /route", 503, { code: "route_unavailable" });
   await renderRoute("TripEditor");
   await screen.findByText("Route unavailable");
   expect(screen.getByTestId("map-dashed-line")).toBeOnTheScreen();
@@ -96,7 +96,7 @@ test("a routing failure shows straight segments without a distance, until Retry 
 
 test("a saved route stays while routing fails", async () => {
   const { server, renderRoute } = await setUpTrips(STOPS, createRoute(STOPS));
-  server.failNext("POST /route", 503, { code: "route_unavailable" });
+  server.failNextRequest("POST /route", 503, { code: "route_unavailable" });
 
   await renderRoute("TripEditor");
   await waitFor(() => expect(server.listRequests("POST /route")).toHaveLength(1));
@@ -122,7 +122,7 @@ test("only a route computed for the van's current size is said to avoid its rest
 
 test("a saved route is withdrawn once the van no longer fits it", async () => {
   const { server, trips, tripId, renderRoute } = await setUpTrips(STOPS, createRoute(STOPS));
-  server.failNext("POST /route", 422, { code: "no_route_for_vehicle" });
+  server.failNextRequest("POST /route", 422, { code: "no_route_for_vehicle" });
 
   await renderRoute("TripEditor");
 
