@@ -57,7 +57,7 @@ func encodeAPP1Segment(payload []byte) []byte {
 }
 
 // GenerateGrainyJPEG returns a JPEG with sensor-like noise, which costs as much to process as a
-// photo. 25 megapixels stay just under the upload limit.
+// photo.
 func GenerateGrainyJPEG(width, height int) []byte {
 	const grainAmplitude, quality = 28, 70
 	grainyImage := imaging.Clone(GenerateImage(1, width, height))
