@@ -4,6 +4,7 @@ import { appState, copyText, createId, getDeviceLocales } from "@/adapters/devic
 import { createApp } from "@/App";
 
 import { createFileServices } from "./browser/files";
+import { emulateFontScale } from "./browser/fontScale";
 import { createIdentityService } from "./browser/identity";
 import { location } from "./browser/location";
 import { network, openSocket } from "./browser/network";
@@ -15,6 +16,7 @@ import { TestLogins } from "./TestLogins";
 const MAX_PHONE_WIDTH_PX = 520;
 
 async function startApp(apiUrl: string): Promise<void> {
+  emulateFontScale();
   registerRootComponent(
     createApp({
       ...(await createFileServices()),

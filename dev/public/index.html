@@ -14,6 +14,9 @@
         overflow: clip;
         background: #14181f;
       }
+      body {
+        text-size-adjust: calc(var(--font-scale, 1) * 100%);
+      }
       #root {
         display: flex;
       }
