@@ -6,6 +6,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { EmptyState } from "./ui/EmptyState";
 import { Screen } from "./ui/Screen";
+import { StateScrollView } from "./ui/StateScrollView";
 
 interface ErrorBoundaryState {
   hasError: boolean;
@@ -38,12 +39,14 @@ function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
 
   return (
     <Screen>
-      <EmptyState
-        icon="construct-outline"
-        title={t("crash.title")}
-        message={t("crash.message")}
-        action={{ label: t("crash.restart"), onPress: restartApp }}
-      />
+      <StateScrollView>
+        <EmptyState
+          icon="construct-outline"
+          title={t("crash.title")}
+          message={t("crash.message")}
+          action={{ label: t("crash.restart"), onPress: restartApp }}
+        />
+      </StateScrollView>
     </Screen>
   );
 }

@@ -123,5 +123,5 @@ export const floatingShadow = {
 
 export const ANIMATION_DURATION_MS = 200;
 
-/** Caps the text scale in bars and badges, whose height is fixed. */
+/** Caps the text scale where space is fixed: in bars and badges, and over photos and maps. */
 export const MAX_BAR_FONT_SCALE = 1.3;

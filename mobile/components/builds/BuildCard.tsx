@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { PhotoCard } from "@/components/media/PhotoCard";
 import { Avatar } from "@/components/ui/Avatar";
+import { ClampedText } from "@/components/ui/ClampedText";
 import { Icon } from "@/components/ui/Icon";
 import { StatusTag } from "@/components/ui/StatusTag";
 import { Text } from "@/components/ui/Text";
@@ -38,12 +39,12 @@ export const BuildCard = memo(function BuildCard({
       <View style={styles.caption}>
         <Avatar user={build.author} size={34} />
         <View style={styles.byline}>
-          <Text variant="labelStrong" numberOfLines={1}>
+          <ClampedText variant="labelStrong" numberOfLines={1}>
             {build.author.displayName}
-          </Text>
-          <Text variant="metadata" color="textSecondary" numberOfLines={1}>
+          </ClampedText>
+          <ClampedText variant="metadata" color="textSecondary" numberOfLines={1}>
             {`${t(`categories.${build.category}`)} · ${formatRelativeTime(build.createdAt)}`}
-          </Text>
+          </ClampedText>
         </View>
         <View
           role="img"

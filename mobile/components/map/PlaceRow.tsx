@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { RemoteImage } from "@/components/media/RemoteImage";
+import { ClampedText } from "@/components/ui/ClampedText";
 import { Icon } from "@/components/ui/Icon";
 import { StatusTag } from "@/components/ui/StatusTag";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { placeTypeFills, radii, spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { type PlaceSummary, RATING_FORMAT } from "@/lib/places/types";
 
 import { amenityIcons, placeTypeIcons } from "./placeIcons";
@@ -37,6 +39,7 @@ export function PlaceRow({
 }: PlaceRowProps): ReactElement {
   const { t } = useTranslation("places");
   const { formatDistance, formatNumber } = useFormat();
+  const isLargeText = useIsLargeText();
   const { name, type, coverKey, rating, reviewCount, amenities, maxHeightM } = place;
   return (
     <View style={styles.row}>
@@ -46,10 +49,10 @@ export function PlaceRow({
           {coverKey && <RemoteImage mediaKey={coverKey} size="thumbnail" style={styles.photo} />}
         </View>
         <View style={styles.texts}>
-          <View style={styles.heading}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <View style={!isLargeText && styles.heading}>
+            <ClampedText variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {name}
-            </Text>
+            </ClampedText>
             {distanceM !== undefined && (
               <Text variant="labelStrong">{formatDistance(distanceM)}</Text>
             )}
@@ -115,7 +118,7 @@ const styles = StyleSheet.create({
   photo: { position: "absolute", inset: 0 },
   texts: { flex: 1, gap: 2 },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   fact: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

@@ -3,9 +3,9 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PhotoCard } from "@/components/media/PhotoCard";
+import { ClampedText } from "@/components/ui/ClampedText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { StatusTag } from "@/components/ui/StatusTag";
-import { Text } from "@/components/ui/Text";
 import { spacing, typography } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import type { Schemas } from "@/lib/api/types";
@@ -44,9 +44,9 @@ export const ListingCard = memo(function ListingCard({
         aspectRatio={GRID_PHOTO_ASPECT_RATIO}
         photoSize="thumbnail"
       >
-        <Text variant="labelStrong" numberOfLines={2} style={styles.gridTitle}>
+        <ClampedText variant="labelStrong" numberOfLines={2} style={styles.gridTitle}>
           {title}
-        </Text>
+        </ClampedText>
         <Caption icon="location-outline" text={`${city}, ${country}`} />
       </PhotoCard>
     );
@@ -68,9 +68,14 @@ function Caption({ icon, text }: { icon: IconName; text: string }): ReactElement
   return (
     <View style={styles.caption}>
       <Icon name={icon} size={14} color="textSecondary" />
-      <Text variant="metadata" color="textSecondary" numberOfLines={1} style={styles.captionText}>
+      <ClampedText
+        variant="metadata"
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.captionText}
+      >
         {text}
-      </Text>
+      </ClampedText>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 interface ActionBarProps {
-  /** Laid out in a row. */
+  /** Laid out in a row, or stacked if they do not fit. */
   children?: ReactNode;
   /** Shown above the row, such as the reason that the action failed. */
   notice?: ReactNode;
@@ -33,5 +33,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.gap },
 }));

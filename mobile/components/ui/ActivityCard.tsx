@@ -6,6 +6,7 @@ import { spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 
 import { Card } from "./Card";
+import { ClampedText } from "./ClampedText";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -47,9 +48,9 @@ export function ActivityCard({
         <View style={styles.texts}>
           <Text variant="bodyStrong">{heading}</Text>
           {subject ? (
-            <Text variant="label" color="textSecondary" numberOfLines={2}>
+            <ClampedText variant="label" color="textSecondary" numberOfLines={2}>
               {subject}
-            </Text>
+            </ClampedText>
           ) : null}
           {reason ? <Text variant="label">{t("notices.reason", { reason })}</Text> : null}
           <View style={styles.footer}>

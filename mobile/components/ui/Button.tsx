@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
-import { radii, sizes, spacing } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -24,6 +24,8 @@ interface ButtonProps extends Action {
   isLoading?: boolean;
   /** Takes the free width of a row. */
   isExpanded?: boolean;
+  /** Limits the text size to what a bar of fixed height holds. */
+  isInBar?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -36,6 +38,7 @@ export function Button({
   icon,
   isLoading = false,
   isExpanded = false,
+  isInBar = false,
   disabled = false,
   style,
 }: ButtonProps): ReactElement {
@@ -53,6 +56,7 @@ export function Button({
       <Text
         variant={size === "small" ? "labelStrong" : "bodyStrong"}
         color={color}
+        maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { floatingShadow, radii, sizes, spacing } from "@/constants/theme";
+import { floatingShadow, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -14,6 +14,8 @@ interface ChipProps extends Action {
   icon?: IconName;
   /** For a chip over the map. */
   isFloating?: boolean;
+  /** Limits the text size to what a bar of fixed height holds. */
+  isInBar?: boolean;
 }
 
 export function Chip({
@@ -22,6 +24,7 @@ export function Chip({
   isSelected = false,
   icon,
   isFloating = false,
+  isInBar = isFloating,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? "onFill" : "chipText";
@@ -34,7 +37,12 @@ export function Chip({
     >
       <View style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="labelStrong" color={color} style={styles.label}>
+        <Text
+          variant="labelStrong"
+          color={color}
+          maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : undefined}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 
 import { hasErrorCode } from "@/lib/api/errors";
 
 import { MissingDataState, RemovedState, type QueryStatus } from "./QueryStates";
 import { DetailSkeleton } from "./Skeletons";
+import { StateScrollView } from "./StateScrollView";
 
 interface DetailViewProps<Data> {
   query: QueryStatus & { data: Data | undefined };
@@ -25,10 +25,8 @@ export function DetailView<Data>({
   const isRemoved = hasErrorCode(query.error, "not_found");
   if (data !== undefined && !isRemoved) return <>{children(data)}</>;
   return (
-    <ScrollView contentContainerStyle={styles.state}>
+    <StateScrollView>
       {isRemoved ? <RemovedState /> : <MissingDataState query={query} skeleton={skeleton} />}
-    </ScrollView>
+    </StateScrollView>
   );
 }
-
-const styles = StyleSheet.create({ state: { flexGrow: 1 } });

@@ -9,7 +9,7 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import type { Action } from "./types";
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;

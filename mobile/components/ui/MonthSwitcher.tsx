@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { addCalendarMonths, type CalendarMonth } from "@/lib/format/calendarDate";
 
@@ -29,7 +29,13 @@ export function MonthSwitcher({
   const { formatMonth } = useFormat();
   return (
     <View style={styles.row}>
-      <Text role="heading" aria-live="polite" variant="bodyStrong" style={styles.month}>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.month}
+      >
         {formatMonth(month)}
       </Text>
       {actions}

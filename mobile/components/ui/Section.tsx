@@ -29,7 +29,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 
 const styles = StyleSheet.create({
   section: { gap: spacing.gap, paddingTop: spacing.sm },
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.gap },
   title: { flexGrow: 1, flexShrink: 1 },
   action: { flexShrink: 1, margin: -spacing.sm },
 });

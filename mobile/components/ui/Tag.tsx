@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radii, spacing } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, radii, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -22,7 +22,12 @@ export function Tag({ label, tone = "neutral", icon, isOnPhoto = false }: TagPro
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="metadataStrong" color={foreground} style={styles.label}>
+      <Text
+        variant="metadataStrong"
+        color={foreground}
+        maxFontSizeMultiplier={isOnPhoto ? MAX_BAR_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

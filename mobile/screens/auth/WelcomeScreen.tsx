@@ -11,7 +11,7 @@ import markImage from "@/assets/images/mark.png";
 import welcomeImage from "@/assets/images/welcome.jpg";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { darkTheme, sizes, spacing } from "@/constants/theme";
+import { darkTheme, MAX_BAR_FONT_SCALE, sizes, spacing } from "@/constants/theme";
 import { useAppStores } from "@/contexts/AppStoresContext";
 
 import { SignInChoices } from "./SignInChoices";
@@ -43,7 +43,12 @@ export function WelcomeScreen(): ReactElement {
       <View style={[styles.body, { paddingBottom: bottom + spacing.sm }]}>
         <View style={styles.brand}>
           <Image source={markImage} accessibilityLabel="" style={styles.mark} />
-          <Text role="heading" variant="screenTitle" style={styles.name}>
+          <Text
+            role="heading"
+            variant="screenTitle"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.name}
+          >
             Vanfolk
           </Text>
         </View>

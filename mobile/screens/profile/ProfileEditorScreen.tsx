@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { ProfileFields } from "@/components/account/ProfileFields";
+import { FieldGrid } from "@/components/forms/FieldGrid";
 import { FormCard } from "@/components/forms/FormCard";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { NumberField } from "@/components/forms/NumberField";
 import { TextField } from "@/components/forms/TextField";
 import { SuspendedNotice } from "@/components/ui/SuspendedNotice";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import type { Schemas } from "@/lib/api/types";
 import { limits } from "@/lib/validation/limits.gen";
@@ -62,7 +61,7 @@ function ProfileEditor({ account }: { account: Schemas["Account"] }): ReactEleme
           <Text variant="label" color="textSecondary">
             {t("dimensions.hint")}
           </Text>
-          <View style={styles.grid}>
+          <FieldGrid>
             {DIMENSION_FIELDS.map(({ name, unit }) => (
               <NumberField
                 key={name}
@@ -70,17 +69,11 @@ function ProfileEditor({ account }: { account: Schemas["Account"] }): ReactEleme
                 name={`vehicleDimensions.${name}`}
                 label={t(`dimensions.${name}`)}
                 unit={unit}
-                style={styles.cell}
               />
             ))}
-          </View>
+          </FieldGrid>
         </FormCard>
       </FormScreen>
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
-  cell: { flexBasis: "40%", flexGrow: 1 },
-});

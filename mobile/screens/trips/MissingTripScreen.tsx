@@ -6,6 +6,7 @@ import { MissingDataState, RemovedState } from "@/components/ui/QueryStates";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { DetailSkeleton } from "@/components/ui/Skeletons";
+import { StateScrollView } from "@/components/ui/StateScrollView";
 import { useSync } from "@/contexts/SyncContext";
 import { useAccountScope } from "@/hooks/useAccountScope";
 
@@ -29,11 +30,13 @@ export function MissingTripScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t("title")} />
-      {query.isSuccess ? (
-        <RemovedState />
-      ) : (
-        <MissingDataState query={query} skeleton={<DetailSkeleton />} />
-      )}
+      <StateScrollView>
+        {query.isSuccess ? (
+          <RemovedState />
+        ) : (
+          <MissingDataState query={query} skeleton={<DetailSkeleton />} />
+        )}
+      </StateScrollView>
     </Screen>
   );
 }

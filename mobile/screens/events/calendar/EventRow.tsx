@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { ClampedText } from "@/components/ui/ClampedText";
 import { StatusTag } from "@/components/ui/StatusTag";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
@@ -25,12 +26,12 @@ export const EventRow = memo(function EventRow({
     <Card onPress={() => navigation.navigate("EventDetail", { id: event.id })} style={styles.row}>
       <DateBlock event={event} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <ClampedText variant="bodyStrong" numberOfLines={2}>
           {event.name}
-        </Text>
-        <Text variant="label" color="textSecondary" numberOfLines={2}>
+        </ClampedText>
+        <ClampedText variant="label" color="textSecondary" numberOfLines={2}>
           {`${event.venue}, ${formatCountry(event.country)}`}
-        </Text>
+        </ClampedText>
         <Text variant="metadata" color="textSecondary">
           <Text variant="metadataStrong" color={event.kind}>
             {t(`kinds.${event.kind}`)}

@@ -36,6 +36,7 @@ export function MonthBar({ calendar, scroll }: MonthBarProps): ReactElement {
     if (calendar.month === currentMonth) return null;
     return (
       <Button
+        isInBar
         label={t("calendar.today")}
         variant="ghost"
         size="small"

@@ -1,23 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/ui/Card";
-import { Icon, type IconName } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { spacing } from "@/constants/theme";
+import { FactGrid, type Fact } from "@/components/ui/FactGrid";
 import { useFormat } from "@/hooks/useFormat";
 import type { Schemas } from "@/lib/api/types";
 
-interface Fact {
-  icon: IconName;
-  label: string;
-  value: string | number | undefined;
-  isWide?: boolean;
-}
-
-/** Shows the facts that the seller gave, in two columns. */
-export function ListingFacts({ listing }: { listing: Schemas["Listing"] }): ReactElement | null {
+/** Shows the facts that the seller gave. */
+export function ListingFacts({ listing }: { listing: Schemas["Listing"] }): ReactElement {
   const { t } = useTranslation("market");
   const { formatDateRange, formatNumber } = useFormat();
   const { availableFrom, availableTo, mileageKm } = listing;
@@ -38,29 +27,5 @@ export function ListingFacts({ listing }: { listing: Schemas["Listing"] }): Reac
     { icon: "bed-outline", label: t("fields.berths"), value: listing.berthCount },
     { icon: "pricetag-outline", label: t("fields.condition"), value: condition },
   ];
-  const givenFacts = facts.filter(({ value }) => value !== undefined);
-  if (givenFacts.length === 0) return null;
-
-  return (
-    <Card style={styles.card}>
-      {givenFacts.map(({ icon, label, value, isWide }) => (
-        <View key={label} accessible style={[styles.fact, isWide && styles.wideFact]}>
-          <Icon name={icon} size={22} color="accent" />
-          <View style={styles.texts}>
-            <Text variant="metadata" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant="bodyStrong">{value}</Text>
-          </View>
-        </View>
-      ))}
-    </Card>
-  );
+  return <FactGrid facts={facts.filter(({ value }) => value !== undefined)} />;
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.card },
-  fact: { minWidth: "46%", flexDirection: "row", alignItems: "center", gap: spacing.gap },
-  wideFact: { width: "100%" },
-  texts: { flexShrink: 1 },
-});

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
+import { FieldGrid } from "@/components/forms/FieldGrid";
 import { NumberField } from "@/components/forms/NumberField";
-import { spacing } from "@/constants/theme";
 import { useLocale } from "@/contexts/LocaleContext";
 import { formatPrice, parsePrice } from "@/lib/market/price";
 
@@ -23,23 +22,14 @@ export function PriceFields({ control, isDaily }: PriceFieldsProps): ReactElemen
   const { value: currency, onChange } = useController({ control, name: "currency" }).field;
   const price = parsePrice(useWatch({ control, name: "price" }), currency);
   return (
-    <View style={styles.row}>
+    <FieldGrid>
       <NumberField
         control={control}
         name="price"
         label={isDaily ? t("fields.dailyPrice") : t("fields.price")}
         hint={price === null ? undefined : formatPrice(price, locale, currency)}
-        style={styles.price}
       />
-      <View style={styles.currency}>
-        <CurrencyPicker value={currency} onChange={onChange} />
-      </View>
-    </View>
+      <CurrencyPicker value={currency} onChange={onChange} />
+    </FieldGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.gap },
-  price: { flex: 3 },
-  currency: { flex: 2 },
-});

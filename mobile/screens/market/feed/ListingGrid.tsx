@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { PhotoCardSkeleton } from "@/components/ui/Skeletons";
 import { useApi } from "@/hooks/useApi";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { listingKeys, listListings, type ListingQuery } from "@/lib/api/listings";
 import type { Schemas } from "@/lib/api/types";
@@ -32,7 +33,7 @@ export function ListingGrid({
     queryKey: listingKeys.list(listingQuery),
     fetchPage: (cursor, signal) => listListings(api, { ...listingQuery, cursor }, signal),
   });
-  const isWide = kind === "rental";
+  const isWide = useIsLargeText() || kind === "rental";
   const renderItem = useCallback(
     ({ item }: { item: Schemas["ListingSummary"] }) => (
       <ListingCard listing={item} isWide={isWide} />

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { CountryPicker } from "@/components/forms/CountryPicker";
 import { DateRangePicker } from "@/components/forms/DateRangePicker";
 import { Field } from "@/components/forms/Field";
+import { FieldGrid } from "@/components/forms/FieldGrid";
 import { TextInput } from "@/components/forms/TextInput";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { FilterSheet } from "@/components/ui/FilterSheet";
-import { spacing } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import { getToday } from "@/lib/format/calendarDate";
 import {
@@ -46,7 +45,7 @@ export function MarketFilterSheet({
     const currency = resolveCurrency(draft, homeCountry);
     const { minError, maxError } = validatePriceRange(draft, currency);
     return (
-      <View style={styles.fields}>
+      <>
         <Field label={t("filters.sort")}>
           <ChipRow isWrapped>
             {SORTS.map((sort) => (
@@ -73,7 +72,7 @@ export function MarketFilterSheet({
             onChange={(dates) => updateDraft({ dates })}
           />
         )}
-        <View style={styles.range}>
+        <FieldGrid>
           <PriceBound
             label={t("filters.minPrice")}
             initialText={draft.minPriceText}
@@ -86,13 +85,13 @@ export function MarketFilterSheet({
             error={maxError}
             onChange={(maxPriceText) => updateDraft({ maxPriceText, currency })}
           />
-        </View>
+        </FieldGrid>
         <CurrencyPicker
           value={currency}
           hint={t("filters.currencyHint")}
           onChange={(nextCurrency) => updateDraft({ currency: nextCurrency })}
         />
-      </View>
+      </>
     );
   }
 
@@ -120,7 +119,7 @@ function PriceBound({ label, initialText, error, onChange }: PriceBoundProps): R
   const { t } = useTranslation("market");
   const [text, setText] = useState(initialText);
   return (
-    <Field label={label} error={error} style={styles.bound}>
+    <Field label={label} error={error}>
       <TextInput
         aria-label={label}
         placeholder={t("filters.anyPrice")}
@@ -136,9 +135,3 @@ function PriceBound({ label, initialText, error, onChange }: PriceBoundProps): R
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.card },
-  range: { flexDirection: "row", gap: spacing.gap },
-  bound: { flex: 1 },
-});

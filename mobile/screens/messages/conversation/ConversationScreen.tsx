@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { GuestState } from "@/components/account/GuestState";
 import { DetailView } from "@/components/ui/DetailView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -12,7 +13,6 @@ import type { Schemas } from "@/lib/api/types";
 import { findListItem } from "@/lib/query/pages";
 import type { ScreenProps } from "@/navigation/types";
 
-import { GuestState } from "../GuestState";
 import { ConversationMenu } from "./ConversationMenu";
 import { MessageThread } from "./MessageThread";
 import { PinnedListing } from "./PinnedListing";
@@ -70,7 +70,7 @@ export function ConversationScreen({ route }: ScreenProps<"Conversation">): Reac
           {renderConversation}
         </DetailView>
       ) : (
-        <GuestState />
+        <GuestState icon="chatbubbles-outline" title={t("guestTitle")} />
       )}
     </Screen>
   );

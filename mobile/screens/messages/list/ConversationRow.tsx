@@ -7,17 +7,19 @@ import { RemoteImage } from "@/components/media/RemoteImage";
 import { Avatar } from "@/components/ui/Avatar";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
+import { ClampedText } from "@/components/ui/ClampedText";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/constants/theme";
 import { useAccountScope } from "@/hooks/useAccountScope";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Schemas } from "@/lib/api/types";
 
 import { useOutboxEntries } from "../useOutboxEntries";
 
-const PICTURE_SIZE = 56;
+const THUMBNAIL_SIZE = 56;
 
 interface ConversationProps {
   conversation: Schemas["Conversation"];
@@ -31,6 +33,7 @@ export const ConversationRow = memo(function ConversationRow({
   const navigation = useNavigation();
   const { accountId } = useAccountScope();
   const { formatRelativeTime } = useFormat();
+  const isLargeText = useIsLargeText();
   const { id, listingTitle, lastMessage, unreadCount } = conversation;
   const outboxEntries = useOutboxEntries(id);
 
@@ -50,30 +53,30 @@ export const ConversationRow = memo(function ConversationRow({
       onPress={() => navigation.navigate("Conversation", { id })}
       style={styles.card}
     >
-      <ConversationPicture conversation={conversation} />
-      <View style={styles.fill}>
-        <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+      <ConversationThumbnail conversation={conversation} />
+      <View style={styles.texts}>
+        <View style={!isLargeText && styles.line}>
+          <ClampedText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
             {name}
-          </Text>
+          </ClampedText>
           <Text variant="metadata" color={unreadLabel ? "accent" : "textSecondary"}>
             {time}
           </Text>
         </View>
         {listingTitle ? (
-          <Text variant="label" numberOfLines={1}>
+          <ClampedText variant="label" numberOfLines={1}>
             {listingTitle}
-          </Text>
+          </ClampedText>
         ) : null}
         <View style={styles.line}>
-          <Text
+          <ClampedText
             variant={unreadLabel ? "labelStrong" : "label"}
             color={unreadLabel ? "text" : "textSecondary"}
             numberOfLines={1}
             style={styles.fill}
           >
             {preview}
-          </Text>
+          </ClampedText>
           {failureLabel ? <Tag tone="danger" label={failureLabel} /> : null}
           <Badge count={unreadCount} />
         </View>
@@ -82,11 +85,11 @@ export const ConversationRow = memo(function ConversationRow({
   );
 });
 
-function ConversationPicture({
+function ConversationThumbnail({
   conversation: { listing, otherMember },
 }: ConversationProps): ReactElement {
   const styles = useStyles();
-  if (!listing) return <Avatar user={otherMember} size={PICTURE_SIZE} />;
+  if (!listing) return <Avatar user={otherMember} size={THUMBNAIL_SIZE} />;
   return (
     <View>
       <RemoteImage
@@ -104,9 +107,10 @@ function ConversationPicture({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.card, padding: spacing.gap },
-  fill: { flex: 1 },
+  texts: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  thumbnail: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.card },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.card },
   avatarRing: {
     position: "absolute",
     right: -6,

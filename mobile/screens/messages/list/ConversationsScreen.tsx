@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { GuestState } from "@/components/account/GuestState";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
@@ -12,7 +13,6 @@ import { conversationKeys, listConversations } from "@/lib/api/conversations";
 import type { Schemas } from "@/lib/api/types";
 import type { ScreenProps } from "@/navigation/types";
 
-import { GuestState } from "../GuestState";
 import { ConversationRow } from "./ConversationRow";
 
 function renderRow({ item }: { item: Schemas["Conversation"] }): ReactElement {
@@ -49,7 +49,7 @@ export function ConversationsScreen({ navigation }: ScreenProps<"Conversations">
           }
         />
       ) : (
-        <GuestState />
+        <GuestState icon="chatbubbles-outline" title={t("guestTitle")} />
       )}
     </Screen>
   );

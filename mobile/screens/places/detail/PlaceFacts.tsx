@@ -1,12 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/ui/Card";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { FactGrid, type Fact } from "@/components/ui/FactGrid";
 import { Notice } from "@/components/ui/Notice";
-import { Text } from "@/components/ui/Text";
-import { type ColorName, spacing } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import { useFormat } from "@/hooks/useFormat";
 import { admitsVehicle } from "@/lib/places/filters";
@@ -47,91 +43,55 @@ export function PlaceFacts({ place }: { place: PlaceSummary & Partial<Place> }):
       : t("facts.hours", { count: maxStayHours });
   }
 
+  function formatOvernightRule(): string | undefined {
+    if (isOvernightAllowed === undefined) return undefined;
+    return t(isOvernightAllowed ? "facts.allowed" : "facts.notAllowed");
+  }
+
+  const overnightFact: Fact = {
+    icon: "moon-outline",
+    label: t("facts.overnight"),
+    value: formatOvernightRule(),
+    color: isOvernightAllowed ? "success" : "danger",
+  };
+  const stayFact: Fact = { icon: "time-outline", label: t("facts.maxStay"), value: formatStay() };
+  const summaryFacts: Fact[] = [
+    {
+      icon: "wallet-outline",
+      label: t("facts.price"),
+      value: formatPrice(),
+      color: isFree ? "success" : "text",
+    },
+    {
+      icon: "mci:arrow-collapse-vertical",
+      label: t("facts.maxHeight"),
+      value: formatLimit(maxHeightM, "m"),
+    },
+  ];
+  const optionalFacts: Fact[] = [
+    {
+      icon: "mci:arrow-collapse-horizontal",
+      label: t("facts.maxWidth"),
+      value: formatLimit(maxWidthM, "m"),
+    },
+    {
+      icon: "mci:arrow-expand-horizontal",
+      label: t("facts.maxLength"),
+      value: formatLimit(maxLengthM, "m"),
+    },
+    { icon: "mci:weight", label: t("facts.maxWeight"), value: formatLimit(maxWeightT, "t") },
+  ];
+  const facts = [
+    ...(hasDetails(place) ? [overnightFact, ...summaryFacts, stayFact] : summaryFacts),
+    ...optionalFacts.filter(({ value }) => value !== undefined),
+  ];
+
   return (
     <>
-      <Card style={styles.grid}>
-        {hasDetails(place) && (
-          <Fact
-            icon="moon-outline"
-            label={t("facts.overnight")}
-            value={
-              isOvernightAllowed === undefined
-                ? undefined
-                : t(isOvernightAllowed ? "facts.allowed" : "facts.notAllowed")
-            }
-            color={isOvernightAllowed ? "success" : "danger"}
-          />
-        )}
-        <Fact
-          icon="wallet-outline"
-          label={t("facts.price")}
-          value={formatPrice()}
-          color={isFree ? "success" : "text"}
-        />
-        <Fact
-          icon="mci:arrow-collapse-vertical"
-          label={t("facts.maxHeight")}
-          value={formatLimit(maxHeightM, "m")}
-        />
-        {hasDetails(place) && (
-          <Fact icon="time-outline" label={t("facts.maxStay")} value={formatStay()} />
-        )}
-        {maxWidthM !== undefined && (
-          <Fact
-            icon="mci:arrow-collapse-horizontal"
-            label={t("facts.maxWidth")}
-            value={formatLimit(maxWidthM, "m")}
-          />
-        )}
-        {maxLengthM !== undefined && (
-          <Fact
-            icon="mci:arrow-expand-horizontal"
-            label={t("facts.maxLength")}
-            value={formatLimit(maxLengthM, "m")}
-          />
-        )}
-        {maxWeightT !== undefined && (
-          <Fact
-            icon="mci:weight"
-            label={t("facts.maxWeight")}
-            value={formatLimit(maxWeightT, "t")}
-          />
-        )}
-      </Card>
+      <FactGrid facts={facts} />
       {!admitsVehicle(place, vehicleDimensions) && (
         <Notice tone="warning" icon="warning-outline" message={t("detail.vehicleTooLarge")} />
       )}
     </>
   );
 }
-
-interface FactProps {
-  icon: IconName;
-  label: string;
-  value: string | undefined;
-  color?: ColorName;
-}
-
-function Fact({ icon, label, value, color = "text" }: FactProps): ReactElement {
-  const { t } = useTranslation("common");
-  return (
-    <View accessible style={styles.fact}>
-      <View style={styles.labelRow}>
-        <Icon name={icon} size={15} color="textSecondary" />
-        <Text variant="label" color="textSecondary" style={styles.label}>
-          {label}
-        </Text>
-      </View>
-      <Text variant={value ? "bodyStrong" : "body"} color={value ? color : "textSecondary"}>
-        {value ?? t("unknown")}
-      </Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.card, columnGap: 0 },
-  fact: { width: "50%", gap: 2, paddingRight: spacing.xs },
-  labelRow: { flexDirection: "row", alignItems: "center", gap: 6 },
-  label: { flexShrink: 1 },
-});

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { ChipsField } from "@/components/forms/ChipsField";
 import { DraftNotice } from "@/components/forms/DraftNotice";
+import { FieldGrid } from "@/components/forms/FieldGrid";
 import { FormCard } from "@/components/forms/FormCard";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { NumberField } from "@/components/forms/NumberField";
@@ -13,7 +13,6 @@ import { amenityIcons, placeTypeIcons } from "@/components/map/placeIcons";
 import { PositionField } from "@/components/map/PositionField";
 import { PhotosField } from "@/components/media/PhotosField";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/constants/theme";
 import type { Position } from "@/lib/geo/position";
 import { AMENITIES, type Place, PLACE_TYPES } from "@/lib/places/types";
 import { limits } from "@/lib/validation/limits.gen";
@@ -94,13 +93,11 @@ export function PlaceForm({
         <Text variant="label" color="textSecondary">
           {t("editor.limitsHint")}
         </Text>
-        <View style={styles.grid}>
+        <FieldGrid>
           {LIMIT_FIELDS.map(({ name, labelKey, unit }) => (
-            <View key={name} style={styles.cell}>
-              <NumberField control={control} name={name} label={t(labelKey)} unit={unit} />
-            </View>
+            <NumberField key={name} control={control} name={name} label={t(labelKey)} unit={unit} />
           ))}
-        </View>
+        </FieldGrid>
       </FormCard>
     </FormScreen>
   );
@@ -169,8 +166,3 @@ function FactFields({ control }: { control: PlaceFormControl }): ReactElement {
     </FormCard>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
-  cell: { flexGrow: 1, flexBasis: "40%" },
-});

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { floatingShadow, radii, sizes, spacing } from "@/constants/theme";
+import { floatingShadow, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from "@/constants/theme";
 import { useMemberAction } from "@/hooks/useMemberAction";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Position } from "@/lib/geo/position";
@@ -32,7 +32,9 @@ export function MapControls({
     <View style={styles.row}>
       <Touchable aria-label={t("map.trips")} onPress={() => openTrips()} style={styles.trips}>
         <Icon name="mci:map-marker-path" size={22} color="accent" />
-        <Text variant="labelStrong">{t("map.trips")}</Text>
+        <Text variant="labelStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t("map.trips")}
+        </Text>
       </Touchable>
       <View style={styles.column}>
         <IconButton

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { Text } from "@/components/ui/Text";
-import { floatingShadow, radii, spacing } from "@/constants/theme";
+import { floatingShadow, MAX_BAR_FONT_SCALE, radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 import type { MarkerStatus } from "./usePlaceMarkers";
@@ -28,7 +28,7 @@ export function MapStatus({
       )}
       {status !== "failed" && status !== "complete" && (
         <View role="status" style={[styles.pill, styles.message]}>
-          <Text variant="label" color="chipText">
+          <Text variant="label" color="chipText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t(`map.status.${status}`)}
           </Text>
         </View>

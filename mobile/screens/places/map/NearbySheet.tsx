@@ -21,7 +21,7 @@ import type { NearbyOrigin } from "./useNearbyOrigin";
 import type { NearbyPlaces } from "./useNearbyPlaces";
 
 /** Shows the heading and the nearest place. */
-const COLLAPSED_HEIGHT = 158;
+const COLLAPSED_HEIGHT = 162;
 
 interface NearbySheetProps {
   nearby: NearbyPlaces;
@@ -92,6 +92,7 @@ export function NearbySheet({
         </Touchable>
         {locationFailure && (
           <Chip
+            isInBar
             icon="locate"
             label={t(`location.${locationFailure}.prompt`)}
             onPress={onRequestPosition}
@@ -99,6 +100,7 @@ export function NearbySheet({
         )}
         {origin.toggleOrigin && (
           <Chip
+            isInBar
             icon="scan-outline"
             label={t("nearby.useMapCenter")}
             isSelected={!origin.isDevice}
@@ -138,7 +140,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    marginTop: -spacing.xs,
     paddingBottom: spacing.xs,
   },
   titles: { flex: 1 },

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { ClampedText } from "@/components/ui/ClampedText";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -71,9 +72,9 @@ export function StopRow({
               {index + 1}
             </Text>
           </View>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.label}>
+          <ClampedText variant="bodyStrong" numberOfLines={2} style={styles.label}>
             {stop.label}
-          </Text>
+          </ClampedText>
         </Touchable>
         <IconButton
           icon="navigate-outline"

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { floatingShadow, sizes, spacing } from "@/constants/theme";
+import { floatingShadow, MAX_BAR_FONT_SCALE, sizes, spacing } from "@/constants/theme";
 import { useApi } from "@/hooks/useApi";
 import { describePosition } from "@/lib/api/geocoding";
 import { formatPosition, type Position } from "@/lib/geo/position";
@@ -52,10 +52,15 @@ export function TappedPositionCard({
         label={t("common:actions.cancel")}
         onPress={onClose}
       />
-      <Text variant="bodyStrong" numberOfLines={1} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
-      <Button size="small" label={t("editor.addHere")} onPress={addStop} />
+      <Button isInBar size="small" label={t("editor.addHere")} onPress={addStop} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { ClampedText } from "@/components/ui/ClampedText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Tag } from "@/components/ui/Tag";
@@ -33,12 +34,12 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
       >
         <RouteShape stops={trip.stops} route={trip.route} />
         <View style={styles.caption}>
-          <Text variant="section" numberOfLines={2}>
+          <ClampedText variant="section" numberOfLines={2}>
             {trip.name}
-          </Text>
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
+          </ClampedText>
+          <ClampedText variant="label" color="textSecondary" numberOfLines={1}>
             {trip.stops.map(({ label }) => label).join("  ›  ")}
-          </Text>
+          </ClampedText>
           <View style={styles.facts}>
             <TripFact icon="location-outline" text={t("stopCount", { count: trip.stops.length })} />
             {routeText && <TripFact icon="mci:road-variant" text={routeText} />}

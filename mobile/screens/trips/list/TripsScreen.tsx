@@ -2,6 +2,7 @@ import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { GuestState } from "@/components/account/GuestState";
 import { PendingChanges } from "@/components/sync/PendingChanges";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -38,7 +39,7 @@ export function TripsScreen({ navigation }: ScreenProps<"Trips">): ReactElement 
     <Screen>
       <ScreenHeader
         title={t("title")}
-        actions={<Button variant="ghost" size="small" {...importAction} />}
+        actions={<Button isInBar variant="ghost" size="small" {...importAction} />}
       />
       <PagedList
         hasFloatingButton
@@ -64,16 +65,14 @@ export function TripsScreen({ navigation }: ScreenProps<"Trips">): ReactElement 
 
 function GuestTripsScreen(): ReactElement {
   const { t } = useTranslation("trips");
-  const requestSignIn = useMemberAction(() => {}, { isPrivate: true });
 
   return (
     <Screen>
       <ScreenHeader title={t("title")} />
-      <EmptyState
+      <GuestState
         icon="mci:map-marker-path"
         title={t("list.guest.title")}
         message={t("list.guest.message")}
-        action={{ label: t("list.guest.action"), onPress: requestSignIn }}
       />
     </Screen>
   );
