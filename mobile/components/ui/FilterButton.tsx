@@ -9,13 +9,13 @@ import { IconButton } from "./IconButton";
 interface FilterButtonProps {
   activeCount: number;
   onPress: () => void;
-  isFloating?: boolean;
+  isInSearchField?: boolean;
 }
 
 export function FilterButton({
   activeCount,
   onPress,
-  isFloating = false,
+  isInSearchField = false,
 }: FilterButtonProps): ReactElement {
   const { t } = useTranslation("common");
   const styles = useStyles();
@@ -23,15 +23,18 @@ export function FilterButton({
     <IconButton
       icon="options-outline"
       label={activeCount > 0 ? t("filters.active", { count: activeCount }) : t("filters.title")}
-      variant={isFloating ? "floating" : "plain"}
       badgeCount={activeCount}
       onPress={onPress}
-      style={[styles.button, !isFloating && styles.inline]}
+      style={!isInSearchField && styles.button}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { width: sizes.control, height: sizes.control, borderRadius: radii.button },
-  inline: { backgroundColor: colors.border },
+  button: {
+    width: sizes.control,
+    height: sizes.control,
+    borderRadius: radii.button,
+    backgroundColor: colors.border,
+  },
 }));

@@ -1,9 +1,9 @@
 import debounce from "lodash.debounce";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type StyleProp, type ViewStyle } from "react-native";
+import { TextInput, View } from "react-native";
 
-import { floatingShadow, radii, sizes, spacing, typography } from "@/constants/theme";
+import { radii, sizes, spacing, typography } from "@/constants/theme";
 import { useLatestCallback } from "@/hooks/useLatestCallback";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import { limits } from "@/lib/validation/limits.gen";
@@ -21,8 +21,6 @@ interface SearchFieldProps {
   /** Receives the trimmed text after a pause in typing, or at once on submit and clear. */
   onSearch: (text: string) => void;
   autoFocus?: boolean;
-  isFloating?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SearchField({
@@ -30,8 +28,6 @@ export function SearchField({
   value,
   onSearch,
   autoFocus,
-  isFloating = false,
-  style,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation("common");
   const { colors, isDark } = useTheme();
@@ -55,7 +51,7 @@ export function SearchField({
   }
 
   return (
-    <View style={[styles.field, isFloating && styles.floating, isFocused && styles.focused, style]}>
+    <View style={[styles.field, isFocused && styles.focused]}>
       <Icon name="search" color="textSecondary" />
       <TextInput
         role="searchbox"
@@ -101,7 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.background,
   },
-  floating: { borderColor: colors.surface, backgroundColor: colors.surface, ...floatingShadow },
   focused: { borderColor: colors.accent },
   input: {
     flex: 1,

@@ -1,37 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from "@/constants/theme";
-import { useMemberAction } from "@/hooks/useMemberAction";
-import { useUnreadCounts } from "@/hooks/useUnreadCounts";
 
 import { HeaderSurface } from "./HeaderSurface";
-import { IconButton } from "./IconButton";
+import { InboxButtons } from "./InboxButtons";
 import { Text } from "./Text";
 
 interface TabHeaderProps {
   title: string;
-  /** Icon buttons before the bell. */
-  actions?: ReactNode;
   /** The band below the title: `HeaderRow` and `ChipRow` elements. */
   children?: ReactNode;
 }
 
-export function TabHeader({ title, actions, children }: TabHeaderProps): ReactElement {
-  const { t } = useTranslation("common");
-  const navigation = useNavigation();
-  const openInbox = useMemberAction(
-    (name: "Notifications" | "Conversations") => navigation.navigate(name),
-    { isPrivate: true },
-  );
-  const { notificationCount, messageCount } = useUnreadCounts();
-
-  function getLabel(label: string, count: number): string {
-    return count > 0 ? t("header.unread", { label, count }) : label;
-  }
-
+export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   return (
     <HeaderSurface>
       <View style={styles.bar}>
@@ -44,19 +26,7 @@ export function TabHeader({ title, actions, children }: TabHeaderProps): ReactEl
         >
           {title}
         </Text>
-        {actions}
-        <IconButton
-          icon="notifications-outline"
-          label={getLabel(t("header.notifications"), notificationCount)}
-          badgeCount={notificationCount}
-          onPress={() => openInbox("Notifications")}
-        />
-        <IconButton
-          icon="chatbubble-ellipses-outline"
-          label={getLabel(t("header.messages"), messageCount)}
-          badgeCount={messageCount}
-          onPress={() => openInbox("Conversations")}
-        />
+        <InboxButtons />
       </View>
       {children ? <View style={styles.band}>{children}</View> : null}
     </HeaderSurface>

@@ -11,10 +11,11 @@ import { ChipRow } from "@/components/ui/ChipRow";
 import { FilterButton } from "@/components/ui/FilterButton";
 import { HeaderRow } from "@/components/ui/HeaderRow";
 import { Icon } from "@/components/ui/Icon";
+import { InboxButtons } from "@/components/ui/InboxButtons";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { floatingShadow, radii, sizes, spacing } from "@/constants/theme";
+import { floatingShadow, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from "@/constants/theme";
 import { useMemberAction } from "@/hooks/useMemberAction";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Schemas } from "@/lib/api/types";
@@ -23,7 +24,6 @@ import { countSheetFilters, toggleItem } from "@/lib/places/filters";
 import { PLACE_TYPES } from "@/lib/places/types";
 
 import { StatusBarScrim } from "./StatusBarScrim";
-import { UnreadMessagesButton } from "./UnreadMessagesButton";
 import type { MapFilters } from "./useMapFilters";
 
 interface MapToolbarProps {
@@ -60,22 +60,31 @@ export function MapToolbar({
     >
       <StatusBarScrim />
       <HeaderRow>
-        <Touchable
-          aria-label={t("search.title")}
-          onPress={() => setOpenSheet("search")}
-          style={styles.search}
-        >
-          <Icon name="search" color="textSecondary" />
-          <Text color="textSecondary" numberOfLines={1} style={styles.searchText}>
-            {t("search.title")}
-          </Text>
-        </Touchable>
-        <FilterButton
-          isFloating
-          activeCount={countSheetFilters(filters)}
-          onPress={() => setOpenSheet("filters")}
-        />
-        <UnreadMessagesButton />
+        <View style={[styles.group, styles.searchGroup]}>
+          <Touchable
+            aria-label={t("search.title")}
+            onPress={() => setOpenSheet("search")}
+            style={styles.search}
+          >
+            <Icon name="search" color="textSecondary" />
+            <Text
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.searchText}
+            >
+              {t("search.title")}
+            </Text>
+          </Touchable>
+          <FilterButton
+            isInSearchField
+            activeCount={countSheetFilters(filters)}
+            onPress={() => setOpenSheet("filters")}
+          />
+        </View>
+        <View style={styles.group}>
+          <InboxButtons />
+        </View>
       </HeaderRow>
       <ChipRow>
         {PLACE_TYPES.map((type) => (
@@ -126,16 +135,23 @@ export function MapToolbar({
 
 const useStyles = createThemedStyles((colors) => ({
   toolbar: { gap: spacing.xs, paddingBottom: spacing.xs, pointerEvents: "box-none" },
-  search: {
-    flex: 1,
+  group: {
     minHeight: sizes.control,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gap,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.button,
     backgroundColor: colors.surface,
     ...floatingShadow,
+  },
+  searchGroup: { flex: 1 },
+  search: {
+    flex: 1,
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
   },
   searchText: { flex: 1 },
 }));
