@@ -14,6 +14,8 @@ export interface SheetAction {
   label: string;
   icon?: IconName;
   isDestructive?: boolean;
+  /** Marks the current one of several options. */
+  isSelected?: boolean;
   onPress: () => void;
 }
 

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { NoResultsState } from "@/components/ui/QueryStates";
 import { SearchField } from "@/components/ui/SearchField";
@@ -31,8 +30,9 @@ export function CountryList({ value, anyLabel, onSelect }: CountryListProps): Re
   );
 
   function renderRow(code: string | undefined, name: string): ReactElement {
-    const checkmark = code === value ? <Icon name="checkmark" color="accent" /> : null;
-    return <ListRow key={name} title={name} trailing={checkmark} onPress={() => onSelect(code)} />;
+    return (
+      <ListRow key={name} title={name} isSelected={code === value} onPress={() => onSelect(code)} />
+    );
   }
 
   return (

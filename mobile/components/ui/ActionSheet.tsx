@@ -28,12 +28,11 @@ export function ActionSheet({ options, onClose }: ActionSheetProps): ReactElemen
       onClose={() => closeSheet(options?.onCancel)}
     >
       <View>
-        {options?.actions.map(({ label, icon, isDestructive, onPress }, index) => (
+        {options?.actions.map(({ label, onPress, ...rowProps }, index) => (
           <ListRow
             key={index}
+            {...rowProps}
             title={label}
-            icon={icon}
-            isDestructive={isDestructive}
             trailing={null}
             onPress={() => closeSheet(onPress)}
           />

@@ -17,6 +17,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
+  /** Makes the row one of several options, with a checkmark in place of the chevron if true. */
+  isSelected?: boolean;
 }
 
 export function ListRow({
@@ -28,11 +30,18 @@ export function ListRow({
   trailing,
   onPress,
   isDestructive = false,
+  isSelected,
 }: ListRowProps): ReactElement {
   const Container = onPress ? Touchable : View;
+  const hasChevron =
+    onPress && trailing === undefined && isSelected === undefined && !isDestructive;
   return (
     <View style={styles.row}>
-      <Container onPress={onPress} style={[styles.row, styles.content]}>
+      <Container
+        accessibilityState={{ selected: isSelected }}
+        onPress={onPress}
+        style={[styles.row, styles.content]}
+      >
         {leading}
         {icon && <Icon name={icon} size={22} color={isDestructive ? "danger" : "accent"} />}
         <View style={styles.texts}>
@@ -53,9 +62,8 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
-        {onPress && trailing === undefined && !isDestructive && (
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        )}
+        {isSelected && <Icon name="checkmark" color="accent" />}
+        {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </Container>
       {trailing ? <View>{trailing}</View> : null}
     </View>

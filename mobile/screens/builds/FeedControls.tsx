@@ -27,7 +27,7 @@ export function FeedControls({ filters, onChange }: FeedControlsProps): ReactEle
       title: t("feed.sortTitle"),
       actions: SORTS.map((sort) => ({
         label: t(`feed.sorts.${sort}`),
-        icon: sort === currentSort ? "radio-button-on" : "radio-button-off",
+        isSelected: sort === currentSort,
         onPress: () => onChange({ sort: sort === DEFAULT_SORT ? undefined : sort }),
       })),
     });

@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { Field } from "@/components/forms/Field";
 import { SelectButton } from "@/components/forms/SelectButton";
-import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { CURRENCIES, type Currency } from "@/lib/market/currencies";
@@ -39,7 +38,7 @@ export function CurrencyPicker({ value, hint, onChange }: CurrencyPickerProps): 
             <ListRow
               key={currency}
               title={`${t(`currencies.${currency}`)} (${currency})`}
-              trailing={currency === value ? <Icon name="checkmark" color="accent" /> : null}
+              isSelected={currency === value}
               onPress={() => selectCurrency(currency)}
             />
           ))}

@@ -52,7 +52,7 @@ export function CorridorFilters({ search, onChange }: CorridorSearchProps): Reac
       title: t("corridor.radiusTitle"),
       actions: CORRIDOR_RADII_KM.map((radiusKm) => ({
         label: t("corridor.radius", { radiusKm }),
-        icon: radiusKm === search.radiusKm ? "radio-button-on" : "radio-button-off",
+        isSelected: radiusKm === search.radiusKm,
         onPress: () => onChange({ ...search, radiusKm }),
       })),
     });
