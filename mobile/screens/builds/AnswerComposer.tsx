@@ -3,15 +3,13 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
 import { CharacterCounter } from "@/components/forms/CharacterCounter";
+import { ComposerInput } from "@/components/forms/ComposerInput";
 import { FieldError } from "@/components/forms/Field";
-import { TextInput } from "@/components/forms/TextInput";
 import { ActionBar } from "@/components/ui/ActionBar";
-import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
-import { radii, sizes, spacing } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useApi } from "@/hooks/useApi";
 import { useDraft } from "@/hooks/useDraft";
@@ -80,40 +78,17 @@ export function AnswerComposer({
 
   return (
     <ActionBar notice={renderNotice()}>
-      <TextInput
+      <ComposerInput
         ref={ref}
-        multiline
         aria-label={t("answers.label")}
         placeholder={t("answers.write")}
         value={value}
-        readOnly={isPending}
         onChangeText={onChange}
-        // An empty input is one line high on every platform; with text it grows.
-        numberOfLines={value === "" ? 1 : undefined}
-        style={styles.input}
-      />
-      <IconButton
-        icon="arrow-up"
-        variant="filled"
-        label={t("answers.send")}
-        isLoading={isPending}
-        disabled={isEmpty || !isOnline}
-        onPress={form.handleSubmit(({ body }) => mutate(body))}
-        style={styles.sendButton}
+        sendLabel={t("answers.send")}
+        canSend={!isEmpty && isOnline}
+        isSending={isPending}
+        onSend={form.handleSubmit(({ body }) => mutate(body))}
       />
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 132,
-    paddingHorizontal: spacing.card,
-    paddingTop: 11,
-    paddingBottom: 11,
-    borderRadius: radii.chip,
-  },
-  sendButton: { alignSelf: "flex-end" },
-});

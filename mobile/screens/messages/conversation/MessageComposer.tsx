@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CharacterCounter } from "@/components/forms/CharacterCounter";
-import { TextInput } from "@/components/forms/TextInput";
-import { IconButton } from "@/components/ui/IconButton";
+import { ComposerInput } from "@/components/forms/ComposerInput";
 import { Notice } from "@/components/ui/Notice";
 import { SuspendedNotice } from "@/components/ui/SuspendedNotice";
-import { sizes, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import { useAccountScope } from "@/hooks/useAccountScope";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -62,24 +61,15 @@ function MessageField({ conversation, onSend }: MessageComposerProps): ReactElem
   return (
     <>
       <CharacterCounter text={text} maxLength={limits.MessageInput.body.maxLength} />
-      <View style={styles.row}>
-        <TextInput
-          multiline
-          numberOfLines={text ? undefined : 1}
-          aria-label={t("composer.label")}
-          placeholder={t("composer.label")}
-          value={text}
-          onChangeText={changeText}
-          style={styles.input}
-        />
-        <IconButton
-          variant="filled"
-          icon="arrow-up"
-          label={t("composer.send")}
-          disabled={!body || !isOnline}
-          onPress={sendText}
-        />
-      </View>
+      <ComposerInput
+        aria-label={t("composer.label")}
+        placeholder={t("composer.label")}
+        value={text}
+        onChangeText={changeText}
+        sendLabel={t("composer.send")}
+        canSend={body !== undefined && isOnline}
+        onSend={sendText}
+      />
     </>
   );
 }
@@ -92,16 +82,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
-  },
-  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 132,
-    paddingHorizontal: spacing.card,
-    // iOS ignores `paddingVertical` on a multiline input.
-    paddingTop: 11,
-    paddingBottom: 11,
-    borderRadius: sizes.touchTarget / 2,
   },
 }));
