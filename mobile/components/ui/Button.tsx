@@ -17,7 +17,7 @@ const contentColors = {
   danger: "onFill",
 } as const;
 
-interface ButtonProps extends Action {
+export interface ButtonProps extends Action {
   variant?: keyof typeof contentColors;
   size?: "regular" | "small";
   icon?: IconName;

@@ -12,9 +12,10 @@ interface MenuButtonProps {
   label?: string;
 }
 
-export function MenuButton({ actions, label }: MenuButtonProps): ReactElement {
+export function MenuButton({ actions, label }: MenuButtonProps): ReactElement | null {
   const { t } = useTranslation("common");
   const showActionSheet = useActionSheet();
+  if (actions.length === 0) return null;
   return (
     <IconButton
       icon="ellipsis-horizontal"

@@ -6,8 +6,9 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { useAccountScope } from "@/hooks/useAccountScope";
-import { useContentActions } from "@/hooks/useContentActions";
+import { useEditActions } from "@/hooks/useEditActions";
 import { useToast } from "@/hooks/useOverlays";
+import { useReportActions } from "@/hooks/useReportActions";
 import { useShareLink } from "@/hooks/useShareLink";
 import { deleteBuild } from "@/lib/api/builds";
 import type { Schemas } from "@/lib/api/types";
@@ -21,10 +22,15 @@ export function BuildHeaderActions({ build }: { build: Schemas["BuildSummary"] }
   const shareLink = useShareLink();
   const showToast = useToast();
   const { id } = build;
+  const isPublic = build.status === "visible";
 
-  const { editAction, deleteAction, reportAction } = useContentActions({
+  const reportActions = useReportActions({
     targetType: "post",
     targetId: id,
+    title: build.title,
+    isPublic,
+  });
+  const editActions = useEditActions({
     onEdit: () => navigation.navigate("BuildEditor", { id }),
     deleteDialog: { title: t("detail.delete.title"), message: t("detail.delete.message") },
     onDelete: async () => {
@@ -37,16 +43,14 @@ export function BuildHeaderActions({ build }: { build: Schemas["BuildSummary"] }
 
   return (
     <>
-      {build.status === "visible" && (
+      {isPublic && (
         <IconButton
           icon="share-outline"
           label={t("common:actions.share")}
           onPress={() => shareLink("builds", id, build.title)}
         />
       )}
-      <MenuButton
-        actions={build.authorId === accountId ? [editAction, deleteAction] : [reportAction]}
-      />
+      <MenuButton actions={build.authorId === accountId ? editActions : reportActions} />
     </>
   );
 }

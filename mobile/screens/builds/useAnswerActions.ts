@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import type { SheetAction } from "@/contexts/OverlayContext";
 import { useAccountScope } from "@/hooks/useAccountScope";
-import { useContentActions } from "@/hooks/useContentActions";
+import { useEditActions } from "@/hooks/useEditActions";
 import { useMemberAction } from "@/hooks/useMemberAction";
 import { useErrorToast } from "@/hooks/useOverlays";
+import { useReportActions } from "@/hooks/useReportActions";
 import { deleteAnswer } from "@/lib/api/answers";
 import { setAcceptedAnswer } from "@/lib/api/builds";
 import type { Schemas } from "@/lib/api/types";
@@ -41,9 +42,13 @@ export function useAnswerActions(
       ? { label: t("answers.unaccept"), icon: "close-circle-outline", onPress: clearAcceptance }
       : { label: t("answers.accept"), icon: "checkmark-circle-outline", onPress: acceptAnswer };
 
-  const { editAction, deleteAction, reportAction } = useContentActions({
+  const reportActions = useReportActions({
     targetType: "answer",
     targetId: answer.id,
+    title: t("answers.menu", { name: answer.author.displayName }),
+    isPublic: answer.status === "visible",
+  });
+  const editActions = useEditActions({
     onEdit: () => navigation.navigate("AnswerEditor", { postId: build.id, id: answer.id }),
     deleteDialog: { title: t("answers.deleteTitle") },
     onDelete: async () => {
@@ -56,7 +61,7 @@ export function useAnswerActions(
   return {
     menuActions: [
       ...(canAccept ? [acceptanceAction] : []),
-      ...(answer.authorId === accountId ? [editAction, deleteAction] : [reportAction]),
+      ...(answer.authorId === accountId ? editActions : reportActions),
     ],
     canAccept,
     // The list recycles a card, with its mutation, for another answer.

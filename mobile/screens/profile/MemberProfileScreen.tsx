@@ -1,28 +1,23 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { DetailBody, DetailScrollView } from "@/components/ui/DetailScrollView";
 import { DetailView } from "@/components/ui/DetailView";
-import { MenuButton } from "@/components/ui/MenuButton";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { Skeleton } from "@/components/ui/Skeleton";
-import { radii, spacing } from "@/constants/theme";
-import type { SheetAction } from "@/contexts/OverlayContext";
 import { useAccount } from "@/hooks/useAccount";
 import { useBlocking } from "@/hooks/useBlocking";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useMemberAction } from "@/hooks/useMemberAction";
 import { useOpenConversation } from "@/hooks/useOpenConversation";
 import type { Schemas } from "@/lib/api/types";
 import type { ScreenProps } from "@/navigation/types";
 
+import { MemberMenuButton } from "./MemberMenuButton";
 import { ProfileContentList } from "./ProfileContentList";
-import { AVATAR_SIZE, ProfileSummary } from "./ProfileSummary";
+import { ProfileSkeleton } from "./ProfileSkeleton";
+import { ProfileSummary } from "./ProfileSummary";
 import { useUser } from "./useUser";
 
 export function MemberProfileScreen({ route }: ScreenProps<"MemberProfile">): ReactElement {
@@ -70,28 +65,6 @@ function MessageButton({ userId }: { userId: string }): ReactElement {
   );
 }
 
-function MemberMenuButton({ user }: { user: Schemas["User"] }): ReactElement {
-  const { t } = useTranslation(["profile", "common"]);
-  const navigation = useNavigation();
-  const reportUser = useMemberAction(() =>
-    navigation.navigate("Report", { targetType: "user", targetId: user.id }),
-  );
-  const blockUser = useMemberAction(useBlocking().blockUser, { isPrivate: true });
-  const actions: SheetAction[] = [
-    { icon: "flag-outline", label: t("common:actions.report"), onPress: reportUser },
-  ];
-  if (!user.isBlocked) {
-    actions.push({
-      icon: "ban-outline",
-      label: t("block.action"),
-      isDestructive: true,
-      onPress: () => blockUser(user),
-    });
-  }
-
-  return <MenuButton actions={actions} />;
-}
-
 function BlockedProfile({ user }: { user: Schemas["User"] }): ReactElement {
   const { t } = useTranslation("profile");
   const { unblockUser } = useBlocking();
@@ -109,20 +82,3 @@ function BlockedProfile({ user }: { user: Schemas["User"] }): ReactElement {
     </DetailScrollView>
   );
 }
-
-function ProfileSkeleton(): ReactElement {
-  return (
-    <DetailBody>
-      <View style={styles.identity}>
-        <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.round} />
-        <Skeleton width={160} height={26} />
-        <Skeleton width={220} height={18} />
-      </View>
-      <Skeleton height={66} radius={radii.card} />
-      <Skeleton height={50} radius={radii.button} />
-      <Skeleton height={220} radius={radii.card} />
-    </DetailBody>
-  );
-}
-
-const styles = StyleSheet.create({ identity: { alignItems: "center", gap: spacing.gap } });

@@ -7,8 +7,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { useAccount } from "@/hooks/useAccount";
 import { useApi } from "@/hooks/useApi";
-import { useContentActions } from "@/hooks/useContentActions";
+import { useEditActions } from "@/hooks/useEditActions";
 import { useToast } from "@/hooks/useOverlays";
+import { useReportActions } from "@/hooks/useReportActions";
 import { useShareLink } from "@/hooks/useShareLink";
 import { deleteEvent, eventKeys } from "@/lib/api/events";
 import type { Schemas } from "@/lib/api/types";
@@ -26,9 +27,13 @@ export function EventHeaderActions({ event }: { event: Schemas["Event"] }): Reac
   const { id } = event;
   const isPublic = event.status === "approved";
 
-  const { editAction, deleteAction, reportAction } = useContentActions({
+  const reportActions = useReportActions({
     targetType: "event",
     targetId: id,
+    title: event.name,
+    isPublic,
+  });
+  const editActions = useEditActions({
     onEdit: () => navigation.navigate("EventEditor", { id }),
     deleteDialog:
       account?.role === "moderator"
@@ -42,9 +47,10 @@ export function EventHeaderActions({ event }: { event: Schemas["Event"] }): Reac
       showToast({ message: t("detail.delete.done") });
     },
   });
+  const isSubmitter = account !== null && event.submitterId === account.id;
   const actions = [
-    ...(canChangeEvent(event, account) ? [editAction, deleteAction] : []),
-    ...(isPublic ? [reportAction] : []),
+    ...(canChangeEvent(event, account) ? editActions : []),
+    ...(isSubmitter ? [] : reportActions),
   ];
 
   return (
@@ -56,7 +62,7 @@ export function EventHeaderActions({ event }: { event: Schemas["Event"] }): Reac
           onPress={() => shareLink("events", id, event.name)}
         />
       )}
-      {actions.length > 0 && <MenuButton actions={actions} />}
+      <MenuButton actions={actions} />
     </>
   );
 }

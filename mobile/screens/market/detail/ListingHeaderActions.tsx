@@ -6,8 +6,9 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { useApi } from "@/hooks/useApi";
-import { useContentActions } from "@/hooks/useContentActions";
+import { useEditActions } from "@/hooks/useEditActions";
 import { useToast } from "@/hooks/useOverlays";
+import { useReportActions } from "@/hooks/useReportActions";
 import { useShareLink } from "@/hooks/useShareLink";
 import { deleteListing } from "@/lib/api/listings";
 import type { Schemas } from "@/lib/api/types";
@@ -29,9 +30,9 @@ export function ListingHeaderActions({
   const shareLink = useShareLink();
   const showToast = useToast();
 
-  const { editAction, deleteAction, reportAction } = useContentActions({
-    targetType: "listing",
-    targetId: id,
+  const isPublic = status !== "hidden";
+  const reportActions = useReportActions({ targetType: "listing", targetId: id, title, isPublic });
+  const editActions = useEditActions({
     onEdit: () => navigation.navigate("ListingEditor", { id }),
     deleteDialog: { title: t("deletion.title"), message: t("deletion.message") },
     onDelete: async () => {
@@ -44,14 +45,14 @@ export function ListingHeaderActions({
 
   return (
     <>
-      {status !== "hidden" && (
+      {isPublic && (
         <IconButton
           icon="share-outline"
           label={t("common:actions.share")}
           onPress={() => shareLink("listings", id, title)}
         />
       )}
-      <MenuButton actions={isSeller ? [editAction, deleteAction] : [reportAction]} />
+      <MenuButton actions={isSeller ? editActions : reportActions} />
     </>
   );
 }

@@ -6,8 +6,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { useAccount } from "@/hooks/useAccount";
 import { useApi } from "@/hooks/useApi";
-import { useContentActions } from "@/hooks/useContentActions";
+import { useEditActions } from "@/hooks/useEditActions";
 import { useToast } from "@/hooks/useOverlays";
+import { useReportActions } from "@/hooks/useReportActions";
 import { useShareLink } from "@/hooks/useShareLink";
 import { deletePlace } from "@/lib/api/places";
 import { hasDetails, type PlaceSummary } from "@/lib/places/types";
@@ -24,9 +25,14 @@ export function PlaceHeaderActions({ place }: { place: PlaceSummary }): ReactEle
   const showToast = useToast();
   const applyPlaceChange = usePlaceChange();
   const { id, name } = place;
-  const { editAction, deleteAction, reportAction } = useContentActions({
+  const isPublic = place.status === "approved";
+  const reportActions = useReportActions({
     targetType: "place",
     targetId: id,
+    title: name,
+    isPublic,
+  });
+  const editActions = useEditActions({
     onEdit: () => navigation.navigate("PlaceEditor", { id }),
     deleteDialog: { title: t("detail.deleteTitle"), message: t("detail.deleteMessage") },
     onDelete: async () => {
@@ -37,24 +43,20 @@ export function PlaceHeaderActions({ place }: { place: PlaceSummary }): ReactEle
     },
   });
 
-  const isApproved = place.status === "approved";
   const isSubmitter = account !== null && hasDetails(place) && place.submitterId === account.id;
-  const isEditable = account?.role === "moderator" || (isSubmitter && !isApproved);
-  const actions = [
-    ...(isEditable ? [editAction, deleteAction] : []),
-    ...(isApproved && !isSubmitter ? [reportAction] : []),
-  ];
+  const isEditable = account?.role === "moderator" || (isSubmitter && !isPublic);
+  const actions = [...(isEditable ? editActions : []), ...(isSubmitter ? [] : reportActions)];
   return (
     <>
       <FavouriteButton place={place} />
-      {isApproved && (
+      {isPublic && (
         <IconButton
           icon="share-outline"
           label={t("common:actions.share")}
           onPress={() => shareLink("places", id, name)}
         />
       )}
-      {actions.length > 0 && <MenuButton actions={actions} />}
+      <MenuButton actions={actions} />
     </>
   );
 }

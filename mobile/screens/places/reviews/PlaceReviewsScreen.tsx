@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ActionBar } from "@/components/ui/ActionBar";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
@@ -13,6 +14,7 @@ import { placeKeys } from "@/lib/places/queries";
 import type { ScreenProps } from "@/navigation/types";
 
 import { usePlaceQuery } from "../usePlace";
+import { ReviewButton } from "./ReviewButton";
 import { ReviewCard } from "./ReviewCard";
 
 export function PlaceReviewsScreen({ route }: ScreenProps<"PlaceReviews">): ReactElement {
@@ -35,6 +37,11 @@ export function PlaceReviewsScreen({ route }: ScreenProps<"PlaceReviews">): Reac
           <EmptyState icon="star-outline" title={t("reviews.title")} message={t("reviews.empty")} />
         }
       />
+      {place && (
+        <ActionBar>
+          <ReviewButton isExpanded place={place} />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

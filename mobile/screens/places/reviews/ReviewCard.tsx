@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
 import { MemberRow } from "@/components/ui/MemberRow";
+import { MenuButton } from "@/components/ui/MenuButton";
 import { RatingStars } from "@/components/ui/RatingStars";
 import { StatusNotice } from "@/components/ui/StatusNotice";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import { useFormat } from "@/hooks/useFormat";
-import { useMemberAction } from "@/hooks/useMemberAction";
+import { useReportActions } from "@/hooks/useReportActions";
 import type { Schemas } from "@/lib/api/types";
 
 export function ReviewCard({ review }: { review: Schemas["Review"] }): ReactElement {
@@ -21,28 +21,24 @@ export function ReviewCard({ review }: { review: Schemas["Review"] }): ReactElem
   const navigation = useNavigation();
   const { id, author, rating, body, visitMonth, status, hiddenReason } = review;
   const isOwn = useAccount()?.id === author.id;
-  const reportReview = useMemberAction(() =>
-    navigation.navigate("Report", { targetType: "review", targetId: id }),
-  );
+  const title = t("reviews.menu", { name: author.displayName });
+  const reportActions = useReportActions({
+    targetType: "review",
+    targetId: id,
+    title,
+    isPublic: status === "visible",
+  });
 
   return (
     <Card style={styles.card}>
-      <MemberRow
-        user={author}
-        subtitle={formatMonth(visitMonth)}
-        trailing={
-          isOwn ? null : (
-            <IconButton
-              icon="flag-outline"
-              color="textSecondary"
-              label={t("reviews.report", { name: author.displayName })}
-              onPress={reportReview}
-              style={styles.report}
-            />
-          )
-        }
-        onPress={() => navigation.navigate("MemberProfile", { id: author.id })}
-      />
+      <View style={styles.author}>
+        <MemberRow
+          user={author}
+          subtitle={formatMonth(visitMonth)}
+          trailing={isOwn ? null : <MenuButton label={title} actions={reportActions} />}
+          onPress={() => navigation.navigate("MemberProfile", { id: author.id })}
+        />
+      </View>
       <StatusNotice status={status} reason={hiddenReason} />
       <RatingStars rating={rating} />
       {body ? <Text selectable>{body}</Text> : null}
@@ -52,5 +48,5 @@ export function ReviewCard({ review }: { review: Schemas["Review"] }): ReactElem
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
-  report: { marginRight: -spacing.sm },
+  author: { marginRight: -spacing.sm },
 });

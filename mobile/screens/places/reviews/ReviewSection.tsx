@@ -2,13 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/Button";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useFormat";
-import { useMemberAction } from "@/hooks/useMemberAction";
 import type { Place } from "@/lib/places/types";
 
+import { ReviewButton } from "./ReviewButton";
 import { ReviewCard } from "./ReviewCard";
 
 /** The member's own review and the latest ones. Only an approved place can be reviewed. */
@@ -17,7 +16,6 @@ export function ReviewSection({ place }: { place: Place }): ReactElement | null 
   const { formatMonth } = useFormat();
   const navigation = useNavigation();
   const { id: placeId, ownReview, latestReviews, latestVisitMonth, reviewCount } = place;
-  const openEditor = useMemberAction(() => navigation.navigate("ReviewEditor", { placeId }));
   if (place.status !== "approved") return null;
 
   const reviews = ownReview
@@ -40,12 +38,7 @@ export function ReviewSection({ place }: { place: Place }): ReactElement | null 
       {reviews.map((review) => (
         <ReviewCard key={review.id} review={review} />
       ))}
-      <Button
-        variant="secondary"
-        icon="create-outline"
-        label={t(ownReview ? "reviews.edit" : "reviews.write")}
-        onPress={openEditor}
-      />
+      <ReviewButton variant="secondary" place={place} />
     </Section>
   );
 }
