@@ -14,7 +14,13 @@ export default defineConfig({
   globalSetup: "./e2e/support/buildPreview.ts",
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "**/screenshots/**" },
-    { name: "screenshots", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2 } },
+    {
+      name: "screenshots",
+      testDir: "e2e/screenshots",
+      fullyParallel: true,
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
+    },
     { name: "benchmark", testDir: "benchmark/app" },
   ],
   use: {

@@ -1,88 +1,82 @@
-import type { Page } from "@playwright/test";
-
-import { listEvents } from "@/lib/api/events";
-
-import { captureScreen, NARROW_GERMAN } from "../support/captureScreen";
-import { moderateEvent, submitEvent } from "../support/events";
+import { submitEvent } from "../support/events";
 import { expect, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
 import { createMember } from "../support/members";
+import { moderateItem } from "../support/moderation";
+import { captureScreen } from "./support/captureScreen";
+import { findEventPath } from "./support/demoData";
 
 const LYON = { lat: 45.76, lon: 4.84 };
 
-async function captureWithMap(page: Page, name: string) {
-  await expect(page.locator("[data-testid=map][data-idle=true]:visible")).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test("events calendar", async ({ openApp }) => {
   const page = await openApp("member", { path: "/events" });
+  await captureScreen(page, "events", { text: /(Show|Meetup) ·/ });
+
   const rows = page.getByRole("button", { name: /(Show|Meetup) ·/ });
-  await expect(rows.first()).toBeVisible();
-  await captureScreen(page, "events-calendar");
+  await captureScreen(page, "events-collapsed", { scrollTarget: rows.first() });
 
-  await rows.nth(2).evaluate((row) => row.scrollIntoView());
-  await expect(page.getByRole("button", { name: "Show calendar" })).toBeVisible();
-  await captureScreen(page, "events-collapsed");
-
-  await page.getByRole("button", { name: "Next month" }).click();
-  await page
-    .getByRole("button", { name: /\d{4}, (Show|Meetup)/ })
-    .first()
-    .click();
-  await expect(page.getByRole("button", { name: "Show all days" })).toBeVisible();
-  await captureScreen(page, "events-day");
+  await pressButton(page, "Next month");
+  await pressButton(page, /\d{4}, (Show|Meetup)/);
+  await captureScreen(page, "events-day", { text: "Show all days" });
 
   await page.getByRole("searchbox").fill("meet");
   await expect(page.getByRole("button", { name: "Next month" })).toBeHidden();
-  await captureScreen(page, "events-search");
+  await captureScreen(page, "events-search", { text: /Meetup ·/ });
 
-  await page.getByRole("button", { name: "Filters" }).click();
+  await page.getByRole("searchbox").fill("regatta");
+  await captureScreen(page, "events-no-results", { text: "No results" });
+
+  await pressButton(page, /^Filters/);
   await captureScreen(page, "events-filters");
 
-  await page.getByRole("button", { name: "All countries" }).click();
+  await pressButton(page, "All countries");
   await captureScreen(page, "events-countries");
 });
 
 test("event detail", async ({ openApp }) => {
-  const member = await createMember();
-  const { items } = await listEvents(member.api, {});
-  const [{ id }] = items.sort((first, second) => second.attendeeCount - first.attendeeCount);
-  const page = await openApp(member, { path: `/events/${id}`, position: LYON });
-  await captureWithMap(page, "event-detail");
+  const page = await openApp(await createMember(), { path: await findEventPath(), position: LYON });
+  await captureScreen(page, "event", { text: "From you" });
 
-  await page.getByRole("button", { name: "I'm going" }).click();
-  await page.getByRole("switch").evaluate((row) => row.scrollIntoView());
-  await captureScreen(page, "event-attendance");
+  await pressButton(page, "I'm going");
+  await captureScreen(page, "event-attendance", {
+    text: "You're going",
+    scrollTarget: page.getByRole("heading", { name: /\d going/ }),
+  });
 
-  await page.getByRole("button", { name: "See all" }).click();
-  await captureScreen(page, "event-attendees");
+  await pressButton(page, "See all");
+  await captureScreen(page, "attendees", { text: "Who's going" });
 });
 
 test("event submission", async ({ openApp }) => {
   const member = await createMember();
   const { id } = await submitEvent(member, { name: "Lakeside Self-Build Weekend" });
   const page = await openApp(member, { path: `/events/${id}` });
-  await captureWithMap(page, "event-pending");
+  await captureScreen(page, "event-pending", { text: "Pending review" });
 
-  await moderateEvent(id, "reject", "Please add the organiser's website.");
-  await page.goto(`/events/${id}`);
-  await expect(page.getByText("Not approved")).toBeVisible();
-  await captureWithMap(page, "event-rejected");
+  await moderateItem({
+    action: "reject",
+    targetType: "event",
+    targetId: id,
+    reason: "Please add the organiser's website.",
+  });
+  await page.reload();
+  await captureScreen(page, "event-rejected", { text: "Not approved" });
 
-  await page.getByRole("button", { name: "More options" }).click();
-  await page.getByRole("button", { name: "Edit" }).click();
-  await captureScreen(page, "event-editor");
+  await pressButton(page, "Edit event");
+  await captureScreen(page, "event-editor", { text: "Send for review" });
+  await captureScreen(page, "event-editor-details", {
+    scrollTarget: page.getByText("Optional details"),
+  });
 
-  await page.getByRole("button", { name: /^Dates/ }).click();
+  await pressButton(page, /^Dates/);
   await captureScreen(page, "event-editor-dates");
-});
 
-test("events in German on a narrow phone", async ({ openApp }) => {
-  const page = await openApp("guest", { ...NARROW_GERMAN, path: "/events" });
-  const firstRow = page.getByRole("button", { name: /(Messe|Treffen) ·/ }).first();
-  await expect(firstRow).toBeVisible();
-  await captureScreen(page, "events-calendar-de");
-
-  await firstRow.click();
-  await captureWithMap(page, "event-detail-de");
+  await moderateItem({
+    action: "hide",
+    targetType: "event",
+    targetId: id,
+    reason: "Spam or advertising.",
+  });
+  await page.goto(`/events/${id}`);
+  await captureScreen(page, "event-hidden", { text: "Hidden from other members" });
 });

@@ -1,74 +1,100 @@
-import { captureScreen, NARROW_GERMAN } from "../support/captureScreen";
-import { expect, test } from "../support/fixtures";
-import { createMember } from "../support/members";
+import { updateListing } from "@/lib/api/listings";
 
-const VAN_TITLE = "Crafter self-build, winter-ready";
+import { test } from "../support/fixtures";
+import { enterText, pressButton, pressTab } from "../support/interactions";
+import { postListing } from "../support/market";
+import { createMember } from "../support/members";
+import { moderateItem } from "../support/moderation";
+import { stubApi } from "../support/stubApi";
+import { captureScreen } from "./support/captureScreen";
+import { findListingPath, uploadDemoPhotos } from "./support/demoData";
 
 test("market and filters", async ({ openApp }) => {
   const page = await openApp("member", { path: "/market" });
-  await expect(page.getByText(VAN_TITLE)).toBeVisible();
-  await captureScreen(page, "market");
+  await captureScreen(page, "market", { text: /^€/ });
 
-  await page.getByRole("tab", { name: "Rentals" }).click();
-  await expect(page.getByText("/ day").first()).toBeVisible();
-  await captureScreen(page, "market-rentals");
+  await pressTab(page, "Parts");
+  await captureScreen(page, "market-parts", { text: /^€/ });
 
-  await page.getByRole("button", { name: "Filters" }).click();
-  await page.getByRole("textbox", { name: "Maximum price" }).fill("5");
+  await pressTab(page, "Gear");
+  await captureScreen(page, "market-gear", { text: /^€/ });
+
+  await pressTab(page, "Rentals");
+  await captureScreen(page, "market-rentals", { text: "/ day" });
+
+  await pressButton(page, "Filters");
+  await enterText(page, "Maximum price", "5");
   await captureScreen(page, "market-filters");
 
-  await page.getByRole("button", { name: "Apply" }).click();
-  await expect(page.getByText("No results")).toBeVisible();
-  await captureScreen(page, "market-no-results");
+  await pressButton(page, /^Currency/);
+  await captureScreen(page, "market-currency");
+  await pressButton(page, "Euro");
+
+  await pressButton(page, "Apply");
+  await captureScreen(page, "market-no-results", { text: "No results" });
 });
 
 test("listing detail", async ({ openApp }) => {
-  const page = await openApp("member", { path: "/market" });
-  await page.getByRole("button", { name: VAN_TITLE }).click();
-  await expect(page.getByText("Mileage")).toBeVisible();
-  await captureScreen(page, "listing-detail");
-
-  await page.getByText("See it in person").scrollIntoViewIfNeeded();
-  await page.locator("[data-testid=map][data-idle=true]").waitFor();
-  await captureScreen(page, "listing-seller");
+  const page = await openApp("member", { path: await findListingPath() });
+  await captureScreen(page, "listing", { text: "Mileage" });
+  await captureScreen(page, "listing-seller", { scrollTarget: page.getByText("Offered by") });
 });
 
 test("own listing and its editor", async ({ openApp }) => {
-  const page = await openApp("member", { path: "/market" });
-  await page.getByRole("tab", { name: "Rentals" }).click();
-  await page.getByRole("searchbox").fill("canoe");
-  await page.getByRole("button", { name: "My Sprinter with canoe" }).click();
-  await expect(page.getByText("Berths", { exact: true })).toBeVisible();
-  await captureScreen(page, "listing-own");
+  const page = await openApp("member", { path: await findListingPath("My Sprinter with canoe") });
+  await captureScreen(page, "listing-own", { text: /^Berths$/ });
 
-  await page.getByRole("button", { name: "Edit" }).click();
-  await captureScreen(page, "listing-editor");
+  await pressButton(page, "Edit");
+  await captureScreen(page, "listing-editor", { text: "Save changes" });
+  await captureScreen(page, "listing-editor-price", {
+    scrollTarget: page.getByText("Price per day"),
+  });
+});
+
+test("a listing that left the market", async ({ openApp }) => {
+  const seller = await createMember();
+  const { id } = await postListing(seller, {
+    title: "Two 200 W solar panels",
+    photoKeys: await uploadDemoPhotos(seller),
+  });
+  await updateListing(seller.api, id, { status: "sold" });
+  const page = await openApp(seller, { path: `/listings/${id}` });
+  await captureScreen(page, "listing-sold", { text: "Make active again" });
+
+  await moderateItem({
+    action: "hide",
+    targetType: "listing",
+    targetId: id,
+    reason: "Someone else's photo.",
+  });
+  await page.reload();
+  await captureScreen(page, "listing-hidden", { text: "Hidden from other members" });
+
+  await pressButton(page, "More options");
+  await pressButton(page, "Delete");
+  await captureScreen(page, "listing-delete");
 });
 
 test("first listing of a new member", async ({ openApp }) => {
   const page = await openApp(await createMember({ country: "DE", accountAgeHours: 2 }), {
     path: "/market",
   });
-  await page.getByRole("button", { name: "Create a listing" }).click();
-  await expect(page.getByText("New members can list up to")).toBeVisible();
-  await captureScreen(page, "listing-editor-new-member");
+  await pressButton(page, "Create a listing");
+  await captureScreen(page, "listing-editor-new-member", { text: "New members can list up to" });
 
-  await page.getByRole("button", { name: "Town or city" }).click();
+  await pressButton(page, "Publish");
+  await captureScreen(page, "listing-editor-invalid", {
+    scrollTarget: page.getByText("Vehicle (optional)"),
+  });
+
+  await pressButton(page, "Town or city");
   await page.getByRole("searchbox").fill("Frei");
-  await expect(page.getByRole("button", { name: "Freising" })).toBeVisible();
-  await captureScreen(page, "listing-editor-town");
+  await captureScreen(page, "listing-editor-town", { text: "Freising" });
 });
 
-test("market on a narrow phone in German", async ({ openApp }) => {
-  const page = await openApp(await createMember({ country: "DE" }), {
-    ...NARROW_GERMAN,
-    path: "/market",
-  });
-  await expect(page.getByText(VAN_TITLE)).toBeVisible();
-  await captureScreen(page, "market-narrow");
-
-  await page.getByRole("button", { name: "Anzeige erstellen" }).click();
-  await page.getByRole("button", { name: "Veröffentlichen" }).click();
-  await page.getByRole("textbox", { name: "Baujahr" }).scrollIntoViewIfNeeded();
-  await captureScreen(page, "listing-editor-narrow");
+test("listing editor at the daily limit", async ({ openApp }) => {
+  const page = await openApp("member", { path: "/market" });
+  await stubApi(page, /^\/me\/listing-limits/, { json: { remainingDailyCount: 0 } });
+  await pressButton(page, "Create a listing");
+  await captureScreen(page, "listing-editor-daily-limit", { text: "You've posted 5 listings" });
 });

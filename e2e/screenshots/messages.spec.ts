@@ -1,63 +1,64 @@
 import { openConversation } from "@/lib/api/conversations";
-import { listListings } from "@/lib/api/listings";
 import { setUserBlocked } from "@/lib/api/users";
 
-import { captureScreen, NARROW_GERMAN } from "../support/captureScreen";
-import { expect, test } from "../support/fixtures";
+import { test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
 import { sendMessage, submitMessage } from "../support/market";
 import { createMember } from "../support/members";
+import { moderateItem } from "../support/moderation";
+import { captureScreen } from "./support/captureScreen";
+import { findListingPath } from "./support/demoData";
 
 async function createSuspiciousConversation() {
   const member = await createMember();
-  const stranger = await createMember({ displayName: "Victor" });
-  const { id } = await openConversation(member.api, { userId: stranger.user.id });
+  const sender = await createMember({ displayName: "Victor" });
+  const { id } = await openConversation(member.api, { userId: sender.user.id });
   await sendMessage(member, id, "Could I see the van on Saturday?");
-  await sendMessage(stranger, id, "I am abroad at the moment.");
-  await sendMessage(
-    stranger,
-    id,
-    "Send €500 to DE89 3704 0044 0532 0130 00 and I will reserve it.",
-  );
-  return { member, stranger, path: `/conversations/${id}` };
+  await sendMessage(sender, id, "I am abroad at the moment.");
+  await sendMessage(sender, id, "Send €500 to DE89 3704 0044 0532 0130 00 and I will reserve it.");
+  return { member, sender, path: `/conversations/${id}` };
 }
 
 test("conversation list and conversation", async ({ openApp }) => {
   const page = await openApp("member", { path: "/conversations" });
-  const row = page.getByRole("button", { name: "Roof fan" });
-  await expect(row).toBeVisible();
-  await captureScreen(page, "conversations");
+  await captureScreen(page, "conversations", { text: "Roof fan" });
 
-  await row.click();
-  await expect(page.getByText("Would you take €170?")).toBeVisible();
-  await captureScreen(page, "conversation");
+  await pressButton(page, "Roof fan");
+  await captureScreen(page, "conversation", { text: "Would you take €170?" });
+
+  await pressButton(page, "More options");
+  await captureScreen(page, "conversation-menu");
 });
 
-test("no conversations, then a new one", async ({ openApp }) => {
-  const member = await createMember();
-  const page = await openApp(member, { path: "/conversations" });
-  await expect(page.getByText("No conversations yet")).toBeVisible();
-  await captureScreen(page, "conversations-empty");
-
-  const { items } = await listListings(member.api, { kind: "van" });
-  const { id } = await openConversation(member.api, { listingId: items[0].id });
-  await page.goto(`/conversations/${id}`);
-  await expect(page.getByText("Say hello")).toBeVisible();
-  await captureScreen(page, "conversation-new");
+test("a new conversation", async ({ openApp }) => {
+  const page = await openApp(await createMember(), { path: await findListingPath() });
+  await pressButton(page, "Message seller");
+  await captureScreen(page, "conversation-new", { text: "Say hello" });
 });
 
 test("safety note and refused message", async ({ openApp }) => {
-  const { member, stranger, path } = await createSuspiciousConversation();
-  await setUserBlocked(stranger.api, member.user.id, true);
+  const { member, sender, path } = await createSuspiciousConversation();
+  await setUserBlocked(sender.api, member.user.id, true);
   const page = await openApp(member, { path });
   await submitMessage(page, "I only pay after a viewing.");
-  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
-  await captureScreen(page, "conversation-refused");
+  await captureScreen(page, "conversation-refused", { text: "Retry" });
 });
 
-test("deleted member on a narrow phone in German", async ({ openApp }) => {
-  const { member, stranger, path } = await createSuspiciousConversation();
-  await stranger.api.DELETE("/me");
-  const page = await openApp(member, { ...NARROW_GERMAN, path });
-  await expect(page.getByText("I am abroad")).toBeVisible();
-  await captureScreen(page, "conversation-narrow");
+test("conversation with a deleted member", async ({ openApp }) => {
+  const { member, sender, path } = await createSuspiciousConversation();
+  await sender.api.DELETE("/me");
+  const page = await openApp(member, { path });
+  await captureScreen(page, "conversation-deleted-member", { text: "I am abroad" });
+});
+
+test("conversation of a suspended member", async ({ openApp }) => {
+  const { sender, path } = await createSuspiciousConversation();
+  await moderateItem({
+    action: "suspend",
+    targetType: "user",
+    targetId: sender.user.id,
+    reason: "Fake or misleading.",
+  });
+  const page = await openApp(sender, { path });
+  await captureScreen(page, "conversation-suspended", { text: "Your account is suspended" });
 });

@@ -1,106 +1,113 @@
 import { DEFAULT_POSITION } from "@dev/defaultPosition";
-import type { Page } from "@playwright/test";
 
-import { captureScreen, NARROW_GERMAN } from "../support/captureScreen";
-import { expect, test } from "../support/fixtures";
-import { getNearbyRows, waitForMap } from "../support/places";
+import { createPlace } from "@/lib/api/places";
 
-const MAP_OPTIONS = { path: "/map", position: DEFAULT_POSITION };
-
-async function captureMap(page: Page, name: string) {
-  await waitForMap(page);
-  await captureScreen(page, name);
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).first().click();
-}
-
-test("map", async ({ openApp }) => {
-  const page = await openApp("member", MAP_OPTIONS);
-  await expect(getNearbyRows(page).first()).toBeVisible();
-  await captureMap(page, "map");
-
-  await pressButton(page, /^Nearby/);
-  await captureMap(page, "map-nearby");
-
-  await pressButton(page, "Filters");
-  await pressButton(page, "Water");
-  await captureScreen(page, "map-filters");
-  await pressButton(page, "Clear");
-
-  await pressButton(page, "Search the map");
-  await page.getByRole("searchbox").fill("annecy");
-  await expect(page.getByRole("button", { name: /Annecy/ }).first()).toBeVisible();
-  await captureScreen(page, "map-search");
-
-  await page
-    .getByRole("button", { name: /Annecy/ })
-    .last()
-    .click();
-  await captureMap(page, "map-selection");
-});
+import { BLANK_PATH, expect, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
+import { createMember } from "../support/members";
+import { moderateItem } from "../support/moderation";
+import { disableRequestTimeout, disconnectApi, stubApi } from "../support/stubApi";
+import { captureScreen } from "./support/captureScreen";
+import { findPlacePath } from "./support/demoData";
 
 test("place detail", async ({ openApp }) => {
-  const page = await openApp("member", MAP_OPTIONS);
-  await getNearbyRows(page).first().click();
-  await expect(page.getByRole("heading", { name: "Reviews" })).toBeVisible();
-  await captureMap(page, "place-detail");
+  const page = await openApp("member", { path: await findPlacePath(), position: DEFAULT_POSITION });
+  await captureScreen(page, "place", { text: "Amenities" });
+  await captureScreen(page, "place-amenities", {
+    scrollTarget: page.getByRole("heading", { name: "Amenities" }),
+  });
+  await captureScreen(page, "place-location", {
+    scrollTarget: page.getByRole("heading", { name: "Location" }),
+  });
 
-  await page.getByRole("button", { name: /^Coordinates/ }).scrollIntoViewIfNeeded();
-  await captureMap(page, "place-reviews");
+  await pressButton(page, "Navigate");
+  await captureScreen(page, "place-navigate");
+  await pressButton(page, "Close");
 
-  await pressButton(page, /Write a review|Edit your review/);
+  await pressButton(page, "Add to trip");
+  await captureScreen(page, "place-add-to-trip", { text: "New trip" });
+});
+
+test("reviews", async ({ openApp }) => {
+  const page = await openApp(await createMember(), { path: await findPlacePath() });
+  await pressButton(page, "Show all");
+  await captureScreen(page, "reviews");
+
+  await pressButton(page, "Write a review");
   await page.getByRole("radio", { name: "4 stars" }).click();
   await captureScreen(page, "review-editor");
 });
 
-test("add place", async ({ openApp }) => {
-  const page = await openApp("member", MAP_OPTIONS);
+test("place editor", async ({ openApp }) => {
+  const page = await openApp("member", { path: "/map", position: DEFAULT_POSITION });
   await pressButton(page, "Add place");
   await pressButton(page, /Choose the position/);
   await pressButton(page, "Use my current position");
   await expect(page.getByRole("button", { name: "Use this position" })).toBeEnabled();
-  await captureMap(page, "position-picker");
+  await captureScreen(page, "place-editor-position");
 
   await pressButton(page, "Use this position");
-  await captureMap(page, "place-editor");
-
-  await page.getByRole("textbox", { name: /Weight limit/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, "place-editor-facts");
+  await captureScreen(page, "place-editor");
+  await captureScreen(page, "place-editor-facts", { scrollTarget: page.getByText("Good to know") });
+  await captureScreen(page, "place-editor-limits", { scrollTarget: page.getByText("Size limits") });
 });
 
-test("favourites and offline maps", async ({ openApp }) => {
-  const page = await openApp("member", { path: "/profile" });
-  await pressButton(page, /Favourites/);
-  await expect(page.getByRole("button", { name: "Remove from favourites" }).first()).toBeVisible();
-  await captureScreen(page, "favourites");
+test("place submission", async ({ openApp }) => {
+  const member = await createMember();
+  const { id } = await createPlace(member.api, {
+    name: "Quarry meadow",
+    type: "sleep",
+    lat: 47.42,
+    lon: 10.98,
+  });
+  const page = await openApp(member, { path: `/places/${id}` });
+  await captureScreen(page, "place-pending", { text: "Pending review" });
 
-  await pressButton(page, "Back");
-  await pressButton(page, /Offline maps/);
-  await captureScreen(page, "offline-maps-empty");
+  await moderateItem({
+    action: "reject",
+    targetType: "place",
+    targetId: id,
+    reason: "Wrong location.",
+  });
+  await page.reload();
+  await captureScreen(page, "place-rejected", { text: "Not approved" });
+
+  await moderateItem({
+    action: "hide",
+    targetType: "place",
+    targetId: id,
+    reason: "Private land.",
+  });
+  await page.reload();
+  await captureScreen(page, "place-hidden", { text: "Hidden from other members" });
+});
+
+test("favourites", async ({ openApp }) => {
+  const page = await openApp("member", { path: "/profile" });
+  await pressButton(page, "Favourites");
+  await captureScreen(page, "favourites", { text: /^Sleep$/ });
+
+  await disconnectApi(page);
+  await pressButton(page, "Remove from favourites");
+  await captureScreen(page, "favourites-pending-change", { text: "1 change waiting to sync" });
+});
+
+test("offline maps", async ({ openApp }) => {
+  const page = await openApp("member", { path: BLANK_PATH });
+  await disableRequestTimeout(page);
+  await page.goto("/offline-maps");
+  await captureScreen(page, "offline-maps-empty", { text: "Ready for no signal?" });
 
   await pressButton(page, "Download a country");
   await pressButton(page, "France");
-  await expect(page.getByRole("button", { name: "Update France" })).toBeVisible();
-  await captureScreen(page, "offline-maps");
+  await captureScreen(page, "offline-maps", { text: "Updated" });
 
-  await pressButton(page, "Back");
-  await page.getByRole("tab", { name: "Map" }).click();
-  await expect(getNearbyRows(page).first()).toBeVisible();
-  await captureMap(page, "map-europe");
+  await stubApi(page, /^\/places\/details/, "pending");
+  await pressButton(page, "Download a country");
+  await pressButton(page, "Portugal");
+  await captureScreen(page, "offline-maps-downloading", { text: "Downloading" });
 
-  await page.context().setOffline(true);
-  await expect(page.getByText("Showing only places saved on your phone")).toBeVisible();
-  await captureMap(page, "map-offline");
-});
-
-test("places on a narrow phone in German", async ({ openApp }) => {
-  const page = await openApp("member", { path: "/map", ...NARROW_GERMAN });
-  await expect(getNearbyRows(page).first()).toBeVisible();
-  await captureMap(page, "map-narrow");
-
-  await getNearbyRows(page).first().click();
-  await page.getByText("Max. Aufenthalt").scrollIntoViewIfNeeded();
-  await captureMap(page, "place-detail-narrow");
+  await pressButton(page, "Stop downloading");
+  await disconnectApi(page);
+  await captureScreen(page, "offline-maps-interrupted", { text: "Not finished" });
 });

@@ -1,73 +1,68 @@
-import { captureScreen, NARROW_GERMAN } from "../support/captureScreen";
 import { test } from "../support/fixtures";
-import { createMember, signInTestLogin } from "../support/members";
+import { enterText, pressButton, pressTab } from "../support/interactions";
+import { createMember } from "../support/members";
+import { captureScreen } from "./support/captureScreen";
+import { findMemberPath } from "./support/demoData";
 
 test("own profile", async ({ openApp }) => {
   const page = await openApp("member", { path: "/profile" });
-  await page.getByRole("button", { name: "Edit profile" }).waitFor();
-  await captureScreen(page, "profile-own");
+  await captureScreen(page, "profile", { text: "Edit profile" });
 
-  const listingsTab = page.getByRole("tab", { name: "Listings" });
-  await Promise.all([page.waitForResponse("**/listings?*"), listingsTab.click()]);
-  await listingsTab.evaluate((tab) => tab.scrollIntoView({ block: "center" }));
-  await captureScreen(page, "profile-own-listings");
+  await pressTab(page, "Listings");
+  await captureScreen(page, "profile-listings", {
+    text: /^€/,
+    scrollTarget: page.getByRole("button", { name: "Settings" }),
+  });
 
-  await page.getByRole("button", { name: "Edit profile" }).click();
+  await pressButton(page, "Edit profile");
   await captureScreen(page, "profile-editor");
 
-  await page.getByRole("textbox", { name: "Weight (t)" }).fill("3500");
-  await page.getByRole("button", { name: "Save" }).click();
-  await page.getByText("Enter tonnes").scrollIntoViewIfNeeded();
-  await captureScreen(page, "profile-editor-error");
+  await enterText(page, "Weight (t)", "3500");
+  await pressButton(page, "Save");
+  await captureScreen(page, "profile-editor-invalid", {
+    text: "Enter tonnes",
+    scrollTarget: page.getByText("Your van’s size"),
+  });
 });
 
 test("another member", async ({ openApp }) => {
-  const { user } = await signInTestLogin("second-member");
-  const page = await openApp(await createMember(), { path: `/members/${user.id}` });
-  await page.getByRole("button", { name: "Message" }).waitFor();
-  await captureScreen(page, "profile-member");
+  const page = await openApp(await createMember(), { path: await findMemberPath() });
+  await captureScreen(page, "member", { text: / ago$/ });
 
-  await page.getByRole("button", { name: "More" }).click();
-  await page.getByRole("button", { name: "Block" }).click();
-  await page.getByText("They aren’t told.").waitFor();
-  await page.getByRole("button", { name: "Block" }).click();
-  await page.getByText("You blocked this member").waitFor();
-  await captureScreen(page, "profile-member-blocked");
+  await pressButton(page, "More options");
+  await pressButton(page, "Block");
+  await captureScreen(page, "member-block", { text: "They aren’t told." });
+
+  await pressButton(page, "Block");
+  await captureScreen(page, "member-blocked", { text: "You blocked this member" });
 
   await page.goto("/settings");
-  await page.getByRole("button", { name: "Blocked members" }).click();
-  await page.getByRole("button", { name: "Unblock" }).waitFor();
-  await captureScreen(page, "profile-blocked-members");
+  await pressButton(page, "Blocked members");
+  await captureScreen(page, "blocked-members", { text: "Unblock" });
 });
 
 test("settings", async ({ openApp }) => {
   const page = await openApp("member", { path: "/settings" });
-  await page.getByRole("button", { name: "Contact" }).waitFor();
-  await captureScreen(page, "profile-settings");
+  await captureScreen(page, "settings", { text: "Contact" });
+  await captureScreen(page, "settings-about", { scrollTarget: page.getByText("About Vanfolk") });
 
-  await page.getByRole("button", { name: "Credits" }).click();
-  await captureScreen(page, "profile-credits");
+  await pressButton(page, "Credits");
+  await captureScreen(page, "settings-credits");
+  await pressButton(page, "Back");
 
-  await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("button", { name: "Delete account" }).click();
-  await captureScreen(page, "profile-delete-account");
+  await pressButton(page, "Sign out");
+  await captureScreen(page, "settings-sign-out");
+  await pressButton(page, "Cancel");
+
+  await pressButton(page, "Delete account");
+  await captureScreen(page, "settings-delete-account");
 });
 
 test("suspended member", async ({ openApp }) => {
   const page = await openApp("suspended-member", { path: "/profile" });
-  await page.getByRole("button", { name: "Edit profile" }).waitFor();
-  await captureScreen(page, "profile-suspended");
+  await captureScreen(page, "profile-suspended", { text: "Edit profile" });
 
-  await page.getByRole("tab", { name: "Builds" }).click();
-  await page.getByRole("button", { name: "Post a build" }).click();
-  await captureScreen(page, "profile-suspended-action");
-});
-
-test("narrow German profile", async ({ openApp }) => {
-  const page = await openApp("moderator", { ...NARROW_GERMAN, path: "/profile" });
-  await page.getByRole("button", { name: "Profil bearbeiten" }).waitFor();
-  await captureScreen(page, "profile-own-narrow");
-
-  await page.getByRole("button", { name: "Einstellungen" }).click();
-  await captureScreen(page, "profile-settings-narrow");
+  await pressTab(page, "Builds");
+  await pressButton(page, "Post a build");
+  await captureScreen(page, "builds-suspended");
 });

@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
-
 import { getTrip, saveTrip } from "@/lib/api/trips";
 
-import { API_URL } from "../support/addresses";
-import { captureScreen, NARROW_GERMAN } from "../support/captureScreen";
-import { test } from "../support/fixtures";
+import { BLANK_PATH, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
 import { createMember } from "../support/members";
+import { waitForMap } from "../support/places";
+import { disableRequestTimeout, disconnectApi, SERVER_ERROR, stubApi } from "../support/stubApi";
 import { addStopBySearch, ALPINE_TOWNS, createTrip, type Town } from "../support/trips";
+import { captureScreen } from "./support/captureScreen";
 
 const ATLANTIC_TOWNS: Town[] = [
   ["Bordeaux", 44.838, -0.579],
@@ -18,29 +18,29 @@ const ATLANTIC_TOWNS: Town[] = [
   ["Porto", 41.15, -8.61],
 ];
 
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await page
-    .locator("[data-testid=map]:not([data-idle=true]):visible")
-    .waitFor({ state: "detached" });
-  await captureScreen(page, name);
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name }).first().click();
-}
-
 test("a first trip", async ({ openApp }) => {
-  const page = await openApp(await createMember(), { path: "/trips" });
-  await captureWithText(page, "No trips yet", "trips-empty");
+  const page = await openApp(await createMember(), { path: BLANK_PATH });
+  await disableRequestTimeout(page);
+  await page.goto("/trips");
   await pressButton(page, "Plan a trip");
-  await captureWithText(page, "Where do you start?", "trip-new");
+  await captureScreen(page, "trip-new", { text: "Where do you start?" });
+
   await addStopBySearch(page, "Annecy");
-  await captureWithText(page, /Add a second stop/, "trip-draft");
-  await page.getByTestId("map").click({ position: { x: 110, y: 90 } });
-  await captureWithText(page, /^Add$/, "trip-map-tap");
+  await captureScreen(page, "trip-draft", { text: "Add a second stop" });
+
   await pressButton(page, "Add stop");
-  await captureWithText(page, "Upcoming events", "trip-add-stop");
+  await captureScreen(page, "trip-add-stop", { text: "Upcoming events" });
+  await pressButton(page, "Close");
+
+  await page.getByTestId("map").click({ position: { x: 110, y: 90 } });
+  await captureScreen(page, "trip-map-tap", { text: /^Add$/ });
+
+  const setResponse = await stubApi(page, /^\/route/, "pending");
+  await pressButton(page, /^Add$/);
+  await captureScreen(page, "trip-routing", { text: "Finding your route" });
+
+  await setResponse({ problem: { status: 422, code: "no_route_for_vehicle" } });
+  await captureScreen(page, "trip-no-route-for-vehicle", { text: "No route for your van's size" });
 });
 
 test("a planned trip", async ({ openApp }) => {
@@ -48,16 +48,57 @@ test("a planned trip", async ({ openApp }) => {
   await createTrip(member, "Atlantic surf coast", ATLANTIC_TOWNS);
   await createTrip(member, "Alps to the Adriatic", ALPINE_TOWNS);
   const page = await openApp(member, { path: "/trips" });
-  await captureWithText(page, "7 stops", "trips");
+  await captureScreen(page, "trips", { text: "7 stops" });
+
   await pressButton(page, "Alps to the Adriatic");
-  await captureWithText(page, "Sleep along the route", "trip-editor");
-  await pressButton(page, "Open in…");
-  await captureWithText(page, "GPX file", "trip-open-in");
-  await pressButton(page, "Google Maps");
-  await captureWithText(page, /Part 2/, "trip-open-in-parts");
+  await captureScreen(page, "trip", { text: "Sleep along the route" });
+  await captureScreen(page, "trip-download", {
+    scrollTarget: page.getByText("Download for offline"),
+  });
+
+  await pressButton(page, "Stop 6");
+  await captureScreen(page, "trip-stop-menu");
   await pressButton(page, "Close");
+
+  await pressButton(page, "Options for");
+  await pressButton(page, "Rename");
+  await captureScreen(page, "trip-rename");
+  await pressButton(page, "Close");
+
+  await pressButton(page, "Open in…");
+  await captureScreen(page, "trip-open-in", { text: "GPX file" });
+
+  await pressButton(page, "Google Maps");
+  await captureScreen(page, "trip-open-in-parts", { text: "Part 2" });
+});
+
+test("sleep along the route", async ({ openApp }) => {
+  const member = await createMember();
+  const tripId = await createTrip(member, "Alps to the Adriatic", ALPINE_TOWNS);
+  const page = await openApp(member, { path: BLANK_PATH });
+  await disableRequestTimeout(page);
+  const setResponse = await stubApi(page, /^\/places/, "pending");
+  await page.goto(`/trips/${tripId}`);
   await pressButton(page, "Sleep along the route");
-  await captureWithText(page, /places, in driving order/, "trip-sleep-along-route");
+  await captureScreen(page, "corridor-loading");
+
+  await setResponse(SERVER_ERROR);
+  await captureScreen(page, "corridor-error", { text: "Retry" });
+
+  await page.unrouteAll();
+  await pressButton(page, "Retry");
+  await captureScreen(page, "corridor", { text: "places, in driving order" });
+});
+
+test("a route without places", async ({ openApp }) => {
+  const member = await createMember();
+  const tripId = await createTrip(member, "Lapland", [
+    ["Kiruna", 67.856, 20.225],
+    ["Gällivare", 67.134, 20.653],
+  ]);
+  const page = await openApp(member, { path: `/trips/${tripId}` });
+  await pressButton(page, "Sleep along the route");
+  await captureScreen(page, "corridor-empty", { text: "Nothing this close to the route" });
 });
 
 test("an offline edit and its conflict", async ({ openApp }) => {
@@ -65,25 +106,17 @@ test("an offline edit and its conflict", async ({ openApp }) => {
   const tripId = await createTrip(member, "Atlantic surf coast", ATLANTIC_TOWNS);
   const page = await openApp(member, { path: "/trips" });
   await pressButton(page, "Atlantic surf coast");
-  await page.locator("[data-testid=map][data-idle=true]").waitFor();
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await waitForMap(page);
+  await disconnectApi(page);
   await pressButton(page, "Stop 4");
   await pressButton(page, "Move down");
-  await captureWithText(page, "Route unavailable", "trip-route-unavailable");
+  await captureScreen(page, "trip-route-unavailable", { text: "Route unavailable" });
+
   await pressButton(page, "Back");
-  await captureWithText(page, "1 change waiting to sync", "trips-offline");
+  await captureScreen(page, "trips-pending-change", { text: "1 change waiting to sync" });
 
   const trip = await getTrip(member.api, tripId);
   await saveTrip(member.api, tripId, { ...trip, name: "Surf coast", mutationId: randomUUID() });
   await page.unrouteAll();
-  await captureWithText(page, "Both versions kept", "trips-conflict");
-});
-
-test("the editor on a narrow phone in German", async ({ openApp }) => {
-  const member = await createMember();
-  const tripId = await createTrip(member, "Von den Alpen an die Adria", ALPINE_TOWNS);
-  const page = await openApp(member, { path: `/trips/${tripId}`, ...NARROW_GERMAN });
-  await captureWithText(page, "Schlafen an der Route", "trip-editor-narrow");
-  await pressButton(page, "Schlafen an der Route");
-  await captureWithText(page, /Orte, in Fahrtrichtung/, "trip-sleep-along-route-narrow");
+  await captureScreen(page, "trips-conflict", { text: "Both versions kept" });
 });

@@ -4,7 +4,8 @@ import { createEvent } from "@/lib/api/events";
 import type { Schemas } from "@/lib/api/types";
 import { addCalendarDays, getToday } from "@/lib/format/calendarDate";
 
-import { createMember, signInTestLogin, type Member } from "./members";
+import { createMember, type Member } from "./members";
+import { moderateItem } from "./moderation";
 
 type EventFields = Partial<Schemas["EventInput"]> & { name: string };
 
@@ -20,20 +21,9 @@ export function submitEvent({ api }: Member, fields: EventFields): Promise<Schem
   });
 }
 
-export async function moderateEvent(
-  targetId: string,
-  action: "approve" | "reject",
-  reason?: string,
-): Promise<void> {
-  const { api } = await signInTestLogin("moderator");
-  await api.POST("/moderation/actions", {
-    body: { action, targetType: "event", targetId, reason },
-  });
-}
-
 export async function publishEvent(fields: EventFields): Promise<Schemas["Event"]> {
   const event = await submitEvent(await createMember(), fields);
-  await moderateEvent(event.id, "approve");
+  await moderateItem({ action: "approve", targetType: "event", targetId: event.id });
   return event;
 }
 

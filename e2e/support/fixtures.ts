@@ -8,6 +8,9 @@ import { PREVIEW_URL } from "./addresses";
 import { collectConsoleMessages } from "./consoleMessages";
 import { signInTestLogin } from "./members";
 
+/** Metro's status page has the app's origin, so a test can add stubs there and then start the app. */
+export const BLANK_PATH = "/status";
+
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 type AppUser = Schemas["Session"] | TestLoginName | "guest" | "fresh-install";

@@ -36,10 +36,10 @@ export function createPhoto(width = 800, height = 600): Promise<Buffer> {
   return sharp(pixels, { raw }).resize(width, height).jpeg().toBuffer();
 }
 
-/** Resolves to the media key of a new photo. */
-export async function uploadPhoto({ api }: Member): Promise<string> {
+/** Resolves to the media key of `photo`, by default a new random one. */
+export async function uploadPhoto({ api }: Member, photo?: Buffer): Promise<string> {
   const form = new FormData();
-  form.append("file", new Blob([new Uint8Array(await createPhoto())]), "photo.jpg");
+  form.append("file", new Blob([new Uint8Array(photo ?? (await createPhoto()))]), "photo.jpg");
   const upload = api.POST("/media", { body: { file: "" }, bodySerializer: () => form });
   return (await readData(upload)).key;
 }

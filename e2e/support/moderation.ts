@@ -1,10 +1,14 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import { createReport } from "@/lib/api/moderation";
+import { createModerationAction, createReport } from "@/lib/api/moderation";
 import type { Schemas } from "@/lib/api/types";
 
 import { postQuestion } from "./builds";
-import { createMember, type Member } from "./members";
+import { createMember, signInTestLogin, type Member } from "./members";
+
+export async function moderateItem(input: Schemas["ModerationActionInput"]): Promise<void> {
+  await createModerationAction((await signInTestLogin("moderator")).api, input);
+}
 
 /** Posts a build and has `reporterCount` new members report it. */
 export async function createReportedBuild(

@@ -5,13 +5,11 @@ import type { Schemas } from "@/lib/api/types";
 import { METRES_PER_DEGREE, type Position } from "@/lib/geo/position";
 
 import { createMember } from "./members";
+import { moderateItem } from "./moderation";
 
 export async function createApprovedPlace(input: Schemas["PlaceInput"]): Promise<Schemas["Place"]> {
-  const { api } = await createMember({ role: "moderator" });
   const place = await createPlace((await createMember()).api, input);
-  await api.POST("/moderation/actions", {
-    body: { action: "approve", targetType: "place", targetId: place.id },
-  });
+  await moderateItem({ action: "approve", targetType: "place", targetId: place.id });
   return place;
 }
 

@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import { listBuilds } from "@/lib/api/builds";
+
+import { BLANK_PATH, expect, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
+import { signInTestLogin } from "../support/members";
+import { disableRequestTimeout, disconnectApi, SERVER_ERROR, stubApi } from "../support/stubApi";
+import { captureScreen } from "./support/captureScreen";
+import { DATA_SCREENS, type DataScreen } from "./support/dataScreens";
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+async function openScreen(page: Page, { path, buttonNames = [] }: DataScreen) {
+  await page.goto(typeof path === "string" ? path : await path());
+  for (const buttonName of buttonNames) await pressButton(page, buttonName);
+}
+
+for (const screen of DATA_SCREENS) {
+  const { name, requestPattern, emptyTitle, login = "member" } = screen;
+
+  test(`${name} while its data is missing`, async ({ openApp }) => {
+    const page = await openApp(login, { path: BLANK_PATH });
+    await disableRequestTimeout(page);
+    const setResponse = await stubApi(page, requestPattern, "pending");
+    await openScreen(page, screen);
+    await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+
+    await setResponse(SERVER_ERROR);
+    await captureScreen(page, `${name}-error`, { text: "That didn't load" });
+
+    await disconnectApi(page);
+    await captureScreen(page, `${name}-offline`, { text: "Not on your phone yet" });
+  });
+
+  test(`${name} offline with a cache`, async ({ openApp }) => {
+    const page = await openApp(login, { path: BLANK_PATH });
+    await openScreen(page, screen);
+    await page.waitForLoadState("networkidle");
+    await expect(page.getByRole("progressbar")).toHaveCount(0);
+    await disconnectApi(page);
+    await captureScreen(page, `${name}-offline-cached`, { text: "You're offline" });
+  });
+
+  test(`${name} without content`, async ({ openApp }) => {
+    const page = await openApp(login, { path: BLANK_PATH });
+    if (emptyTitle) {
+      await stubApi(page, requestPattern, { json: EMPTY_PAGE });
+      await openScreen(page, screen);
+      await captureScreen(page, `${name}-empty`, { text: emptyTitle });
+    } else {
+      await page.goto(`/${name}s/${randomUUID()}`);
+      await captureScreen(page, `${name}-removed`, { text: "No longer available" });
+    }
+  });
+}
+
+test("the next page of a list", async ({ openApp }) => {
+  const member = await signInTestLogin("member");
+  const page = await openApp(member, { path: BLANK_PATH });
+  await disableRequestTimeout(page);
+  await stubApi(page, /^\/builds$/, {
+    json: await listBuilds(member.api, { sort: "most_answered", limit: 1 }),
+  });
+  const setResponse = await stubApi(page, /^\/builds\?cursor/, "pending");
+  await page.goto("/builds");
+  await captureScreen(page, "builds-next-page-loading", { text: / · / });
+
+  await setResponse(SERVER_ERROR);
+  await captureScreen(page, "builds-next-page-error", { scrollTarget: page.getByText("Retry") });
+});
+
+test("a render error", async ({ page }) => {
+  await stubApi(page, /^\/builds/, { json: { ...EMPTY_PAGE, items: [{}] } });
+  await page.goto("/");
+  await pressButton(page, "Look around first");
+  await captureScreen(page, "crash", { text: "Something broke" });
+});

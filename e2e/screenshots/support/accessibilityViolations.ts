@@ -1,0 +1,17 @@
+import AxeBuilder from "@axe-core/playwright";
+import type { Page } from "@playwright/test";
+
+/** Checks the page against WCAG 2.1 AA. */
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude("[aria-hidden=true]")
+    .options({ resultTypes: ["violations"] })
+    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+    // A phone scrolls by touch and by screen-reader gestures, not by keyboard focus.
+    .disableRules(["scrollable-region-focusable"])
+    .analyze();
+  return violations.flatMap(({ help, nodes }) =>
+    nodes.map(({ html }) => `${help}: ${html.replaceAll(/ class="[^"]*"/g, "")}`),
+  );
+}
