@@ -1,7 +1,7 @@
 import { darkenColor, mixColors } from "./core/color";
 import { defocusSvg, mirrorSvg } from "./core/effects";
 import {
-  blendRight,
+  createHorizontalGradient,
   drawEllipse,
   drawGlow,
   drawRing,
@@ -60,7 +60,7 @@ export function drawAvatar(
     mirrorSvg(160, drawEllipse(101, 158, 10, 14, skinShadow)),
     fillPath(
       "M102 140C102 56 218 56 218 140C218 250 102 250 102 140Z",
-      blendRight(mixColors(skin, skinShadow, 0.4), skin, skin),
+      createHorizontalGradient(mixColors(skin, skinShadow, 0.4), skin, skin),
     ),
     drawIfWorn(
       "beard",

@@ -5,10 +5,10 @@ import sharp from "sharp";
 
 import { drawIcon, drawMark, ICON_SIZE } from "./brand/mark";
 import { drawWelcome, WELCOME_HEIGHT, WELCOME_WIDTH } from "./brand/welcome";
-import { blendDown, createDocument, type Svg } from "./core/svg";
+import { createDocument, createVerticalGradient, type Svg } from "./core/svg";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../mobile/assets/images");
-const VIOLET = blendDown("#b98ffb", "#8f5bea");
+const VIOLET = createVerticalGradient("#b98ffb", "#8f5bea");
 
 /** Android masks an adaptive icon to a circle of 61% of its size; this scale keeps the mark inside it. */
 const ADAPTIVE_SCALE = 0.72;

@@ -1,6 +1,6 @@
-import { blurSvg, fadeSvg, maskSvg, moveSvg } from "../core/effects";
+import { applyOpacity, blurSvg, maskSvg, moveSvg } from "../core/effects";
 import {
-  blendDown,
+  createVerticalGradient,
   drawCircle,
   drawGlow,
   drawRect,
@@ -39,10 +39,10 @@ export function drawMark(paint: Paint, scale: number): Svg {
 
 export function drawIcon(): Svg {
   return [
-    drawRect(0, 0, ICON_SIZE, ICON_SIZE, blendDown("#3d2494", "#7443dc", "#b47cf7")),
+    drawRect(0, 0, ICON_SIZE, ICON_SIZE, createVerticalGradient("#3d2494", "#7443dc", "#b47cf7")),
     drawGlow(760, 300, 420, "#ffab9a", 0.4),
-    drawCircle(738, 286, 58, blendDown("#ffe6b0", "#ffb98f")),
-    fadeSvg(0.3, blurSvg(16, moveSvg(0, 18, 1, drawMark("#24125e", 1.04)))),
-    drawMark(blendDown("#ffffff", "#f3eaff"), 1.04),
+    drawCircle(738, 286, 58, createVerticalGradient("#ffe6b0", "#ffb98f")),
+    applyOpacity(0.3, blurSvg(16, moveSvg(0, 18, 1, drawMark("#24125e", 1.04)))),
+    drawMark(createVerticalGradient("#ffffff", "#f3eaff"), 1.04),
   ];
 }

@@ -1,8 +1,8 @@
-import { fadeColor } from "../core/color";
+import { appendAlpha } from "../core/color";
 import { moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, LIGHTINGS, type Scene, shadeLayer, shadeSubject } from "../core/lighting";
 import { createRandom } from "../core/random";
-import { blendDown, drawGlow, drawRect, type Point, type Svg } from "../core/svg";
+import { createVerticalGradient, drawGlow, drawRect, type Point, type Svg } from "../core/svg";
 import { drawCampChair, drawCampfire, drawStringLights } from "../landscape/camp";
 import { drawMountainRange } from "../landscape/mountains";
 import { drawSky } from "../landscape/sky";
@@ -43,7 +43,7 @@ export function drawWelcome(): Svg {
       1080,
       IMAGE_WIDTH,
       340,
-      blendDown(fadeColor(BACKGROUND, 0), fadeColor(BACKGROUND, 0.75), BACKGROUND),
+      createVerticalGradient(appendAlpha(BACKGROUND, 0), appendAlpha(BACKGROUND, 0.75), BACKGROUND),
     ),
     drawRect(0, 1418, IMAGE_WIDTH, 800, BACKGROUND),
     drawStringLights([790, 676], [1140, 730], 56, 8),

@@ -33,7 +33,7 @@ export function lightenColor(color: string, ratio: number): string {
   return mixColors(color, "#fffaf0", ratio);
 }
 
-export function fadeColor(color: string, opacity: number): string {
+export function appendAlpha(color: string, opacity: number): string {
   return (
     color +
     Math.round(opacity * 255)

@@ -13,7 +13,7 @@ export function mirrorSvg(axisX: number, content: Svg): Svg {
   return [content, transformSvg(`matrix(-1 0 0 1 ${axisX * 2} 0)`, content)];
 }
 
-export function fadeSvg(opacity: number, content: Svg): Svg {
+export function applyOpacity(opacity: number, content: Svg): Svg {
   return [`<g opacity="${opacity}">`, content, "</g>"];
 }
 

@@ -1,4 +1,4 @@
-import { fadeColor } from "./color";
+import { appendAlpha } from "./color";
 
 /** SVG markup. An array is painted in order, back to front. */
 export type Svg = string | Svg[];
@@ -22,15 +22,15 @@ function formatStops(colors: string[]): string {
     .join("");
 }
 
-export function blendDown(...colors: string[]): Paint {
+export function createVerticalGradient(...colors: string[]): Paint {
   return (id) => `<linearGradient id="${id}" x2="0" y2="1">${formatStops(colors)}</linearGradient>`;
 }
 
-export function blendRight(...colors: string[]): Paint {
+export function createHorizontalGradient(...colors: string[]): Paint {
   return (id) => `<linearGradient id="${id}">${formatStops(colors)}</linearGradient>`;
 }
 
-export function blendOutward(...colors: string[]): Paint {
+export function createRadialGradient(...colors: string[]): Paint {
   return (id) => `<radialGradient id="${id}">${formatStops(colors)}</radialGradient>`;
 }
 
@@ -97,8 +97,8 @@ export function drawGlow(
   opacity: number,
   radiusY = radius,
 ): Svg {
-  const falloff = [1, 0.55, 0.24, 0.07, 0].map((ratio) => fadeColor(color, opacity * ratio));
-  return drawEllipse(x, y, radius, radiusY, blendOutward(...falloff));
+  const falloff = [1, 0.55, 0.24, 0.07, 0].map((ratio) => appendAlpha(color, opacity * ratio));
+  return drawEllipse(x, y, radius, radiusY, createRadialGradient(...falloff));
 }
 
 export function formatRoundedRect(

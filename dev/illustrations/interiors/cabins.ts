@@ -1,9 +1,9 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
 import { addDropShadow, clipSvg, mirrorSvg, moveSvg } from "../core/effects";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendOutward,
+  createRadialGradient,
+  createVerticalGradient,
   drawCircle,
   drawEllipse,
   drawGlow,
@@ -68,7 +68,7 @@ export function drawAisle(setting: Setting, decor: Decor): Svg {
     drawCushion(...projectPoint(-58, 70, 205), 0.56, -8, decor.accent),
     drawCushion(...projectPoint(58, 70, 205), 0.56, 8, "#efe4d0"),
     mirrorSvg(640, units),
-    drawStrip([-76, 82], [-48, 82], [98, 128], blendDown("#596070", "#c3cad6")),
+    drawStrip([-76, 82], [-48, 82], [98, 128], createVerticalGradient("#596070", "#c3cad6")),
     moveSvg(
       ...projectPoint(-80, 82, 114),
       1,
@@ -87,7 +87,7 @@ export function drawBedView(setting: Setting, decor: Decor): Svg {
   return [
     drawLoadArea(setting, 135, decor.wall, decor.wood, decor.wood),
     drawStringLights([290, 130], [990, 130], 54),
-    fillPath(duvet, blendDown("#fffaf0", "#b9aab4")),
+    fillPath(duvet, createVerticalGradient("#fffaf0", "#b9aab4")),
     mapRange(7, (index) =>
       fillPath(
         `M${260 + index * 110} ${636 + (index % 3) * 16}q60-16 130 6q-70-6-130-6Z`,
@@ -160,7 +160,7 @@ export function drawInsulatedShell(
             start,
             end,
             [z * 1.04, z * 1.25],
-            blendOutward(
+            createRadialGradient(
               lightenColor(insulationColor, 0.24),
               insulationColor,
               darkenColor(insulationColor, 0.14),

@@ -1,6 +1,6 @@
+import { getCyclicItem, mapRange } from "../core/arrays";
 import { addDropShadow, mirrorSvg, moveSvg } from "../core/effects";
-import { getCyclicItem, mapRange } from "../core/random";
-import { blendDown, drawCircle, drawRect, type Svg } from "../core/svg";
+import { createVerticalGradient, drawCircle, drawRect, type Svg } from "../core/svg";
 import type { Setting } from "../landscape";
 import {
   drawBattery,
@@ -93,7 +93,14 @@ export function drawFusePanel(setting: Setting, decor: Decor): Svg {
 
 export function drawSwitchPanel(setting: Setting, decor: Decor): Svg {
   const switches = mapRange(6, (index) => [
-    drawRect(306 + index * 80, 440, 60, 104, blendDown("#596070", "#14161d", "#3d414e"), 10),
+    drawRect(
+      306 + index * 80,
+      440,
+      60,
+      104,
+      createVerticalGradient("#596070", "#14161d", "#3d414e"),
+      10,
+    ),
     drawRect(324 + index * 80, 456, 24, 8, index % 3 === 2 ? "#767d8c" : "rgb(120,210,255)", 4),
   ]);
   return [

@@ -1,9 +1,9 @@
+import { mapRange } from "../core/arrays";
 import { addDropShadow, clipSvg, moveSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH } from "../core/lighting";
-import { mapRange } from "../core/random";
 import {
-  blendOutward,
-  blendRight,
+  createHorizontalGradient,
+  createRadialGradient,
   drawCircle,
   drawGlow,
   drawRect,
@@ -61,7 +61,7 @@ export function drawHeaterBay(setting: Setting, decor: Decor): Svg {
   ];
   const outlet = [
     drawCircle(980, 290, 92, shadePanel(TRIM)),
-    drawCircle(980, 290, 70, blendOutward("#ffc46b", "#d8582f")),
+    drawCircle(980, 290, 70, createRadialGradient("#ffc46b", "#d8582f")),
     drawSlats(920, 250, 120, 6, TRIM),
   ];
   return [
@@ -143,7 +143,10 @@ export function drawWallLayers(setting: Setting, decor: Decor): Svg {
       ]),
     ]),
     addDropShadow(
-      fillPath(foil, blendRight("#aab1be", "#f4f6f9", "#aab1be", "#dfe3ea", "#8d94a1")),
+      fillPath(
+        foil,
+        createHorizontalGradient("#aab1be", "#f4f6f9", "#aab1be", "#dfe3ea", "#8d94a1"),
+      ),
     ),
     clipSvg(
       foil,

@@ -1,6 +1,6 @@
 import { darkenColor, lightenColor } from "../core/color";
 import { addDropShadow, blurSvg, moveSvg } from "../core/effects";
-import { blendDown, drawGlow, drawRect, type Svg } from "../core/svg";
+import { createVerticalGradient, drawGlow, drawRect, type Svg } from "../core/svg";
 import type { Setting } from "../landscape";
 import { drawHob } from "../products/appliances";
 import { drawJerrycan } from "../products/gear";
@@ -19,7 +19,7 @@ import {
 
 function drawTap(x: number, y: number, scale: number): Svg {
   return moveSvg(x, y, scale, [
-    drawRect(-93, -112, 8, 110, blendDown("#bfe9fb", "#bfe9fb70"), 4),
+    drawRect(-93, -112, 8, 110, createVerticalGradient("#bfe9fb", "#bfe9fb70"), 4),
     drawCable("M0 0V-130c0-62-88-62-88 0v12M0-40h34", "#dcae58", 14),
     drawRect(-190, -8, 230, 10, STEEL, 4),
   ]);
@@ -68,7 +68,7 @@ export function drawSinkCabinet(setting: Setting, decor: Decor): Svg {
     drawTiles(setting, 0, 0, 16, 10, decor.textile),
     drawWindow(setting, decor, [330, 40], 620, 250),
     drawCounter(decor, 370),
-    drawRect(260, 404, 760, 420, blendDown("#2a1c20", darkenColor(decor.wood, 0.3))),
+    drawRect(260, 404, 760, 420, createVerticalGradient("#2a1c20", darkenColor(decor.wood, 0.3))),
     drawRect(260, 800, 760, 26, shadePanel(decor.wood)),
     drawRect(560, 404, 230, 44, STEEL, 16),
     drawCable("M372 500V450q0-30 40-30H540", "#7fd0f0", 12),

@@ -1,8 +1,8 @@
-import { darkenColor, fadeColor, lightenColor, mixColors } from "../core/color";
+import { getCyclicItem, mapRange } from "../core/arrays";
+import { appendAlpha, darkenColor, lightenColor, mixColors } from "../core/color";
 import { blurSvg } from "../core/effects";
-import { getCyclicItem, mapRange } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawRect,
   fillPath,
   formatPath,
@@ -20,7 +20,7 @@ export type Range = [minimum: number, maximum: number];
 
 const FOCAL_LENGTH = 620;
 const EYE_HEIGHT = 125;
-export const NEAR_Z = 50;
+const NEAR_Z = 50;
 
 const HALF_SECTION: Point[] = [
   ...mapRange(10, (index): Point => [88, index * 13]),
@@ -37,7 +37,7 @@ const HALF_SECTION: Point[] = [
 ];
 
 /** The cross-section of the load area, from the right edge of the floor over the roof to the left edge. */
-export const CROSS_SECTION: Point[] = [
+const CROSS_SECTION: Point[] = [
   ...HALF_SECTION,
   ...HALF_SECTION.map(([x, y]): Point => [-x, y]).reverse(),
 ];
@@ -69,7 +69,12 @@ export function drawBox(
   return [
     left * right > 0 ? drawStrip([sideX, bottom], [sideX, top], depth, shadePanel(color)) : "",
     top < EYE_HEIGHT
-      ? drawStrip([left, top], [right, top], depth, blendDown(lightenColor(color, 0.35), color))
+      ? drawStrip(
+          [left, top],
+          [right, top],
+          depth,
+          createVerticalGradient(lightenColor(color, 0.35), color),
+        )
       : "",
     bottom > EYE_HEIGHT
       ? drawStrip([left, bottom], [right, bottom], depth, darkenColor(color, 0.35))
@@ -103,7 +108,7 @@ export function drawLoadArea(
     ),
     blurSvg(
       30,
-      strokePath(formatCrossSection(rearZ - 12), fadeColor(setting.lighting.sun, 0.45), 50),
+      strokePath(formatCrossSection(rearZ - 12), appendAlpha(setting.lighting.sun, 0.45), 50),
     ),
     strokePath(formatCrossSection(rearZ), TRIM, 12),
   ];

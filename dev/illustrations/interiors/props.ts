@@ -1,11 +1,11 @@
-import { darkenColor, fadeColor, lightenColor } from "../core/color";
+import { getCyclicItem, mapRange } from "../core/arrays";
+import { appendAlpha, darkenColor, lightenColor } from "../core/color";
 import { addDropShadow, clipSvg, moveSvg, transformSvg } from "../core/effects";
 import type { Scene } from "../core/lighting";
-import { getCyclicItem, mapRange } from "../core/random";
 import {
-  blendDown,
-  blendOutward,
-  blendRight,
+  createHorizontalGradient,
+  createRadialGradient,
+  createVerticalGradient,
   drawCircle,
   drawEllipse,
   drawGlow,
@@ -21,7 +21,7 @@ import type { Decor } from "./surfaces";
 function drawLeaf(index: number): Svg {
   return fillPath(
     "M0 0C-24-30-18-70 0-100C18-70 24-30 0 0Z",
-    blendRight(getCyclicItem(["#2c6a4a", "#3f8452"], index), "#74b062"),
+    createHorizontalGradient(getCyclicItem(["#2c6a4a", "#3f8452"], index), "#74b062"),
   );
 }
 
@@ -110,7 +110,10 @@ export function drawCushion(
   );
   return transformSvg(`translate(${x} ${y}) rotate(${angle}) scale(${scale})`, [
     drawGlow(-8, -60, 170, "#17132e", 0.6, 140),
-    fillPath(outline, blendOutward(lightenColor(color, 0.16), color, darkenColor(color, 0.14))),
+    fillPath(
+      outline,
+      createRadialGradient(lightenColor(color, 0.16), color, darkenColor(color, 0.14)),
+    ),
     clipSvg(outline, pattern),
   ]);
 }
@@ -118,11 +121,14 @@ export function drawCushion(
 export function drawSleepingDog(x: number, y: number, scale: number): Svg {
   return moveSvg(x, y, scale, [
     drawGlow(0, 0, 210, "#17132e", 0.7, 30),
-    fillPath("M-80 0C-110-130 130-150 140-40Q142 0 100 0Z", blendDown("#e8a458", "#b96f34")),
+    fillPath(
+      "M-80 0C-110-130 130-150 140-40Q142 0 100 0Z",
+      createVerticalGradient("#e8a458", "#b96f34"),
+    ),
     strokePath("M104-62C60-86 30-50 50-18", "#9a562880", 4),
     fillPath("M136-40C150 20 40 22 0 0C50-4 100-6 136-40Z", "#f6dcb0"),
     drawRect(-150, -18, 110, 22, "#f6dcb0", 11),
-    drawEllipse(-82, -48, 52, 42, blendDown("#f0b068", "#d08844")),
+    drawEllipse(-82, -48, 52, 42, createVerticalGradient("#f0b068", "#d08844")),
     drawEllipse(-126, -32, 36, 21, "#f9e6c4"),
     drawEllipse(-157, -37, 9, 8, TRIM),
     strokePath("M-112-56q9 8 19 1", TRIM, 3.5),
@@ -164,7 +170,7 @@ export function drawAirflow(x: number, y: number, angle: number, color: string):
   const streaks = [-1, 0, 1].map((side) =>
     fillPath(
       `M0 ${side * 30}c80-40 130 ${30 + side * 20} 260 ${side * 50 - 14}c-130 ${62 - side * 30}-180 ${-12 - side * 50}-260 ${14 - side * 50}Z`,
-      blendRight(fadeColor(color, 0.95), fadeColor(color, 0.25)),
+      createHorizontalGradient(appendAlpha(color, 0.95), appendAlpha(color, 0.25)),
     ),
   );
   return transformSvg(`translate(${x} ${y}) rotate(${angle})`, streaks);

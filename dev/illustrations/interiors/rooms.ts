@@ -1,8 +1,8 @@
+import { mapRange } from "../core/arrays";
 import { addDropShadow, clipSvg, mirrorSvg, moveSvg, transformSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH } from "../core/lighting";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawCircle,
   drawGlow,
   drawRect,
@@ -51,7 +51,7 @@ export function drawBedNook(setting: Setting, decor: Decor): Svg {
     drawWallLamp(140, 280),
     mirrorSvg(640, drawStringLights([0, 40], [640, 50], 56, 7)),
     drawCabinetRow(740, 230, decor.cabinet, 772),
-    drawRect(-20, 596, 1320, 150, blendDown("#fffaf0", "#cfc4c0"), 40),
+    drawRect(-20, 596, 1320, 150, createVerticalGradient("#fffaf0", "#cfc4c0"), 40),
     drawCushion(150, 610, 1.2, -8, "#efe4d0"),
     drawCushion(300, 618, 1, 9, decor.cabinet),
     drawCushion(430, 622, 0.76, 14, decor.textile),
@@ -82,7 +82,7 @@ export function drawDinette(setting: Setting, decor: Decor, use: "desk" | "dinin
     drawStringLights([0, 30], [1280, 30], 60, 15),
     drawTrailingPlant(setting, 1150, 220),
     drawWallLamp(130, 230),
-    drawRect(0, 640, IMAGE_WIDTH, 320, blendDown("#17132e10", "#17132e90")),
+    drawRect(0, 640, IMAGE_WIDTH, 320, createVerticalGradient("#17132e10", "#17132e90")),
     addDropShadow([
       mirrorSvg(640, bench),
       drawRect(618, 640, 44, 320, STEEL),
@@ -121,11 +121,11 @@ export function drawStoveCorner(setting: Setting, decor: Decor): Svg {
 export function drawWetWindow(setting: Setting, decor: Decor): Svg {
   const { random } = setting;
   const droplet = [
-    fillPath("M0-15C12 0 12 12 0 12S-12 0 0-15Z", blendDown("#17132e60", "#ffffffc0")),
+    fillPath("M0-15C12 0 12 12 0 12S-12 0 0-15Z", createVerticalGradient("#17132e60", "#ffffffc0")),
     drawCircle(-2, -1, 2.2, "#ffffff"),
   ];
   const condensation = [
-    drawRect(220, 130, 840, 480, blendDown("#e6f0f430", "#e6f0f4b0")),
+    drawRect(220, 130, 840, 480, createVerticalGradient("#e6f0f430", "#e6f0f4b0")),
     mapRange(12, () =>
       strokePath(`M${random(260, 1020)} ${random(200, 400)}q8 60 0 110t2 130`, "#3f5f7028", 7),
     ),
@@ -177,7 +177,12 @@ export function drawCeilingFan(setting: Setting, decor: Decor, frameColor: strin
     downlights,
     mirrorSvg(640, drawAirflow(870, 430, 0, "#ffffff")),
     addDropShadow(
-      moveSvg(640, 430, 0.92, drawFanFace(frameColor, blendDown(...setting.lighting.sky))),
+      moveSvg(
+        640,
+        430,
+        0.92,
+        drawFanFace(frameColor, createVerticalGradient(...setting.lighting.sky)),
+      ),
     ),
   ];
   return [

@@ -1,11 +1,11 @@
-import { darkenColor, fadeColor, lightenColor, mixColors } from "../core/color";
+import { mapRange } from "../core/arrays";
+import { appendAlpha, darkenColor, lightenColor, mixColors } from "../core/color";
 import { addDropShadow, blurSvg, clipSvg, mirrorSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH, type Scene } from "../core/lighting";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendOutward,
-  blendRight,
+  createHorizontalGradient,
+  createRadialGradient,
+  createVerticalGradient,
   drawEllipse,
   drawRect,
   fillPath,
@@ -133,7 +133,7 @@ export function drawWindow(
 
 /** A pair of tied curtains, symmetric about the image centre. */
 export function drawCurtains(x: number, y: number, height: number, color: string): Svg {
-  const folds = blendRight(
+  const folds = createHorizontalGradient(
     ...mapRange(9, (index) => (index % 2 ? lightenColor(color, 0.12) : darkenColor(color, 0.16))),
   );
   return mirrorSvg(640, [
@@ -149,7 +149,7 @@ export function drawCurtains(x: number, y: number, height: number, color: string
 /** A row of five framed cabinet doors across the image. */
 export function drawCabinetRow(y: number, height: number, color: string, handleY: number): Svg {
   return [
-    drawRect(0, y + height, IMAGE_WIDTH, 46, blendDown("#17132e58", "#17132e00")),
+    drawRect(0, y + height, IMAGE_WIDTH, 46, createVerticalGradient("#17132e58", "#17132e00")),
     drawRect(0, y, IMAGE_WIDTH, height, darkenColor(color, 0.5)),
     mapRange(5, (index) => [
       drawRect(index * 256 + 4, y + 4, 248, height - 8, shadePanel(color), 5),
@@ -158,7 +158,7 @@ export function drawCabinetRow(y: number, height: number, color: string, handleY
         y + 44,
         188,
         height - 88,
-        blendDown(darkenColor(color, 0.2), darkenColor(color, 0.08)),
+        createVerticalGradient(darkenColor(color, 0.2), darkenColor(color, 0.08)),
         3,
       ),
       drawCable(`M${index * 256 + 96} ${handleY}h64`, "#e2b864", 9),
@@ -169,13 +169,17 @@ export function drawCabinetRow(y: number, height: number, color: string, handleY
 export function drawCounter(decor: Decor, y: number): Svg {
   return [
     drawCabinetRow(y + 30, IMAGE_HEIGHT - y, decor.cabinet, y + 58),
-    drawRect(0, y + 30, IMAGE_WIDTH, 26, blendDown("#17132e60", "#17132e00")),
+    drawRect(0, y + 30, IMAGE_WIDTH, 26, createVerticalGradient("#17132e60", "#17132e00")),
     drawRect(
       0,
       y,
       IMAGE_WIDTH,
       34,
-      blendDown(lightenColor(decor.wood, 0.35), decor.wood, darkenColor(decor.wood, 0.15)),
+      createVerticalGradient(
+        lightenColor(decor.wood, 0.35),
+        decor.wood,
+        darkenColor(decor.wood, 0.15),
+      ),
     ),
   ];
 }
@@ -184,17 +188,17 @@ export function drawCounter(decor: Decor, y: number): Svg {
 export function drawRoomLight({ lighting }: Scene): Svg {
   const beams = fillPath(
     "M900 0h260L620 960H160ZM1200 0h70L820 960H700Z",
-    blendDown(
-      fadeColor(lighting.sun, 0),
-      fadeColor(lighting.sun, 0.15),
-      fadeColor(lighting.sun, 0.04),
+    createVerticalGradient(
+      appendAlpha(lighting.sun, 0),
+      appendAlpha(lighting.sun, 0.15),
+      appendAlpha(lighting.sun, 0.04),
     ),
   );
   const vignette = [0, 0, 0.02, 0.22, 0.6].map((opacity) =>
-    fadeColor("#3a1420", opacity * (lighting.isDark ? 1.55 : 0.8)),
+    appendAlpha("#3a1420", opacity * (lighting.isDark ? 1.55 : 0.8)),
   );
   return [
     lighting.isDark ? drawRect(0, 0, IMAGE_WIDTH, IMAGE_HEIGHT, "#e8701c1c") : blurSvg(10, beams),
-    drawEllipse(640, 420, 980, 800, blendOutward(...vignette)),
+    drawEllipse(640, 420, 980, 800, createRadialGradient(...vignette)),
   ];
 }

@@ -1,9 +1,9 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor } from "../core/color";
 import { moveSvg } from "../core/effects";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendRight,
+  createHorizontalGradient,
+  createVerticalGradient,
   drawCircle,
   drawEllipse,
   drawGlow,
@@ -21,7 +21,7 @@ export function drawCampfire(x: number, y: number, scale: number): Svg {
     strokePath("M-30 0L26-14M30 0L-26-14", "#4a2a26", 10),
     fillPath(
       "M-20-10C-36-34-14-44-16-62C-8-58-6-52-5-48C-2-64 8-72 4-92C24-72 16-56 20-46C24-48 26-52 26-56C36-34 30-18 18-10Z",
-      blendDown("#ff6d4a", "#ffb347"),
+      createVerticalGradient("#ff6d4a", "#ffb347"),
     ),
     fillPath("M-9-10C-18-26 0-34 2-52C14-38 20-22 9-10Z", "#fff0b0"),
     mapRange(6, (index) => [
@@ -30,7 +30,7 @@ export function drawCampfire(x: number, y: number, scale: number): Svg {
         4 - Math.abs(index - 2.5) * 2,
         10,
         7,
-        blendDown("#a8695a", "#2c2238"),
+        createVerticalGradient("#a8695a", "#2c2238"),
       ),
       drawCircle(Math.sin(index * 5) * 22, -92 - index * 13, 1.6, "#ffc46b"),
     ]),
@@ -44,7 +44,7 @@ export function drawCampChair(x: number, y: number, scale: number, color: string
     strokePath("M-42-92L26 0M-30 0L34-48M-26-58H26", "#c79a66", 4.5),
     fillPath(
       "M-43-94C-30-50-14-38 35-50C20-22-36-8-43-94Z",
-      blendRight(darkenColor(color, 0.2), color),
+      createHorizontalGradient(darkenColor(color, 0.2), color),
     ),
   ]);
 }

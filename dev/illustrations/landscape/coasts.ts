@@ -1,5 +1,5 @@
+import { getCyclicItem, mapRange } from "../core/arrays";
 import { type Scene, shadeLayer, shadeSubject, shadeTerrain } from "../core/lighting";
-import { getCyclicItem, mapRange } from "../core/random";
 import { drawEllipse, drawRect, fillPath, type Svg } from "../core/svg";
 import { drawForeground } from "./foreground";
 import { drawCliff, drawHouse, drawLighthouse, drawSailboat, drawVillage } from "./landmarks";

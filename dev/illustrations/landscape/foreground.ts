@@ -1,7 +1,7 @@
+import { mapRange } from "../core/arrays";
 import { lightenColor } from "../core/color";
 import { mirrorSvg, moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, type Scene, shadeLayer, shadeSubject, shadeTerrain } from "../core/lighting";
-import { mapRange } from "../core/random";
 import { drawEllipse, fillPath, strokePath, type Svg } from "../core/svg";
 import { type Contour, drawRock, formatHill } from "./terrain";
 

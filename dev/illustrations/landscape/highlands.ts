@@ -1,6 +1,6 @@
+import { mapRange } from "../core/arrays";
 import { type Scene, shadeLayer, shadeSubject, shadeTerrain } from "../core/lighting";
-import { mapRange } from "../core/random";
-import { blendDown, fillPath, type Point, type Svg } from "../core/svg";
+import { createVerticalGradient, fillPath, type Point, type Svg } from "../core/svg";
 import { drawForeground } from "./foreground";
 import { drawCliff, drawHouse, drawViaduct } from "./landmarks";
 import { drawMountainRange, drawPeak } from "./mountains";
@@ -97,7 +97,10 @@ export function drawSnowfield(scene: Scene): Svg {
     [790, 870].map((y) =>
       fillPath(
         formatHill(createContour(scene, y, 26)),
-        blendDown(shadeTerrain(scene, "#dfe9ff", -0.12), shadeTerrain(scene, "#a9bdf0", -0.5)),
+        createVerticalGradient(
+          shadeTerrain(scene, "#dfe9ff", -0.12),
+          shadeTerrain(scene, "#a9bdf0", -0.5),
+        ),
       ),
     ),
   ];

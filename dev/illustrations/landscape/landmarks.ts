@@ -1,10 +1,10 @@
+import { getCyclicItem, mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
 import { clipSvg, moveSvg, transformSvg } from "../core/effects";
 import { IMAGE_WIDTH, type Scene } from "../core/lighting";
-import { getCyclicItem, mapRange } from "../core/random";
 import {
-  blendDown,
-  blendRight,
+  createHorizontalGradient,
+  createVerticalGradient,
   drawEllipse,
   drawPolygon,
   drawRect,
@@ -41,8 +41,11 @@ export function drawHouse(
 
 function drawTower(scene: Scene, x: number, y: number, height: number, roof: string): Svg {
   return moveSvg(x, y, 1, [
-    drawRect(-19, -height, 38, height, blendRight("#a8958c", "#f3e2c4", "#f3e2c4")),
-    fillPath(`M-25 ${-height}l25-66l25 66Z`, blendRight(darkenColor(roof, 0.3), roof)),
+    drawRect(-19, -height, 38, height, createHorizontalGradient("#a8958c", "#f3e2c4", "#f3e2c4")),
+    fillPath(
+      `M-25 ${-height}l25-66l25 66Z`,
+      createHorizontalGradient(darkenColor(roof, 0.3), roof),
+    ),
     [14, 48].map((offset) => drawRect(-2, offset - height, 9, 17, getWindowColor(scene), 4)),
   ]);
 }
@@ -67,7 +70,7 @@ export function drawCastle(scene: Scene, x: number, y: number): Svg {
   return moveSvg(x, y, 1, [
     drawTower(scene, 24, 0, 190, "#4f5f8c"),
     drawHouse(scene, -10, -40, 1.6, "#f3e2c4", "#4f5f8c"),
-    drawRect(-110, -46, 220, 80, blendDown("#dcc8ac", "#a8958c")),
+    drawRect(-110, -46, 220, 80, createVerticalGradient("#dcc8ac", "#a8958c")),
     mapRange(11, (index) => drawRect(-108 + index * 20, -55, 11, 10, "#dcc8ac")),
     fillPath("M-14 30V-10a14 14 0 0 1 28 0V30Z", "#4a4458"),
     drawTower(scene, -112, 34, 140, "#4f5f8c"),
@@ -82,7 +85,7 @@ export function drawLighthouse(scene: Scene, x: number, y: number): Svg {
       ? [
           fillPath(
             "M0-143L640-220V-110Z",
-            blendRight("rgba(255,236,176,0.6)", "rgba(255,236,176,0)"),
+            createHorizontalGradient("rgba(255,236,176,0.6)", "rgba(255,236,176,0)"),
           ),
         ]
       : "",
@@ -103,7 +106,7 @@ export function drawWindmill(x: number, y: number, scale: number): Svg {
     strokePath("M0 0V-124M14-122v96M2-98h24M2-74h24M2-50h24", "#5a4038", 2.5),
   ];
   return moveSvg(x, y, scale, [
-    fillPath("M-46 0L-22-140H22L46 0Z", blendRight("#4a3a44", "#9a6a50")),
+    fillPath("M-46 0L-22-140H22L46 0Z", createHorizontalGradient("#4a3a44", "#9a6a50")),
     fillPath("M-27-138q27-56 54 0ZM-9 0v-26h18V0ZM-58-46H58v5H-58Z", "#343040"),
     mapRange(4, (index) => transformSvg(`translate(4 -144) rotate(${index * 90 + x})`, sail)),
   ]);
@@ -114,7 +117,7 @@ export function drawViaduct(y: number): Svg {
     fillPath(`M${index * 132 - 12} ${y}h133v260h-16v-176a50 54 0 0 0-100 0v176h-17Z`, "#7d6a70"),
     fillPath(
       `M${index * 132 - 22} ${y}h143v30h-10v230h-14v-176a52 54 0 0 0-104 0v176h-15Z`,
-      blendDown("#ecd3ae", "#b89c88"),
+      createVerticalGradient("#ecd3ae", "#b89c88"),
     ),
   ]);
   const carriages = mapRange(5, (index) => [
@@ -156,7 +159,10 @@ export function drawCliff(
     );
   });
   return clipSvg(outline, [
-    fillPath(outline, blendRight(darkenColor(color, 0.3), color, lightenColor(color, 0.15))),
+    fillPath(
+      outline,
+      createHorizontalGradient(darkenColor(color, 0.3), color, lightenColor(color, 0.15)),
+    ),
     mapRange(6, (index) =>
       drawRect(
         x - height,

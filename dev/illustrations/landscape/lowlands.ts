@@ -1,8 +1,15 @@
+import { getCyclicItem, mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
 import { moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, type Scene, shadeLayer } from "../core/lighting";
-import { getCyclicItem, mapRange } from "../core/random";
-import { blendDown, drawEllipse, drawRect, fillPath, strokePath, type Svg } from "../core/svg";
+import {
+  createVerticalGradient,
+  drawEllipse,
+  drawRect,
+  fillPath,
+  strokePath,
+  type Svg,
+} from "../core/svg";
 import { drawForeground } from "./foreground";
 import { drawCastle, drawVillage, drawWindmill } from "./landmarks";
 import { drawSky } from "./sky";
@@ -15,7 +22,7 @@ function drawFarmland(scene: Scene, cropColor: string): Svg {
   const villageX = getCyclicItem([330, 930], random(0, 2));
   const crops = mapRange(20, (depthIndex) => {
     const scale = 1.085 ** depthIndex;
-    const paint = blendDown(
+    const paint = createVerticalGradient(
       lightenColor(cropColor, 0.25 - depthIndex * 0.012),
       darkenColor(cropColor, 0.2 + depthIndex * 0.012),
       darkenColor(cropColor, 0.7),

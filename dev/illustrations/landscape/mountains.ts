@@ -1,8 +1,15 @@
-import { fadeColor, mixColors } from "../core/color";
+import { getCyclicItem, mapRange } from "../core/arrays";
+import { appendAlpha, mixColors } from "../core/color";
 import { clipSvg } from "../core/effects";
 import { type Scene, shadeTerrain } from "../core/lighting";
-import { getCyclicItem, mapRange } from "../core/random";
-import { blendDown, drawPolygon, drawRect, formatPath, type Point, type Svg } from "../core/svg";
+import {
+  createVerticalGradient,
+  drawPolygon,
+  drawRect,
+  formatPath,
+  type Point,
+  type Svg,
+} from "../core/svg";
 import { roughenEdge } from "./terrain";
 
 interface RangeOptions {
@@ -35,7 +42,7 @@ export function drawPeak(
     .flatMap((corner, index) =>
       roughenEdge(random, getCyclicItem(snowCorners, index), corner, 0.16, 2),
     );
-  const shade = fadeColor(mixColors(lighting.shadow, "#4a55b0", 0.4), 0.42 - distance * 0.25);
+  const shade = appendAlpha(mixColors(lighting.shadow, "#4a55b0", 0.4), 0.42 - distance * 0.25);
   const gullies = [2, 4, 7, 10].map((index) => {
     const start = getCyclicItem(rightEdge, index);
     const end: Point = [
@@ -71,7 +78,7 @@ export function drawPeak(
       baseY - height * 0.7,
       halfWidth * 2,
       height * 0.7,
-      blendDown(fadeColor(lighting.haze, 0), fadeColor(lighting.haze, 0.9)),
+      createVerticalGradient(appendAlpha(lighting.haze, 0), appendAlpha(lighting.haze, 0.9)),
     ),
   ]);
 }

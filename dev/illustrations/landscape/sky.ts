@@ -1,9 +1,9 @@
-import { fadeColor, lightenColor, mixColors } from "../core/color";
-import { blurSvg, fadeSvg, moveSvg } from "../core/effects";
+import { mapRange } from "../core/arrays";
+import { appendAlpha, lightenColor, mixColors } from "../core/color";
+import { applyOpacity, blurSvg, moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, LIGHTINGS, type Scene } from "../core/lighting";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawCircle,
   drawEllipse,
   drawGlow,
@@ -19,8 +19,8 @@ function drawCloud({ lighting, random }: Scene, x: number, y: number, width: num
     return `M${x + (index / 8 - 0.5) * width * 0.8 - radius * 1.3} ${y}a${radius * 1.3} ${radius * 1.15} 0 0 1 ${radius * 2.6} 0Z`;
   });
   const underside = mixColors(lighting.sun, lighting.haze, 0.55);
-  return fadeSvg(lighting.isDark ? 0.16 : 0.78, [
-    fillPath(puffs.join(""), blendDown(lighting.sun, underside)),
+  return applyOpacity(lighting.isDark ? 0.16 : 0.78, [
+    fillPath(puffs.join(""), createVerticalGradient(lighting.sun, underside)),
     drawEllipse(x, y, width * 0.66, 4, underside),
     drawEllipse(x + width * 0.3, y + 17, width * 0.36, 3, underside),
   ]);
@@ -33,13 +33,13 @@ function drawStars({ random }: Scene, horizonY: number): Svg {
       random(0, IMAGE_WIDTH),
       y,
       random(0.8, 1.5) ** 2,
-      fadeColor("#ffffff", random(0.4, 1) * (1 - y / (horizonY * 0.8))),
+      appendAlpha("#ffffff", random(0.4, 1) * (1 - y / (horizonY * 0.8))),
     );
   });
 }
 
 function drawAurora({ random }: Scene): Svg {
-  const paint = blendDown("#a370f700", "#7a8cf030", "#4df0b070", "#a8ffd0c0");
+  const paint = createVerticalGradient("#a370f700", "#7a8cf030", "#4df0b070", "#a8ffd0c0");
   const curtains = mapRange(2, (curtainIndex) => {
     const phase = random(0, 6);
     return mapRange(108, (index) => {
@@ -48,13 +48,13 @@ function drawAurora({ random }: Scene): Svg {
       return drawRect(index * 12, bottomY - height, 12, height, paint);
     });
   });
-  return fadeSvg(0.8, blurSvg(6, curtains));
+  return applyOpacity(0.8, blurSvg(6, curtains));
 }
 
 function drawBirds({ lighting, random }: Scene, x: number, y: number): Svg {
   const bird = fillPath(
     "M-14-3Q-6-9 0 0Q7-10 15-6Q7-5 0 4Q-6-4-14-3Z",
-    fadeColor(lighting.shadow, 0.65),
+    appendAlpha(lighting.shadow, 0.65),
   );
   return mapRange(5, () =>
     moveSvg(x + random(-100, 100), y + random(-40, 40), random(0.5, 1.1), bird),
@@ -74,7 +74,7 @@ export function drawSky(scene: Scene, sunX: number, horizonY = 540): Svg {
   const sunRadius = 125 - lighting.sunAltitude / 5;
   const backdrop = [
     drawRect(0, 0, IMAGE_WIDTH, horizonY * 2, lighting.haze),
-    drawRect(0, 0, IMAGE_WIDTH, horizonY + 2, blendDown(...lighting.sky)),
+    drawRect(0, 0, IMAGE_WIDTH, horizonY + 2, createVerticalGradient(...lighting.sky)),
   ];
   if (lighting === LIGHTINGS.aurora)
     return [backdrop, drawStars(scene, horizonY), drawAurora(scene)];
@@ -92,7 +92,7 @@ export function drawSky(scene: Scene, sunX: number, horizonY = 540): Svg {
     backdrop,
     drawGlow(sunX, sunY, 560, lighting.sun, 0.65),
     [2.1, 1.5].map((ratio) =>
-      drawCircle(sunX, sunY, sunRadius * ratio, fadeColor(lighting.sun, 0.13)),
+      drawCircle(sunX, sunY, sunRadius * ratio, appendAlpha(lighting.sun, 0.13)),
     ),
     drawCircle(sunX, sunY, sunRadius, lightenColor(lighting.sun, 0.4)),
     clouds,

@@ -1,9 +1,10 @@
-import { darkenColor, fadeColor, lightenColor, mixColors } from "../core/color";
-import { clipSvg, fadeSvg, moveSvg, transformSvg } from "../core/effects";
+import { getCyclicItem, mapRange } from "../core/arrays";
+import { appendAlpha, darkenColor, lightenColor, mixColors } from "../core/color";
+import { applyOpacity, clipSvg, moveSvg, transformSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH, type Scene, shadeTerrain } from "../core/lighting";
-import { getCyclicItem, mapRange, type Random } from "../core/random";
+import type { Random } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawEllipse,
   drawRect,
   fillPath,
@@ -56,7 +57,7 @@ export function drawHill(
 ): Svg {
   return fillPath(
     formatHill(contour, bottomY),
-    blendDown(
+    createVerticalGradient(
       shadeTerrain(scene, color, distance),
       shadeTerrain(scene, color, Math.min(1, distance + 0.3)),
     ),
@@ -73,13 +74,17 @@ export function drawGround(scene: Scene, color: string, topY = 615, bottomY = IM
       topY + 26 + index * 8,
       random(50, 170),
       1.5 + index * 0.2,
-      fadeColor(index % 2 ? lighting.sun : lighting.shadow, lighting.isDark ? 0.04 : 0.09),
+      appendAlpha(index % 2 ? lighting.sun : lighting.shadow, lighting.isDark ? 0.04 : 0.09),
     ),
   );
   return [
     fillPath(
       formatHill(createContour(scene, topY, 7), bottomY),
-      blendDown(litColor, shadeTerrain(scene, color, -0.2), shadeTerrain(scene, color, -0.55)),
+      createVerticalGradient(
+        litColor,
+        shadeTerrain(scene, color, -0.2),
+        shadeTerrain(scene, color, -0.55),
+      ),
     ),
     patches,
   ];
@@ -109,7 +114,7 @@ export function drawWater(
       horizonY + 3 + (index * depth) / 38,
       random(12, 56),
       1.5,
-      fadeColor(lighting.sun, 0.7),
+      appendAlpha(lighting.sun, 0.7),
     ),
   );
   const ripples = mapRange(36, () =>
@@ -118,7 +123,7 @@ export function drawWater(
       horizonY + random(4, depth),
       random(20, 90),
       1.2,
-      fadeColor(lighting.sun, 0.24),
+      appendAlpha(lighting.sun, 0.24),
     ),
   );
   return [
@@ -129,16 +134,16 @@ export function drawWater(
         horizonY,
         IMAGE_WIDTH,
         depth,
-        blendDown(
+        createVerticalGradient(
           mixColors(getCyclicItem(lighting.sky, 3), lighting.water, 0.45),
           lighting.water,
           darkenColor(lighting.water, 0.15),
         ),
       ),
-      fadeSvg(0.4, transformSvg(`matrix(1 0 0 -0.55 0 ${horizonY * 1.55})`, shore)),
+      applyOpacity(0.4, transformSvg(`matrix(1 0 0 -0.55 0 ${horizonY * 1.55})`, shore)),
       ripples,
       glints,
-      drawRect(0, horizonY, IMAGE_WIDTH, 2, fadeColor(lighting.sun, 0.45)),
+      drawRect(0, horizonY, IMAGE_WIDTH, 2, appendAlpha(lighting.sun, 0.45)),
     ]),
   ];
 }

@@ -1,9 +1,9 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor, mixColors } from "../core/color";
 import { moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, type Scene, shadeTerrain } from "../core/lighting";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawEllipse,
   drawRect,
   fillPath,
@@ -69,7 +69,7 @@ export function drawForestRidge(
     const outline = [...side.map(([dx, dy]): Point => [-dx, dy]), ...[...side].reverse()];
     return `${formatPath(outline.map(([dx, dy]) => [x + dx * unit, Math.min(bottomY, contour(x) + 3 - dy * unit)]))}Z`;
   });
-  const paint = blendDown(
+  const paint = createVerticalGradient(
     shadeTerrain(scene, "#1f5350", distance),
     shadeTerrain(scene, "#1f5350", Math.min(1, distance + 0.22)),
   );

@@ -1,9 +1,9 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
 import { clipSvg, mirrorSvg, transformSvg } from "../core/effects";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendRight,
+  createHorizontalGradient,
+  createVerticalGradient,
   drawCircle,
   drawGlow,
   drawRect,
@@ -32,14 +32,14 @@ export function drawDieselHeater(color: string): Svg {
     drawDuct("M30-90V-60q0 34 40 34H250", "#c3cad6", 34),
     drawDuct("M-50-90V-60q0 34-40 34H-230", "#343946", 34),
     drawRect(-130, -100, 240, 22, STEEL, 4),
-    drawRect(-300, -256, 600, 116, blendDown("#596070", TRIM, "#14161d"), 16),
-    drawRect(-256, -304, 512, 212, blendDown("#596070", TRIM, "#14161d"), 76),
+    drawRect(-300, -256, 600, 116, createVerticalGradient("#596070", TRIM, "#14161d"), 16),
+    drawRect(-256, -304, 512, 212, createVerticalGradient("#596070", TRIM, "#14161d"), 76),
     drawRect(
       -176,
       -310,
       352,
       216,
-      blendDown(lightenColor(color, 0.35), color, color, darkenColor(color, 0.45)),
+      createVerticalGradient(lightenColor(color, 0.35), color, color, darkenColor(color, 0.45)),
       24,
     ),
     drawSlats(-140, -232, 150, 5),
@@ -58,7 +58,7 @@ export function drawWoodStove(flueHeight: number): Svg {
     drawRect(-146, -320, 292, 272, shadeCylinder("#343946"), 18),
     drawRect(-162, -332, 324, 22, shadePanel("#4a505e"), 8),
     clipSvg(glass, [
-      fillPath(glass, blendDown("#3a1620", "#c8482a")),
+      fillPath(glass, createVerticalGradient("#3a1620", "#c8482a")),
       [-52, 54].map((x) => drawCampfire(x, -96, 1.1)),
       drawCampfire(0, -98, 1.7),
     ]),
@@ -72,14 +72,19 @@ export function drawWoodStove(flueHeight: number): Svg {
 export function drawFanFace(frameColor: string, opening: Paint): Svg {
   return [
     drawRect(-220, -220, 440, 440, shadePanel(frameColor), 44),
-    drawCircle(0, 0, 188, blendDown(darkenColor(frameColor, 0.35), lightenColor(frameColor, 0.3))),
+    drawCircle(
+      0,
+      0,
+      188,
+      createVerticalGradient(darkenColor(frameColor, 0.35), lightenColor(frameColor, 0.3)),
+    ),
     drawCircle(0, 0, 172, opening),
     mapRange(10, (index) =>
       transformSvg(
         `rotate(${index * 36})`,
         fillPath(
           "M-8-36Q-46-100-24-162Q8-168 38-158Q8-104 14-36Z",
-          blendRight("#262a35e0", "#6a7488d0"),
+          createHorizontalGradient("#262a35e0", "#6a7488d0"),
         ),
       ),
     ),
@@ -96,9 +101,9 @@ export function drawRoofFan(): Svg {
   return [
     fillPath(
       "M-196-226L-250-400q-4-30 30-34H220q34 4 30 34L196-226Z",
-      blendDown("#4a5468", "#1c2030"),
+      createVerticalGradient("#4a5468", "#1c2030"),
     ),
-    fillPath("M-176-240L-220-396H220L176-240Z", blendDown("#7f9ab8a0", "#2f3a5060")),
+    fillPath("M-176-240L-220-396H220L176-240Z", createVerticalGradient("#7f9ab8a0", "#2f3a5060")),
     fillPath("M40-396h70L10-240h-56Z", "#ffffff20"),
     drawRect(-242, -80, 484, 80, shadePanel("#b9c0cc"), 26),
     transformSvg("translate(0 -140) scale(1.1 0.48)", drawFanFace("#f1f2f5", "#14161d")),

@@ -1,10 +1,10 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor } from "../core/color";
 import { addDropShadow, blurSvg, defocusSvg, moveSvg } from "../core/effects";
 import { IMAGE_WIDTH, type Scene, shadeSubject } from "../core/lighting";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendRight,
+  createHorizontalGradient,
+  createVerticalGradient,
   drawCircle,
   drawGlow,
   drawRect,
@@ -24,7 +24,13 @@ function drawStandingProduct(product: Svg): Svg {
 function drawTabletop(scene: Scene): Svg {
   return [
     drawPlanks(scene, "#cf9c66", 580, 380, 76),
-    drawRect(0, 580, IMAGE_WIDTH, 380, blendDown("#fff0d030", "#17132e20", "#17132e90")),
+    drawRect(
+      0,
+      580,
+      IMAGE_WIDTH,
+      380,
+      createVerticalGradient("#fff0d030", "#17132e20", "#17132e90"),
+    ),
     drawRect(0, 578, IMAGE_WIDTH, 4, "#fff0d090"),
   ];
 }
@@ -50,7 +56,11 @@ export function drawOnWorkbench(scene: Scene, product: Svg, wallColor: string): 
       0,
       IMAGE_WIDTH,
       580,
-      blendRight(darkenColor(wallColor, 0.3), wallColor, darkenColor(wallColor, 0.08)),
+      createHorizontalGradient(
+        darkenColor(wallColor, 0.3),
+        wallColor,
+        darkenColor(wallColor, 0.08),
+      ),
     ),
     blurSvg(3, [
       mapRange(20, (column) =>

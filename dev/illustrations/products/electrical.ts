@@ -1,6 +1,6 @@
+import { getCyclicItem, mapRange } from "../core/arrays";
 import { darkenColor, mixColors } from "../core/color";
 import { moveSvg, transformSvg } from "../core/effects";
-import { getCyclicItem, mapRange } from "../core/random";
 import { drawCircle, drawRect, fillPath, strokePath, type Svg } from "../core/svg";
 import { CHROME, TRIM } from "../vehicles/parts";
 import {

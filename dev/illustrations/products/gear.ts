@@ -1,10 +1,10 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
 import { clipSvg, mirrorSvg, moveSvg, transformSvg } from "../core/effects";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendOutward,
-  blendRight,
+  createHorizontalGradient,
+  createRadialGradient,
+  createVerticalGradient,
   drawCircle,
   drawGlow,
   drawRect,
@@ -31,7 +31,7 @@ export function drawLantern(color: string): Svg {
     mirrorSvg(0, strokePath("M-84-70q-34-10-34-50V-280q0-40 70-52", darkenColor(color, 0.15), 18)),
     fillPath(
       "M-46-296C-100-220-96-140-52-100H52C96-140 100-220 46-296Z",
-      blendOutward("rgb(255,250,214)", "rgb(255,190,96)"),
+      createRadialGradient("rgb(255,250,214)", "rgb(255,190,96)"),
     ),
     fillPath("M0-230c30 50 30 90 0 96c-30-6-30-46 0-96Z", "rgb(255,255,255)"),
     strokePath("M-76-240L74-140M76-240L-74-140", "#4a342f90", 4),
@@ -143,7 +143,7 @@ export function drawTent(color: string): Svg {
     strokePath("M-220-240L-340 0M230-240L345-6", "#fffaf0", 2.5),
     fillPath(
       "M-80-370L110-356C230-340 290-170 304-14L120 0Z",
-      blendRight(color, darkenColor(color, 0.45)),
+      createHorizontalGradient(color, darkenColor(color, 0.45)),
     ),
     strokePath("M30-362C160-340 206-170 218-8", darkenColor(color, 0.5), 6),
     fillPath(
@@ -152,7 +152,7 @@ export function drawTent(color: string): Svg {
     ),
     fillPath(
       "M-206 0C-196-170-160-290-80-290S36-170 46 0Z",
-      blendDown("rgb(255,170,84)", "rgb(255,232,160)"),
+      createVerticalGradient("rgb(255,170,84)", "rgb(255,232,160)"),
     ),
     mirrorSvg(
       -80,

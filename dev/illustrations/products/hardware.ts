@@ -1,8 +1,8 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
 import { mirrorSvg, moveSvg, transformSvg } from "../core/effects";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawCircle,
   drawEllipse,
   drawGlow,
@@ -40,7 +40,7 @@ export function drawHingedWindow(): Svg {
   return [
     drawRect(-270, -370, 560, 364, "#14161d", 56),
     drawRect(-286, -364, 560, 364, shadePanel("#3d414e"), 56),
-    drawRect(-250, -328, 488, 292, blendDown("#8fd0ee", "#e6f6f4"), 34),
+    drawRect(-250, -328, 488, 292, createVerticalGradient("#8fd0ee", "#e6f6f4"), 34),
     drawRect(-250, -328, 488, 110, "#f3e8cf", 20),
     drawSlats(-246, -312, 480, 6, "#17132e20"),
     drawRect(-250, -226, 488, 14, STEEL, 4),
@@ -89,10 +89,17 @@ export function drawSafe(): Svg {
 export function drawDoorLock(): Svg {
   return [
     drawRect(-230, -112, 460, 224, shadePanel(TRIM), 112),
-    drawRect(-214, -98, 428, 196, blendDown("#ffffff", "#b9c0cc", "#767d8c", "#c3cad6"), 98),
+    drawRect(
+      -214,
+      -98,
+      428,
+      196,
+      createVerticalGradient("#ffffff", "#b9c0cc", "#767d8c", "#c3cad6"),
+      98,
+    ),
     drawRect(-64, -98, 7, 196, TRIM),
     drawScrews(-160, -40, 56, 80),
-    drawCircle(90, 0, 62, blendDown("#596070", "#f4f6f9")),
+    drawCircle(90, 0, 62, createVerticalGradient("#596070", "#f4f6f9")),
     drawCircle(90, 0, 46, shadeCylinder("#dcae58")),
     drawRect(82, -26, 16, 60, TRIM, 5),
     drawRect(54, 16, 72, 84, shadePanel(TRIM), 24),
@@ -111,7 +118,7 @@ export function drawDetector(ledColor: string): Svg {
     mapRange(24, (index) =>
       transformSvg(`rotate(${index * 15})`, drawRect(-4, -112, 8, 26, "#767d8c", 4)),
     ),
-    drawCircle(0, 0, 70, blendDown("#d2d6de", "#ffffff")),
+    drawCircle(0, 0, 70, createVerticalGradient("#d2d6de", "#ffffff")),
     drawGlow(0, 0, 100, ledColor, 0.6),
     drawRing(0, 0, 34, ledColor, 8),
   ];

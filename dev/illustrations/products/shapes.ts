@@ -1,9 +1,9 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
 import { moveSvg } from "../core/effects";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendRight,
+  createHorizontalGradient,
+  createVerticalGradient,
   drawCircle,
   drawGlow,
   drawRect,
@@ -17,11 +17,11 @@ import { TRIM } from "../vehicles/parts";
 
 /** A product stands on y = 0, is centred on x = 0 and fits about 600 by 480 pixels. */
 
-export const STEEL = blendRight("#8d94a1", "#f4f6f9", "#c3cad6", "#767d8c");
+export const STEEL = createHorizontalGradient("#8d94a1", "#f4f6f9", "#c3cad6", "#767d8c");
 export const LED_GREEN = "rgb(110,240,160)";
 
 export function shadeCylinder(color: string): Paint {
-  return blendRight(
+  return createHorizontalGradient(
     darkenColor(color, 0.2),
     lightenColor(color, 0.2),
     color,
@@ -31,7 +31,7 @@ export function shadeCylinder(color: string): Paint {
 }
 
 export function shadePanel(color: string): Paint {
-  return blendDown(lightenColor(color, 0.1), darkenColor(color, 0.16));
+  return createVerticalGradient(lightenColor(color, 0.1), darkenColor(color, 0.16));
 }
 
 /** A box in oblique projection; (x, y, width, height) is its front face. */
@@ -69,7 +69,7 @@ export function drawScrews(x: number, y: number, width: number, height: number):
 
 export function drawChargeDisplay(x: number, y: number, scale: number): Svg {
   return moveSvg(x, y, scale, [
-    drawRect(-84, -42, 168, 84, blendDown("#0e1620", "#1c3038"), 10),
+    drawRect(-84, -42, 168, 84, createVerticalGradient("#0e1620", "#1c3038"), 10),
     strokePath(`${formatRoundedRect(-58, -22, 108, 44, 7)}M57-7V7`, "#d8f5ea", 3.5),
     mapRange(4, (index) => drawRect(-51 + index * 19, -15, 15, 30, LED_GREEN, 2)),
     drawGlow(-14, 0, 90, "#6ef0a0", 0.25),
@@ -87,7 +87,7 @@ export function drawKnob(x: number, y: number, radius: number): Svg {
 export function drawMainsSocket(x: number, y: number): Svg {
   return [
     drawRect(x - 42, y - 42, 84, 84, shadePanel("#f1f2f5"), 12),
-    drawCircle(x, y, 31, blendDown("#a9afbb", "#e6e8ee")),
+    drawCircle(x, y, 31, createVerticalGradient("#a9afbb", "#e6e8ee")),
     [-13, 13].map((offset) => drawCircle(x + offset, y, 5, TRIM)),
   ];
 }

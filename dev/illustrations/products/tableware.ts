@@ -1,6 +1,13 @@
 import { darkenColor } from "../core/color";
 import { moveSvg } from "../core/effects";
-import { blendDown, drawCircle, drawRect, fillPath, strokePath, type Svg } from "../core/svg";
+import {
+  createVerticalGradient,
+  drawCircle,
+  drawRect,
+  fillPath,
+  strokePath,
+  type Svg,
+} from "../core/svg";
 import { drawCampfire } from "../landscape/camp";
 import { TRIM } from "../vehicles/parts";
 import { shadeCylinder, STEEL } from "./shapes";
@@ -9,7 +16,7 @@ function drawSteam(x: number, y: number): Svg {
   return [-12, 14].map((offset) =>
     fillPath(
       `M${x + offset} ${y}c-34-44 26-64-2-124c44 60-12 80 2 124Z`,
-      blendDown("#ffffff20", "#ffffffb0"),
+      createVerticalGradient("#ffffff20", "#ffffffb0"),
     ),
   );
 }

@@ -1,7 +1,7 @@
+import { mapRange } from "../core/arrays";
 import { moveSvg } from "../core/effects";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawCircle,
   drawEllipse,
   drawRect,
@@ -18,7 +18,7 @@ export function drawWaterTank(): Svg {
     drawCuboid(-270, -300, 460, 300, 90, "#e6eef0"),
     fillPath(
       "M-270-196q58-20 115 0t115 0t115 0t115 0V0H-270Z",
-      blendDown("#6fcbeed0", "#2f86cfe0"),
+      createVerticalGradient("#6fcbeed0", "#2f86cfe0"),
     ),
     fillPath("M190-196l89-54V-54L190 0Z", "#2563a8b0"),
     [-180, 80].map((x) => [
@@ -43,7 +43,7 @@ export function drawWaterTank(): Svg {
 export function drawWaterPump(): Svg {
   return [
     drawRect(-150, -34, 340, 34, shadePanel(TRIM), 10),
-    drawRect(-60, -220, 290, 186, blendDown("#767d8c", TRIM, "#14161d"), 40),
+    drawRect(-60, -220, 290, 186, createVerticalGradient("#767d8c", TRIM, "#14161d"), 40),
     drawRect(20, -176, 140, 90, shadePanel("#3f8fe0"), 8),
     fillPath("M90-164c30 36 24 62 0 62s-30-26 0-62Z", "#fffaf0"),
     drawRect(-148, -290, 52, 70, shadeCylinder("#e6eef0"), 6),

@@ -1,10 +1,10 @@
+import { getCyclicItem, mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
 import { addDropShadow, moveSvg, transformSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH, type Scene } from "../core/lighting";
-import { getCyclicItem, mapRange } from "../core/random";
 import {
-  blendDown,
-  blendOutward,
+  createRadialGradient,
+  createVerticalGradient,
   drawRect,
   fillPath,
   formatPath,
@@ -23,7 +23,7 @@ function drawVanFromAbove(color: string, roofEquipment: Svg): Svg {
     [-196, 166].map((y) => drawRect(268, y, 22, 30, TRIM, 8)),
     fillPath(
       "M-400-166H350Q450-160 456-60V60Q450 160 350 166H-400Q-424 166-424 140V-140Q-424-166-400-166Z",
-      blendDown(
+      createVerticalGradient(
         darkenColor(color, 0.15),
         lightenColor(color, 0.25),
         color,
@@ -33,7 +33,7 @@ function drawVanFromAbove(color: string, roofEquipment: Svg): Svg {
     ),
     fillPath(
       "M250-132L330-150Q384 0 330 150L250 132Q274 0 250-132Z",
-      blendDown("#7fb0cc", "#2f4a66", "#1c2a40"),
+      createVerticalGradient("#7fb0cc", "#2f4a66", "#1c2a40"),
     ),
     mapRange(7, (index) => strokePath(`M-400 ${index * 38 - 114}H220`, "#17132e18", 6)),
     drawSeams("M366-110L440-80M366 110L440 80"),
@@ -53,7 +53,7 @@ export function drawBeachFromAbove(scene: Scene, color: string): Svg {
     moveSvg(104, 0, 0.3, drawFanFace("#f1f2f5", TRIM)),
   ];
   return [
-    drawRect(0, 0, IMAGE_WIDTH, 240, blendDown("#137f9f", "#3fc4c4", "#bfeedc")),
+    drawRect(0, 0, IMAGE_WIDTH, 240, createVerticalGradient("#137f9f", "#3fc4c4", "#bfeedc")),
     [50, 104].map((offset) =>
       strokePath(
         formatPath(
@@ -70,7 +70,10 @@ export function drawBeachFromAbove(scene: Scene, color: string): Svg {
       formatHill((x) => waterline(x) - scene.random(14, 26)),
       "#ffffff",
     ),
-    fillPath(formatHill(waterline), blendDown("#d9b884", "#f6dca8", "#f0d098", "#d9ac72")),
+    fillPath(
+      formatHill(waterline),
+      createVerticalGradient("#d9b884", "#f6dca8", "#f0d098", "#d9ac72"),
+    ),
     [400, 640].map((y) =>
       strokePath(`M-20 ${y + 190}Q140 ${y + 30} 380 ${y - 10}`, "#a8804f50", 30, "7 7"),
     ),
@@ -98,7 +101,7 @@ export function drawClearingFromAbove(scene: Scene, color: string): Svg {
     moveSvg(-300, 0, 0.3, drawFanFace("#343946", TRIM)),
   ];
   return [
-    drawRect(0, 0, IMAGE_WIDTH, IMAGE_HEIGHT, blendOutward("#9ab058", "#4f7a48")),
+    drawRect(0, 0, IMAGE_WIDTH, IMAGE_HEIGHT, createRadialGradient("#9ab058", "#4f7a48")),
     strokePath("M-40 250Q600 400 1320 640", "#cfb488", 400),
     addDropShadow([
       transformSvg(

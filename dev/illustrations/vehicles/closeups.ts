@@ -1,9 +1,9 @@
-import { darkenColor, fadeColor, lightenColor } from "../core/color";
+import { mapRange } from "../core/arrays";
+import { appendAlpha, darkenColor, lightenColor } from "../core/color";
 import { addDropShadow, blurSvg, clipSvg, mirrorSvg, moveSvg, transformSvg } from "../core/effects";
 import { IMAGE_HEIGHT, IMAGE_WIDTH } from "../core/lighting";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawCircle,
   drawGlow,
   drawRect,
@@ -91,7 +91,7 @@ export function drawOutdoorShower(setting: Setting, vehicle: Vehicle): Svg {
     drawEnlargedVehicle(setting, vehicle, [1440, 790], 2.1),
     drawGlow(560, 780, 260, "#6fcbee", 0.8, 40),
     mapRange(7, (index) => drawCuboid(400 + index * 42, 776, 32, 12, 40, "#c79a66")),
-    fillPath("M516 270h88L700 760H420Z", blendDown("#ffffff80", "#bfe9fb20")),
+    fillPath("M516 270h88L700 760H420Z", createVerticalGradient("#ffffff80", "#bfe9fb20")),
     mapRange(9, (index) =>
       strokePath(
         `M${520 + index * 10} 272L${424 + index * 34} 756`,
@@ -115,7 +115,7 @@ export function drawWinterCamp(setting: Setting, vehicle: Vehicle): Svg {
       500 - index ** 1.7 * 7,
       250 - index * 24,
       12 + index * 6,
-      fadeColor("#ffffff", 0.55 - index * 0.055),
+      appendAlpha("#ffffff", 0.55 - index * 0.055),
     ),
   );
   return [
@@ -135,7 +135,7 @@ export function drawLockedDoors(setting: Setting, color: string): Svg {
       0,
       IMAGE_WIDTH,
       IMAGE_HEIGHT,
-      blendDown(lightenColor(color, 0.3), color, darkenColor(color, 0.5)),
+      createVerticalGradient(lightenColor(color, 0.3), color, darkenColor(color, 0.5)),
     ),
     clipSvg(glass + formatRoundedRect(720, -60, 470, 290, 44), [
       drawView(setting, 640, 130, 1200),
@@ -146,7 +146,7 @@ export function drawLockedDoors(setting: Setting, color: string): Svg {
       280,
       IMAGE_WIDTH,
       50,
-      blendDown("#ffffff00", "#ffffff58", "#17132e38", "#17132e00"),
+      createVerticalGradient("#ffffff00", "#ffffff58", "#17132e38", "#17132e00"),
     ),
     mirrorSvg(640, [
       strokePath(glass, TRIM, 16),
@@ -162,7 +162,10 @@ export function drawSteeringLock(setting: Setting): Svg {
   return [
     drawView(setting, 640, 250, 1300),
     mirrorSvg(640, fillPath("M0 0H640V26H190Q130 26 116 90L40 460H0Z", TRIM)),
-    fillPath("M0 440Q640 370 1280 440V960H0Z", blendDown("#596070", "#262a35", "#14161d")),
+    fillPath(
+      "M0 440Q640 370 1280 440V960H0Z",
+      createVerticalGradient("#596070", "#262a35", "#14161d"),
+    ),
     mirrorSvg(640, [
       drawRect(110, 510, 190, 100, "#14161d", 20),
       drawSlats(126, 526, 158, 5, "#596070"),
@@ -180,7 +183,7 @@ export function drawSteeringLock(setting: Setting): Svg {
     ]),
     addDropShadow(
       transformSvg("rotate(-24 640 500)", [
-        drawRect(370, 486, 400, 28, blendDown("#ffffff", "#767d8c"), 10),
+        drawRect(370, 486, 400, 28, createVerticalGradient("#ffffff", "#767d8c"), 10),
         drawRect(620, 474, 470, 52, shadePanel("#ffc82f"), 22),
         [408, 872].map((x) => strokePath(`M${x - 40} 496v-44q40-34 80 0`, "#ffc82f", 22)),
         drawRect(980, 468, 130, 64, shadePanel(TRIM), 22),

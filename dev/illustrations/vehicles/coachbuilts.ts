@@ -1,8 +1,8 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendRight,
+  createHorizontalGradient,
+  createVerticalGradient,
   drawCircle,
   drawEllipse,
   drawRect,
@@ -53,7 +53,7 @@ export function drawMotorhome({ body, accent, hasLightsOn }: Livery): Svg {
       drawRect(4, -130, 10, 52, "#d8363f", 4),
       drawWheelArch(158, 37, "#8d94a1"),
     ]),
-    drawRect(70, -276, 330, 12, blendDown("#f4f5f7", "#8d94a1"), 6),
+    drawRect(70, -276, 330, 12, createVerticalGradient("#f4f5f7", "#8d94a1"), 6),
     drawCabinWindow(48, -234, 120, 60, hasLightsOn, 13),
     drawCabinWindow(308, -226, 122, 68, hasLightsOn, 13),
     drawCabinWindow(490, -282, 68, 30, hasLightsOn, 14),
@@ -73,10 +73,10 @@ export function drawCaravan({ body, accent, hasLightsOn }: Livery): Svg {
     ),
   );
   return [
-    drawRect(140, -260, 140, 16, blendDown("#fffaf0", "#b9b4a8"), 8),
+    drawRect(140, -260, 140, 16, createVerticalGradient("#fffaf0", "#b9b4a8"), 8),
     strokePath("M400-42H500l14-8h14M484-76V-14M60-38L48-2h-8M376-38l12 36h8", "#596070", 6),
     drawCircle(484, -11, 11, TRIM),
-    drawRect(436, -98, 30, 54, blendRight(darkenColor(accent, 0.3), accent), 12),
+    drawRect(436, -98, 30, 54, createHorizontalGradient(darkenColor(accent, 0.3), accent), 12),
     drawRect(444, -106, 14, 10, CHROME, 2),
     drawBodywork(outline, "#f7f0df", [
       fillPath("M0-122H300l26 22l20-22H430V-30H0Z", body),
@@ -90,7 +90,7 @@ export function drawCaravan({ body, accent, hasLightsOn }: Livery): Svg {
     drawCabinWindow(318, -196, 72, 56, hasLightsOn, 18),
     fillPath(
       "M228-42V-190q0-30 34-30t34 30V-42Z",
-      blendDown(lightenColor(body, 0.2), darkenColor(body, 0.2)),
+      createVerticalGradient(lightenColor(body, 0.2), darkenColor(body, 0.2)),
     ),
     strokePath("M228-42V-190q0-30 34-30t34 30V-42Z", CHROME, 3.5),
     drawGlass(formatRoundedRect(244, -196, 36, 36, 18), 240, hasLightsOn),

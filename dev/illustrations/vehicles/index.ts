@@ -1,9 +1,9 @@
-import { darkenColor, fadeColor } from "../core/color";
+import { appendAlpha, darkenColor } from "../core/color";
 import { blurSvg, moveSvg } from "../core/effects";
 import { LIGHTINGS, type Scene, shadeSubject } from "../core/lighting";
-import { blendDown, drawEllipse, drawGlow, fillPath, type Svg } from "../core/svg";
+import { createVerticalGradient, drawEllipse, drawGlow, fillPath, type Svg } from "../core/svg";
 import { drawCaravan, drawMotorhome } from "./coachbuilts";
-import { ROOF_LOADS } from "./roof-loads";
+import { ROOF_LOADS } from "./roofLoads";
 import { drawOffroadRig, drawPanelVan, drawPopTop } from "./vans";
 
 /** `scale` makes each type about 660 pixels long, which survives a portrait crop. */
@@ -29,12 +29,12 @@ export function drawVehicle(scene: Scene, [type, body, accent, roofLoad]: Vehicl
   return moveSvg((-length * scale) / 2, 0, scale, [
     fillPath(
       `M20-8H${length - 10}l-50 62H-90Z`,
-      blendDown(fadeColor(shadow, 0.55), fadeColor(shadow, 0)),
+      createVerticalGradient(appendAlpha(shadow, 0.55), appendAlpha(shadow, 0)),
     ),
     isDark ? drawGlow(length * 0.45, 34, 300, "#ffb066", 0.45, 46) : "",
     blurSvg(
       4,
-      drawEllipse(length / 2, -3, length * 0.5, 11, fadeColor(darkenColor(shadow, 0.6), 0.8)),
+      drawEllipse(length / 2, -3, length * 0.5, 11, appendAlpha(darkenColor(shadow, 0.6), 0.8)),
     ),
     shadeSubject(
       scene,

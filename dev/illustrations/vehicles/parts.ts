@@ -1,7 +1,7 @@
+import { mapRange } from "../core/arrays";
 import { clipSvg, mirrorSvg, moveSvg, transformSvg } from "../core/effects";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
+  createVerticalGradient,
   drawCircle,
   drawRect,
   drawRing,
@@ -34,17 +34,17 @@ export function drawWheel(x: number, radius: number, style: "alloy" | "classic" 
     classic: [
       drawCircle(0, 0, 29, "#f2ecdd"),
       drawRing(0, 0, 22, "#9a978f", 1.5),
-      drawCircle(0, 0, 16, blendDown("#ffffff", "#c3cad6", "#5e6678", "#c3cad6")),
+      drawCircle(0, 0, 16, createVerticalGradient("#ffffff", "#c3cad6", "#5e6678", "#c3cad6")),
     ],
     offroad: [
       repeatAround(20, drawRect(-4, -42, 8, 8, "#1b1d25", 1.5)),
-      drawCircle(0, 0, 21, blendDown("#7b8290", "#414653")),
+      drawCircle(0, 0, 21, createVerticalGradient("#7b8290", "#414653")),
       repeatAround(8, drawCircle(0, -14.5, 2.8, "#14161d")),
       drawCircle(0, 0, 7, "#1b1d25"),
     ],
   };
   return moveSvg(x, -radius, radius / 40, [
-    drawCircle(0, 0, 39.5, blendDown("#30333e", "#16171e")),
+    drawCircle(0, 0, 39.5, createVerticalGradient("#30333e", "#16171e")),
     drawRing(0, 0, 32, "#3d414e", 1.5),
     rims[style],
   ]);
@@ -58,7 +58,10 @@ export function drawBodywork(outline: string, color: string, details: Svg): Svg 
       details,
       transformSvg("translate(-2 3)", strokePath(outline, "#ffffff38", 3)),
     ]),
-    fillPath(outline, blendDown("#ffffff38", "#ffffff08", "#17132e08", "#17132e1c", "#17132e58")),
+    fillPath(
+      outline,
+      createVerticalGradient("#ffffff38", "#ffffff08", "#17132e08", "#17132e1c", "#17132e58"),
+    ),
   ];
 }
 
@@ -77,8 +80,8 @@ export function drawGlass(
   interior: Svg = "",
 ): Svg {
   const paint = isLit
-    ? blendDown("rgb(255,232,160)", "rgb(255,170,84)")
-    : blendDown("#6f9dba", "#2f4a66", "#1c2a40");
+    ? createVerticalGradient("rgb(255,232,160)", "rgb(255,170,84)")
+    : createVerticalGradient("#6f9dba", "#2f4a66", "#1c2a40");
   return [
     fillPath(outline, paint),
     clipSvg(outline, [

@@ -1,8 +1,8 @@
+import { mapRange } from "../core/arrays";
 import { darkenColor, lightenColor } from "../core/color";
-import { mapRange } from "../core/random";
 import {
-  blendDown,
-  blendRight,
+  createHorizontalGradient,
+  createVerticalGradient,
   drawEllipse,
   drawRect,
   fillPath,
@@ -41,11 +41,11 @@ export function drawPanelVan({ body, accent, hasLightsOn }: Livery): Svg {
         "M540-132Q572-126 592-106L560-108Q546-114 540-132Z",
         hasLightsOn ? "rgb(255,240,200)" : "#eef5fb",
       ),
-      drawRect(2, -138, 13, 58, blendDown("#d8363f", "#ffb9a0", "#d8363f"), 4),
+      drawRect(2, -138, 13, 58, createVerticalGradient("#d8363f", "#ffb9a0", "#d8363f"), 4),
       [126, 494].map((x) => drawWheelArch(x, 39)),
       [220, 320, 410].map((x) => drawRect(x, -55, 9, 4, "#ffae42", 2)),
     ]),
-    drawRect(60, -254, 310, 11, blendDown("#596070", TRIM), 5),
+    drawRect(60, -254, 310, 11, createVerticalGradient("#596070", TRIM), 5),
     drawCabinWindow(228, -218, 122, 68, hasLightsOn),
     drawCabinWindow(92, -208, 98, 38, hasLightsOn),
     drawGlass(
@@ -66,25 +66,28 @@ export function drawPopTop({ body, accent, hasLightsOn }: Livery): Svg {
   const outline =
     "M14-34Q2-70 8-118Q12-172 34-190Q46-200 80-200H362Q398-199 410-184L440-128Q456-100 452-60Q450-40 440-34Z";
   const canvasPaint = hasLightsOn
-    ? blendRight("rgb(204,104,72)", "rgb(255,196,116)")
-    : blendRight(darkenColor(accent, 0.25), accent);
+    ? createHorizontalGradient("rgb(204,104,72)", "rgb(255,196,116)")
+    : createHorizontalGradient(darkenColor(accent, 0.25), accent);
   return [
     fillPath("M84-200V-212L330-296L346-200Z", canvasPaint),
     strokePath("M168-238l4 38M318-288l10 88", "#17132e28", 2),
     fillPath("M216-214V-240L298-266l6 52Z", hasLightsOn ? "rgb(255,236,176)" : "#2f3a4ca0"),
-    fillPath("M62-202Q58-214 74-220L326-308Q346-313 350-298Z", blendDown("#fffaf0", "#cfc8ba")),
+    fillPath(
+      "M62-202Q58-214 74-220L326-308Q346-313 350-298Z",
+      createVerticalGradient("#fffaf0", "#cfc8ba"),
+    ),
     strokePath("M350-200v-12h44l4 16M372-212v12", CHROME, 3),
     drawBodywork(outline, body, [
       drawRect(0, -204, 460, 85, "#f7f0df"),
       drawRect(0, -121, 460, 5, CHROME),
       drawRect(0, -116, 460, 5, "#17132e28"),
-      drawRect(0, -102, 460, 12, blendDown("#ffffff00", "#ffffff28", "#ffffff00")),
+      drawRect(0, -102, 460, 12, createVerticalGradient("#ffffff00", "#ffffff28", "#ffffff00")),
       drawSeams("M196-40V-186H302V-40M312-88V-186H394L424-124V-50M30-189H404"),
       mapRange(6, (index) =>
         strokePath(`M${44 - index * 2.4} ${-172 + index * 8}h${18 + index * 2.4}`, "#4a4650", 2.6),
       ),
       [104, 352].map((x) => drawWheelArch(x, 34, lightenColor(body, 0.16))),
-      drawRect(4, -96, 11, 30, blendDown("#ffae42", "#d8363f", "#d8363f"), 4),
+      drawRect(4, -96, 11, 30, createVerticalGradient("#ffae42", "#d8363f", "#d8363f"), 4),
     ]),
     drawCabinWindow(76, -178, 110, 48, hasLightsOn),
     drawCabinWindow(204, -178, 90, 48, hasLightsOn),
@@ -101,7 +104,7 @@ export function drawPopTop({ body, accent, hasLightsOn }: Livery): Svg {
     drawEllipse(450, -90, 7, 15, CHROME),
     drawEllipse(453, -90, 5, 12, "rgb(255,244,208)"),
     [276, 320].map((x) => drawRect(x, -108, 20, 5, CHROME, 2.5)),
-    [-4, 404].map((x) => drawRect(x, -50, 60, 14, blendDown("#ffffff", "#a9afbb"), 7)),
+    [-4, 404].map((x) => drawRect(x, -50, 60, 14, createVerticalGradient("#ffffff", "#a9afbb"), 7)),
     [104, 352].map((x) => drawWheel(x, 34, "classic")),
   ];
 }
@@ -109,7 +112,7 @@ export function drawPopTop({ body, accent, hasLightsOn }: Livery): Svg {
 export function drawOffroadRig({ body, accent, hasLightsOn }: Livery): Svg {
   return [
     drawRect(30, -104, 490, 34, "#1b1d25"),
-    drawRect(-14, -250, 34, 108, blendRight("#16171e", "#3d414e", "#16171e"), 12),
+    drawRect(-14, -250, 34, 108, createHorizontalGradient("#16171e", "#3d414e", "#16171e"), 12),
     fillPath("M70-316l150-22l1 6l-150 22ZM206-334h4v26h-4Z", "#27407a"),
     drawBodywork("M16-140V-292L36-312H332L352-292V-106H56Z", body, [
       fillPath("M16-140L96-196l30 24l52-40l70 56l30-18l74 46V-100H16Z", accent),
@@ -141,7 +144,7 @@ export function drawOffroadRig({ body, accent, hasLightsOn }: Livery): Svg {
     drawRect(380, -156, 22, 6, TRIM, 3),
     drawRect(532, -106, 44, 24, TRIM, 5),
     strokePath("M570-104V-150q0-14-14-16", TRIM, 5),
-    drawRect(216, -98, 100, 46, blendDown("#c9cfda", "#666d7c"), 10),
+    drawRect(216, -98, 100, 46, createVerticalGradient("#c9cfda", "#666d7c"), 10),
     strokePath("M236-97v44M296-97v44M366-90v34h32v-34", TRIM, 4),
     strokePath("M62-92l22-30h96l22 30", TRIM, 11),
     [132, 466].map((x) => drawWheel(x, 56, "offroad")),
