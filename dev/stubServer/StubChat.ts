@@ -18,7 +18,6 @@ export class StubChat {
   readonly messages: Message[] = [];
   /** Each entry refuses one send. */
   readonly refusals: StubProblem[] = [];
-  notificationCount = 0;
   shouldDropSockets: (step: SendStep) => boolean = () => false;
   private readonly socketServer = new WebSocketServer({ noServer: true });
 
@@ -37,7 +36,7 @@ export class StubChat {
 
     server.addRoute("GET /me/unread-counts", () => ({
       messageCount: this.conversations.reduce((sum, { unreadCount }) => sum + unreadCount, 0),
-      notificationCount: this.notificationCount,
+      notificationCount: 0,
     }));
     server.addRoute("GET /conversations", () => ({ items: this.conversations, nextCursor: null }));
     server.addRoute("GET /conversations/:id", ({ params }) => this.getConversation(params.id));

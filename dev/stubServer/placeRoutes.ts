@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { Schemas } from "@/lib/api/types";
+import type { Bounds } from "@/lib/geo/bounds";
 import { CELL_SIZE_DEG, getBlockRange, getCell } from "@/lib/geo/grid";
 import { summarizePlaces } from "@/lib/places/cells";
 import type { Place } from "@/lib/places/types";
@@ -32,23 +33,23 @@ export function buildPlace(fields: Partial<Place> = {}): Place {
 
 /** Serves `places`, which a test may change at any time. */
 export function addPlaceRoutes(server: StubServer, places: Place[]): void {
-  function listPlacesInBox({ query }: StubRequest): Place[] {
-    const [minLon, minLat, maxLon, maxLat] = query.bbox.split(",").map(Number);
+  function listPlacesInBox(request: StubRequest): Place[] {
+    const [minLon, minLat, maxLon, maxLat] = parseBounds(request);
     return places.filter(
       ({ lat, lon }) => lon >= minLon && lat >= minLat && lon < maxLon && lat < maxLat,
     );
   }
 
   server.addRoute("GET /places", (request) => {
-    const [minLon, minLat, maxLon, maxLat] = request.query.bbox.split(",").map(Number);
+    const [minLon, minLat, maxLon, maxLat] = parseBounds(request);
     if (maxLon - minLon > 2 || maxLat - minLat > 2) throw new StubProblem(400);
-    const details = {
+    const omittedDetails = {
       description: undefined,
       latestReviews: undefined,
       photoKeys: undefined,
       town: undefined,
     };
-    return { items: listPlacesInBox(request).map((place) => ({ ...place, ...details })) };
+    return { items: listPlacesInBox(request).map((place) => ({ ...place, ...omittedDetails })) };
   });
   server.addRoute("GET /places/details", (request) => ({ items: listPlacesInBox(request) }));
   server.addRoute("GET /places/clusters", (request) => ({
@@ -69,9 +70,16 @@ export function addPlaceRoutes(server: StubServer, places: Place[]): void {
   });
 }
 
+function parseBounds({ query }: StubRequest): Bounds {
+  return query.bbox.split(",").map(Number) as Bounds;
+}
+
 function groupByBlock(places: Place[], span: number): Place[][] {
   const groups: Record<string, Place[]> = {};
-  for (const place of places)
-    (groups[getBlockRange(getCell(place), span).join()] ??= []).push(place);
+  for (const place of places) {
+    const blockKey = getBlockRange(getCell(place), span).join();
+    groups[blockKey] ??= [];
+    groups[blockKey].push(place);
+  }
   return Object.values(groups);
 }

@@ -1,6 +1,7 @@
 import { observable, type Observable } from "@legendapp/state";
 
 import { createApiClient, readData } from "@/lib/api/client";
+import { ExponentialBackoff } from "@/lib/backoff";
 import type { AppServices, Unsubscribe } from "@/lib/services";
 
 export const INITIAL_PROBE_DELAY_MS = 2_000;
@@ -23,10 +24,10 @@ export function createConnectivityMonitor(
   const api = createApiClient({ apiUrl: services.apiUrl, fetch: services.fetch });
   // Starting online lets the first screen load without waiting for a probe.
   const isOnline$ = observable(true);
+  const backoff = new ExponentialBackoff(INITIAL_PROBE_DELAY_MS, MAX_PROBE_DELAY_MS);
   let isRunning = false;
   let activeProbe: AbortController | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = INITIAL_PROBE_DELAY_MS;
 
   function cancelProbes(): void {
     clearTimeout(retryTimer);
@@ -36,14 +37,14 @@ export function createConnectivityMonitor(
 
   function markReachable(): void {
     cancelProbes();
-    retryDelayMs = INITIAL_PROBE_DELAY_MS;
+    backoff.resetDelay();
     isOnline$.set(true);
   }
 
   function markUnreachable(): void {
     cancelProbes();
-    retryTimer = setTimeout(() => void probeApi(), retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_PROBE_DELAY_MS);
+    const delayMs = backoff.recordFailure();
+    retryTimer = setTimeout(() => void probeApi(), delayMs);
     isOnline$.set(false);
   }
 
@@ -60,7 +61,7 @@ export function createConnectivityMonitor(
   function restartProbesIfOffline(): void {
     if (isOnline$.peek()) return;
     cancelProbes();
-    retryDelayMs = INITIAL_PROBE_DELAY_MS;
+    backoff.resetDelay();
     void probeApi();
   }
 

@@ -20,25 +20,15 @@ export function toThreadPage({ answers, ...build }: Schemas["Build"]): ThreadPag
 
 /** Copies what a card shows of `build` into the cached feeds. */
 export function updateBuildCards(queryClient: QueryClient, build: BuildDetail): void {
-  const {
-    title,
-    category,
-    isQuestion,
-    coverKey,
-    coverBlurhash,
-    answerCount,
-    acceptedAnswerId,
-    status,
-  } = build;
   updateListItem<BuildSummary>(queryClient, buildKeys.lists, build.id, {
-    title,
-    category,
-    isQuestion,
-    coverKey,
-    coverBlurhash,
-    answerCount,
-    acceptedAnswerId,
-    status,
+    title: build.title,
+    category: build.category,
+    isQuestion: build.isQuestion,
+    coverKey: build.coverKey,
+    coverBlurhash: build.coverBlurhash,
+    answerCount: build.answerCount,
+    acceptedAnswerId: build.acceptedAnswerId,
+    status: build.status,
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
+import { ExponentialBackoff } from "@/lib/backoff";
 import type { Socket, SocketListener } from "@/lib/services";
 
 /** Applies to the handshake, to an ack and to a pong. */
@@ -27,9 +28,9 @@ export interface Connection {
 }
 
 export function createConnection(options: ConnectionOptions): Connection {
+  const backoff = new ExponentialBackoff(INITIAL_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS);
   let socket: Socket | undefined;
   let isOpen = false;
-  let failureCount = 0;
   // Each state has one deadline: the handshake, the next ping, its pong or the next attempt.
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -60,11 +61,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   /** Full jitter spreads the clients of a restarted server over the whole interval. */
   function scheduleReconnect(): void {
     disconnect();
-    const delayMs = Math.min(
-      INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount,
-      MAX_RECONNECT_DELAY_MS,
-    );
-    failureCount += 1;
+    const delayMs = backoff.recordFailure();
     setTimer(connect, Math.random() * delayMs);
   }
 
@@ -86,7 +83,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   }
 
   function handleMessage(text: string): void {
-    failureCount = 0;
+    backoff.resetDelay();
     setTimer(sendPing, PING_INTERVAL_MS);
     options.onFrame(JSON.parse(text) as Schemas["ServerFrame"]);
   }

@@ -23,6 +23,11 @@ export function getLongitudeScale(lat: number): number {
   return Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
+/** Converts `[lon, lat]` pairs, as in a route's `geometry`. */
+export function toPositions(coordinates: readonly number[][]): Position[] {
+  return coordinates.map(([lon, lat]) => ({ lat, lon }));
+}
+
 /** Formats to about one metre, with decimal points in every locale, as map apps expect. */
 export function formatPosition({ lat, lon }: Position): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

@@ -23,8 +23,8 @@ export const EMPTY_PLACE_FILTERS: PlaceFilters = {
 
 /** Counts the active filters of the filter sheet, which are all but `types`. */
 export function countSheetFilters(filters: PlaceFilters): number {
-  const switches = [filters.isFreeOnly, filters.minRating > 0, filters.hasVehicleSizeFilter];
-  return filters.amenities.length + switches.filter(Boolean).length;
+  const flags = [filters.isFreeOnly, filters.minRating > 0, filters.hasVehicleSizeFilter];
+  return filters.amenities.length + flags.filter(Boolean).length;
 }
 
 export function createPlacePredicate(

@@ -1,6 +1,6 @@
 import { getBoundsAround } from "@/lib/geo/bounds";
 import { type Cell, getCellKey, getCellRange, listCells } from "@/lib/geo/grid";
-import { getDistanceM, METRES_PER_DEGREE, type Position } from "@/lib/geo/position";
+import { getDistanceM, METRES_PER_DEGREE, type Position, toPositions } from "@/lib/geo/position";
 import { projectOntoSegment } from "@/lib/geo/segment";
 
 import type { LoadedCell, LoadedCells, PlacePredicate, PlaceSummary } from "./types";
@@ -70,7 +70,7 @@ export function searchRouteCorridor(
 }
 
 function splitIntoSegments(geometry: readonly number[][]): Segment[] {
-  const points = geometry.map(([lon, lat]) => ({ lat, lon }));
+  const points = toPositions(geometry);
   const segments: Segment[] = [];
   let start = points[0];
   let startM = 0;

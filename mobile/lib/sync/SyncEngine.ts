@@ -3,7 +3,6 @@ import type { KeyValueStorage } from "@/lib/storage";
 import { getRouteKey } from "@/lib/trips/stops";
 import {
   appendNameSuffix,
-  fitText,
   MAX_STOP_COUNT,
   MAX_TRIP_NAME_LENGTH,
   MIN_STOP_COUNT,
@@ -11,6 +10,7 @@ import {
   type Stop,
   toStop,
   type Trip,
+  truncateToLine,
 } from "@/lib/trips/trip";
 
 import { toTripBase } from "./outcomes";
@@ -142,7 +142,7 @@ export class SyncEngine {
     }
     const trip = {
       id,
-      name: fitText(name, MAX_TRIP_NAME_LENGTH),
+      name: truncateToLine(name, MAX_TRIP_NAME_LENGTH),
       stops: stops.map(toStop),
       route,
       updatedAt: new Date().toISOString(),

@@ -1,4 +1,5 @@
 import { ApiError } from "@/lib/api/errors";
+import { ExponentialBackoff } from "@/lib/backoff";
 
 import { pullCollection } from "./pull";
 import { type PushContext, pushMutation } from "./push";
@@ -16,7 +17,7 @@ export class SyncScheduler {
   private isEnabled = false;
   private lastTask = Promise.resolve();
   private retryTimer?: ReturnType<typeof setTimeout>;
-  private retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  private readonly backoff = new ExponentialBackoff(INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
 
   constructor(private readonly context: PushContext) {}
 
@@ -34,7 +35,7 @@ export class SyncScheduler {
           const [mutation] = this.context.store.getQueue().mutations;
           if (!mutation) return;
           await pushMutation(this.context, mutation);
-          this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
+          this.backoff.resetDelay();
         }
       } catch (error) {
         if (this.isEnabled) this.scheduleRetry(error);
@@ -61,8 +62,7 @@ export class SyncScheduler {
 
   private scheduleRetry(error: unknown): void {
     const retryAfterS = error instanceof ApiError ? (error.retryAfterS ?? 0) : 0;
-    const delayMs = Math.max(this.retryDelayMs, retryAfterS * 1000);
-    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    const delayMs = Math.max(this.backoff.recordFailure(), retryAfterS * 1000);
     this.retryTimer = setTimeout(() => {
       this.retryTimer = undefined;
       void this.pushQueue();

@@ -1,7 +1,8 @@
 import { fitCamera } from "@/lib/geo/camera";
 import type { MapCamera, MapLine, MapMarker } from "@/lib/geo/mapView";
+import { toPositions } from "@/lib/geo/position";
 
-import { toPositions, type TripPath } from "./stops";
+import type { TripPath } from "./stops";
 import type { Route, Stop } from "./trip";
 
 const CAMERA_PADDING = { top: 36, right: 64, bottom: 36, left: 40 };

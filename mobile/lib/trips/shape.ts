@@ -1,9 +1,8 @@
 import { fitCamera, type MapSize, resolveCamera } from "@/lib/geo/camera";
 import { projectPosition, type WorldPoint } from "@/lib/geo/mercator";
-import type { Position } from "@/lib/geo/position";
+import { type Position, toPositions } from "@/lib/geo/position";
 
 import { getTripPath } from "./mapFeatures";
-import { toPositions } from "./stops";
 import type { Route, Stop } from "./trip";
 
 const PADDING = { top: 24, right: 48, bottom: 12, left: 48 };

@@ -1,5 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
-import { getDistanceM, type Position } from "@/lib/geo/position";
+import { getDistanceM, type Position, toPositions } from "@/lib/geo/position";
 
 import type { Route, Stop } from "./trip";
 
@@ -41,10 +41,6 @@ export function removeStop(stops: Stop[], index: number): Stop[] {
 
 export function moveStop(stops: Stop[], fromIndex: number, toIndex: number): Stop[] {
   return insertStop(removeStop(stops, fromIndex), toIndex, stops[fromIndex]);
-}
-
-export function toPositions(geometry: Route["geometry"]): Position[] {
-  return geometry.map(([lon, lat]) => ({ lat, lon }));
 }
 
 /** Returns the stop index for a place that lies `distanceAlongRouteM` along the route's line. */

@@ -43,7 +43,7 @@ export function toTripInput(trip: Trip, version: number, mutationId: string): Sc
 
 /** Copies only the properties of a stop, with a label that the server accepts. */
 export function toStop({ label, lat, lon, refType, refId }: Stop): Stop {
-  return { label: fitText(label, limits.Stop.label.maxLength), lat, lon, refType, refId };
+  return { label: truncateToLine(label, limits.Stop.label.maxLength), lat, lon, refType, refId };
 }
 
 /** Identifies what the member has entered: the name and the stops, but not the derived route. */
@@ -53,11 +53,11 @@ export function getTripFingerprint({ name, stops }: Trip): string {
 
 /** Appends `suffix`, shortening `name` where the result would exceed the name limit. */
 export function appendNameSuffix(name: string, suffix: string): string {
-  return `${fitText(name, MAX_TRIP_NAME_LENGTH - suffix.length - 1)} ${suffix}`;
+  return `${truncateToLine(name, MAX_TRIP_NAME_LENGTH - suffix.length - 1)} ${suffix}`;
 }
 
 /** Returns `text` on one line, in NFC as the server stores it, with at most `maxLength` code points. */
-export function fitText(text: string, maxLength: number): string {
+export function truncateToLine(text: string, maxLength: number): string {
   const singleLine = text.replace(/[\s\p{Cc}]+/gu, " ").trim();
   return Array.from(singleLine.normalize("NFC")).slice(0, maxLength).join("").trimEnd();
 }

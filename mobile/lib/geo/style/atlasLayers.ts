@@ -11,6 +11,7 @@ import {
   movableLabelLayout,
   type ZoomStops,
 } from "./expressions";
+import { createLayerSelector } from "./layerSelector";
 import type { MapPalette } from "./palette";
 import { buildRoadLayers } from "./roadLayers";
 
@@ -27,9 +28,7 @@ const townTiers: { ranks: number[]; sizes: ZoomStops<number>; isCity: boolean }[
   { ranks: [0], sizes: { 3: 10.5, 8: 16, 12: 20 }, isCity: true },
 ];
 
-function selectLayer(name: string): { id: string; source: string; "source-layer": string } {
-  return { id: `${ATLAS_SOURCE}-${name}`, source: ATLAS_SOURCE, "source-layer": name };
-}
+const selectLayer = createLayerSelector(ATLAS_SOURCE);
 
 /** `filter` excludes the features that street tiles draw more accurately. */
 export function buildAtlasTerrainLayers(

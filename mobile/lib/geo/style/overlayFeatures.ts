@@ -1,5 +1,7 @@
 import type { Feature, FeatureCollection, GeoJsonProperties } from "geojson";
 
+import { getNumberFormatter } from "@/lib/format/intl";
+
 import type { MapLine, MapMarker } from "../mapView";
 import { getDistanceM, type Position } from "../position";
 
@@ -66,5 +68,5 @@ function getDrawingProperties(marker: MapMarker, language: string): GeoJsonPrope
 function formatClusterCount(count: number, language: string): string {
   if (count < 1000) return String(count);
   const maximumFractionDigits = count < 10_000 ? 1 : 0;
-  return `${(count / 1000).toLocaleString(language, { maximumFractionDigits })}k`;
+  return `${getNumberFormatter(language, { maximumFractionDigits }).format(count / 1000)}k`;
 }

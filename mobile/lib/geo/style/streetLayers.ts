@@ -11,18 +11,14 @@ import {
   movableLabelLayout,
   STREET_MIN_ZOOM,
 } from "./expressions";
+import { createLayerSelector } from "./layerSelector";
 import type { MapPalette } from "./palette";
 import { buildRoadLayers } from "./roadLayers";
 
 /** The id of the server's tiles, which follow the OpenMapTiles schema. */
 export const STREET_SOURCE = "street";
 
-function selectLayer(
-  name: string,
-  id = name,
-): { id: string; source: string; "source-layer": string } {
-  return { id: `${STREET_SOURCE}-${id}`, source: STREET_SOURCE, "source-layer": name };
-}
+const selectLayer = createLayerSelector(STREET_SOURCE);
 
 function buildAreaLayer(name: string, color: string, classes: string[]): FillLayerSpecification {
   return {
