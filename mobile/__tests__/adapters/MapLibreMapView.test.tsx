@@ -24,6 +24,8 @@ jest.mock("@maplibre/maplibre-react-native", () => {
   };
 });
 
+const MOVED_CAMERA = { center: { lat: 48, lon: 2 }, zoom: 11, durationMs: 500 };
+
 async function renderMap() {
   const props = {
     appearance: { colorScheme: "dark", language: "en" },
@@ -68,15 +70,17 @@ test("draws the installed archive", async () => {
   );
 });
 
-test("defers a camera move until the style has loaded", async () => {
+test("does not move the camera before the style has loaded", async () => {
   const props = await renderMap();
-  await screen.rerenderAsync(
-    <MapLibreMapView
-      {...props}
-      camera={{ center: { lat: 48, lon: 2 }, zoom: 11, durationMs: 500 }}
-    />,
-  );
+
+  await screen.rerenderAsync(<MapLibreMapView {...props} camera={MOVED_CAMERA} />);
+
   expect(mockCamera.easeTo).not.toHaveBeenCalled();
+});
+
+test("applies a deferred camera move once the style has loaded", async () => {
+  const props = await renderMap();
+  await screen.rerenderAsync(<MapLibreMapView {...props} camera={MOVED_CAMERA} />);
 
   emitNativeEvent("native-map", "didFinishLoadingStyle");
 
@@ -101,12 +105,20 @@ test("reports a tap on the map as a position", async () => {
   expect(onPress).toHaveBeenCalledWith({ lat: 48, lon: 2 });
 });
 
-test("reports a tap on overlapping markers once, as the nearest pin", async () => {
+test("reports a tap on overlapping markers as the nearest pin", async () => {
   const { onMarkerPress } = await renderMap();
+  const { features } = screen.getByTestId("markers").props.data;
+
+  emitNativeEvent("markers", "press", { lngLat: [6, 46], features });
+
+  expect(onMarkerPress.mock.calls).toEqual([["near"]]);
+});
+
+test("stops a tap on a marker from propagating to the map", async () => {
+  await renderMap();
   const { features } = screen.getByTestId("markers").props.data;
 
   const stopPropagation = emitNativeEvent("markers", "press", { lngLat: [6, 46], features });
 
-  expect(onMarkerPress.mock.calls).toEqual([["near"]]);
   expect(stopPropagation).toHaveBeenCalled();
 });

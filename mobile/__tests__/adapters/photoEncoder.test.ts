@@ -27,12 +27,21 @@ test.each([
   expect(context.resize).toHaveBeenCalledWith(expectedSize);
 });
 
-test("a small photo is encoded as JPEG without being enlarged", async () => {
-  const { image, context } = stubImage(800, 600);
+test("a small photo is not enlarged", async () => {
+  const { context } = stubImage(800, 600);
 
-  expect(await encodePhoto("file:///photo.png")).toBe("file:///cache/encoded.jpg");
-  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
+  await encodePhoto("file:///photo.png");
+
   expect(context.resize).not.toHaveBeenCalled();
+});
+
+test("a PNG is saved as a JPEG", async () => {
+  const { image } = stubImage(800, 600);
+
+  const uri = await encodePhoto("file:///photo.png");
+
+  expect(uri).toBe("file:///cache/encoded.jpg");
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
 });
 
 test("both decoded images are released when saving fails", async () => {

@@ -14,13 +14,20 @@ async function startSignedIn() {
   return { server, account, device, stores, scope, requestAccount, getState };
 }
 
-test("a 401 ends the session and deletes the token", async () => {
-  const { server, device, requestAccount, getState } = await startSignedIn();
+test("a 401 ends the session", async () => {
+  const { server, requestAccount, getState } = await startSignedIn();
   server.failNextRequest("GET /me", 401);
 
   await requestAccount();
 
   expect(getState().account).toBeNull();
+});
+
+test("an ended session's token leaves the secure store", async () => {
+  const { device, stores } = await startSignedIn();
+
+  stores.session.endSession();
+
   expect(device.tokenStore.getToken()).toBeNull();
 });
 
@@ -35,15 +42,23 @@ test("a 401 keeps the account's storage for its next sign-in", async () => {
   expect(stores.getAccountScope().storage.getString("queue")).toBe("unsent");
 });
 
-test("the next account sees neither the storage nor the cache of the previous one", async () => {
+test("the next account does not see the previous one's storage", async () => {
   const { server, stores, scope } = await startSignedIn();
   scope.storage.set("queue", "unsent");
-  stores.queryClient.setQueryData(["conversations"], ["private"]);
   stores.session.endSession();
 
   stores.session.startSession(server.accounts.createSession(server.accounts.addAccount()));
 
   expect(stores.getAccountScope().storage.getAllKeys()).toEqual([]);
+});
+
+test("the next account does not see the previous one's cache", async () => {
+  const { server, stores } = await startSignedIn();
+  stores.queryClient.setQueryData(["conversations"], ["private"]);
+  stores.session.endSession();
+
+  stores.session.startSession(server.accounts.createSession(server.accounts.addAccount()));
+
   expect(stores.queryClient.getQueryData(["conversations"])).toBeUndefined();
 });
 

@@ -38,14 +38,14 @@ test("a new address leads through Profile setup to Home", async () => {
   expect(server.listRequests("PATCH /me")[0].body).toEqual({ displayName: "Mara" });
 });
 
-test("a wrong code is refused and stays in the field", async () => {
+test("a refused code stays in the field", async () => {
   const server = await startStubServer();
   await renderApp(createFakeServices(server.url));
   await requestCode();
 
   await submitCode("ZZZZZ-ZZZZZ");
+  await screen.findByText(/code is wrong/);
 
-  expect(await screen.findByText(/code is wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("ZZZZZ-ZZZZZ");
 });
 
@@ -104,7 +104,7 @@ test("a guest's action runs after sign-in and Profile setup", async () => {
   expect(await screen.findByRole("heading", { name: "Favourites" })).toBeOnTheScreen();
 });
 
-test("a 401 closes the open screens and returns to Welcome", async () => {
+test("a 401 replaces the open screens with Welcome", async () => {
   const server = await startStubServer();
   const device = createDevice(server, server.accounts.addAccount());
   device.links.initialUrl = "vanfolk://settings";

@@ -37,16 +37,23 @@ test("an empty form shows each field's error", async () => {
   expect(screen.getByText("Choose one.")).toBeOnTheScreen();
 });
 
-test("a failed upload keeps the draft and succeeds on Retry", async () => {
-  const { server } = await openEditor();
-  server.failNextRequest("POST /media", 500);
-  await fillForm();
-  await screen.findByText("1 photo wasn't uploaded");
+describe("after a failed upload", () => {
+  beforeEach(async () => {
+    const { server } = await openEditor();
+    server.failNextRequest("POST /media", 500);
+    await fillForm();
+    await screen.findByText("1 photo wasn't uploaded");
+  });
 
-  await pressButton("Retry");
+  test("the draft keeps its text", () => {
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
+  });
 
-  expect(await screen.findByLabelText("Photo 1, uploaded")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
+  test("Retry uploads the photo", async () => {
+    await pressButton("Retry");
+
+    expect(await screen.findByLabelText("Photo 1, uploaded")).toBeOnTheScreen();
+  });
 });
 
 test("a draft survives a restart with its photo", async () => {
@@ -103,15 +110,21 @@ test("the server's field error appears at its field", async () => {
   expect(await screen.findByText("These are too many.")).toBeOnTheScreen();
 });
 
-test("going offline disables Post and keeps the text", async () => {
-  const { disconnect } = await openEditor();
-  await enterText("Title", TITLE);
+describe("after going offline", () => {
+  beforeEach(async () => {
+    const { disconnect } = await openEditor();
+    await enterText("Title", TITLE);
+    await disconnect();
+    await screen.findByText("You're offline");
+  });
 
-  await disconnect();
+  test("Post is disabled", () => {
+    expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();
+  });
 
-  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();
-  expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
+  test("the form keeps its text", () => {
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
+  });
 });
 
 test("a denied camera permission leads to the settings", async () => {

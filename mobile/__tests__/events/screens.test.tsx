@@ -61,17 +61,25 @@ test("a rejected event shows its submitter the reason", async () => {
   expect(screen.getByText("Reason: Already listed")).toBeOnTheScreen();
 });
 
-test("an end before the start is a field error, and the form keeps its content", async () => {
-  const { server } = await openOwnEvent({ status: "pending" });
-  server.failNextRequest("PATCH /events/:id", 422, {
-    errors: [{ field: "endDate", code: "before_start" }],
+describe("after the server refuses an edit's end date", () => {
+  beforeEach(async () => {
+    const { server } = await openOwnEvent({ status: "pending" });
+    server.failNextRequest("PATCH /events/:id", 422, {
+      errors: [{ field: "endDate", code: "before_start" }],
+    });
+    await pressButton("More options");
+    await pressButton("Edit");
+    await enterText("Name", "Lakeside Weekend");
+    await pressButton("Send for review");
   });
-  await pressButton("More options");
-  await pressButton("Edit");
-  await enterText("Name", "Lakeside Weekend");
 
-  await pressButton("Send for review");
+  test("the dates field shows the error", async () => {
+    expect(await screen.findByText("The end can't be before the start.")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("The end can't be before the start.")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lakeside Weekend");
+  test("the form keeps its content", async () => {
+    await screen.findByText("The end can't be before the start.");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lakeside Weekend");
+  });
 });

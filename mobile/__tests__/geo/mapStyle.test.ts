@@ -71,20 +71,3 @@ test.each(Object.values(fonts).flat())("bundles all 256 glyph ranges of %s", (fo
 
   expect(paths.filter((path) => path.startsWith(`${font}/`))).toHaveLength(256);
 });
-
-test.each([
-  [999, "en", "999"],
-  [1240, "de", "1,2k"],
-  [20_182, "en", "20k"],
-])("labels a cluster of %d in %s as %s", (count, language, expected) => {
-  const { features } = buildMarkerFeatures(
-    [{ kind: "cluster", id: "1", lat: 0, lon: 0, count }],
-    language,
-  );
-
-  expect(features[0].properties?.label).toBe(expected);
-});
-
-test("leaves out a line of one point", () => {
-  expect(buildLineFeatures([{ coordinates: [[6, 46]] }]).features).toEqual([]);
-});

@@ -1,14 +1,14 @@
 import { buildListingQuery, DEFAULT_FILTERS, validatePriceRange } from "@/lib/market/filters";
 
 describe("buildListingQuery", () => {
-  it("sends no currency unless prices are compared", () => {
+  test("sends no currency unless prices are compared", () => {
     expect(buildListingQuery("van", "", DEFAULT_FILTERS, "GB")).toEqual({
       kind: "van",
       sort: "newest",
     });
   });
 
-  it("sends a price range in minor units of the member's currency", () => {
+  test("sends a price range in minor units of the member's currency", () => {
     const filters = { ...DEFAULT_FILTERS, minPriceText: "0", maxPriceText: "18.500" };
 
     expect(buildListingQuery("van", "", filters, "GB")).toMatchObject({
@@ -18,25 +18,24 @@ describe("buildListingQuery", () => {
     });
   });
 
-  it("prefers the currency of the chosen country", () => {
+  test("prefers the currency of the chosen country", () => {
     const filters = { ...DEFAULT_FILTERS, sort: "price_asc", country: "SE" } as const;
 
     expect(buildListingQuery("van", "", filters, "GB").currency).toBe("SEK");
   });
 
-  it("applies dates only to rentals", () => {
+  test.each([
+    ["rental", { from: "2027-05-01", to: "2027-05-09" }],
+    ["van", { from: undefined, to: undefined }],
+  ] as const)("sends the dates of a %s search as %j", (kind, expected) => {
     const filters = { ...DEFAULT_FILTERS, dates: { start: "2027-05-01", end: "2027-05-09" } };
 
-    expect(buildListingQuery("rental", "", filters, "DE")).toMatchObject({
-      from: "2027-05-01",
-      to: "2027-05-09",
-    });
-    expect(buildListingQuery("van", "", filters, "DE").from).toBeUndefined();
+    expect(buildListingQuery(kind, "", filters, "DE")).toMatchObject(expected);
   });
 });
 
 describe("validatePriceRange", () => {
-  it.each([
+  test.each([
     ["", " ", {}],
     ["500", "500", {}],
     ["500", "499,99", { maxError: "market:errors.priceRange" }],

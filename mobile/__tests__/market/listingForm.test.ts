@@ -18,19 +18,19 @@ function parseValues(overrides: Partial<ListingFormValues>, priceCap?: number) {
 }
 
 describe("createListingSchema", () => {
-  it("converts typed numbers to the API's units", () => {
+  test("converts typed numbers to the API's units", () => {
     const { data } = parseValues({ mileageKm: "185.000" });
 
     expect(data).toMatchObject({ price: 1850000, mileageKm: 185000, year: null });
   });
 
-  it("reports every missing field at once", () => {
+  test("reports every missing field at once", () => {
     const { invalidFields } = parseValues(createEmptyValues("rental", undefined));
 
     expect(invalidFields).toEqual(["photos", "title", "price", "availability", "country", "city"]);
   });
 
-  it("clears the fields that the kind hides, even invalid ones", () => {
+  test("clears the fields that the kind hides, even invalid ones", () => {
     const availability = { start: "2027-05-01", end: "2027-05-09" };
 
     const { data } = parseValues({ kind: "part", year: "old", seatCount: "3", availability });
@@ -43,7 +43,7 @@ describe("createListingSchema", () => {
     });
   });
 
-  it.each([
+  test.each([
     ["20.000", 2_000_000, []],
     ["20.000,01", 2_000_000, ["price"]],
     ["10.000.000", undefined, []],

@@ -1,10 +1,10 @@
 import fc from "fast-check";
 
-import { CURRENCIES, getDefaultCurrency } from "@/lib/market/currencies";
+import { CURRENCIES } from "@/lib/market/currencies";
 import { formatPrice, parsePrice } from "@/lib/market/price";
 
 describe("parsePrice", () => {
-  it.each([
+  test.each([
     ["14,99", 1499],
     ["19.99", 1999],
     ["14,5", 1450],
@@ -26,7 +26,7 @@ describe("parsePrice", () => {
     expect(parsePrice(text, "EUR")).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ["£18,500", "GBP"],
     ["Fr. 18'500.–", "CHF"],
     ["18 500:-", "SEK"],
@@ -37,14 +37,14 @@ describe("parsePrice", () => {
     expect(parsePrice(text, currency)).toBe(1850000);
   });
 
-  it.each(["", "free", "-5", "0,500", "18.500.00", "1.8500", "18 50", "1e5", "18€50", "£18,500"])(
+  test.each(["", "free", "-5", "0,500", "18.500.00", "1.8500", "18 50", "1e5", "18€50", "£18,500"])(
     "refuses %j in EUR",
     (text) => {
       expect(parsePrice(text, "EUR")).toBeNull();
     },
   );
 
-  it("reads back every formatted price", () => {
+  test("reads back every formatted price", () => {
     const locales = fc.constantFrom("en-GB", "de-DE", "de-CH", "de-AT", "fr-FR", "nl-NL", "sv-SE");
     const prices = fc.integer({ min: 0, max: 1_000_000_000 });
 
@@ -58,22 +58,11 @@ describe("parsePrice", () => {
 });
 
 describe("formatPrice", () => {
-  it("omits zero cents", () => {
+  test("omits zero cents", () => {
     expect(formatPrice(1850000, "de-DE", "EUR")).toBe("18.500\u00a0€");
   });
 
-  it("shows cents with two digits", () => {
+  test("shows cents with two digits", () => {
     expect(formatPrice(1450, "en-GB", "GBP")).toBe("£14.50");
-  });
-});
-
-describe("getDefaultCurrency", () => {
-  it.each([
-    ["CH", "CHF"],
-    ["DE", "EUR"],
-    ["HU", "EUR"],
-    [undefined, "EUR"],
-  ])("maps %s to %s", (country, expected) => {
-    expect(getDefaultCurrency(country)).toBe(expected);
   });
 });

@@ -8,6 +8,7 @@ import fc from "fast-check";
 
 import { createApiClient } from "@/lib/api/client";
 import { conversationKeys } from "@/lib/api/conversations";
+import { NOTIFICATIONS_KEY } from "@/lib/api/notifications";
 import type { Schemas } from "@/lib/api/types";
 import { createChatClient } from "@/lib/chat/chatClient";
 import { createQueryClient } from "@/lib/query/queryClient";
@@ -72,11 +73,11 @@ function createBodies(count: number) {
   return Array.from({ length: count }, (_, index) => `Message ${index}`);
 }
 
-it("delivers 1,000 messages once and in order over sockets that drop at random points", async () => {
+test("delivers 1,000 messages once and in order over sockets that drop at random points", async () => {
   const bodies = createBodies(1000);
-  const dropDraws = fc.sample(fc.noBias(fc.nat(29)), { seed: 7, numRuns: 5000 });
+  const randomSamples = fc.sample(fc.noBias(fc.nat(29)), { seed: 7, numRuns: 5000 });
   const dropSockets = jest.spyOn(server.chat, "dropSockets");
-  server.chat.shouldDropSockets = () => dropDraws.pop() === 0;
+  server.chat.shouldDropSockets = () => randomSamples.pop() === 0;
   const sender = startClient();
   const recipient = startClient();
 
@@ -92,17 +93,20 @@ it("delivers 1,000 messages once and in order over sockets that drop at random p
   expect(recipient.getBodies()).toEqual(bodies);
 });
 
-it("keeps one message when the socket drops between the commit and the ack", async () => {
-  let hasDropped = false;
-  server.chat.shouldDropSockets = (step) => step === "ack" && !hasDropped && (hasDropped = true);
+test("keeps one message when the socket drops between the commit and the ack", async () => {
+  const shouldDropAck = jest.fn().mockReturnValueOnce(true).mockReturnValue(false);
+  server.chat.shouldDropSockets = (step) => step === "ack" && shouldDropAck();
+  const { client, getBodies } = startClient();
 
-  const { getBodies } = await startConnectedClient();
+  client.sendMessage(conversation.id, "Hello");
+  await waitUntil(() => client.outbox.countPendingMessages() === 0);
 
+  expect(shouldDropAck).toHaveBeenCalledTimes(2);
   expect(server.chat.messages).toHaveLength(1);
   expect(getBodies()).toEqual(["Hello"]);
 });
 
-it("sends queued messages after a restart", async () => {
+test("sends queued messages after a restart", async () => {
   const { client, services } = startClient({ isOnline: false });
   client.sendMessage(conversation.id, "First");
   client.sendMessage(conversation.id, "Second");
@@ -114,7 +118,7 @@ it("sends queued messages after a restart", async () => {
   expect(getBodies()).toEqual(["First", "Second"]);
 });
 
-it("catches up over several pages on return to the foreground", async () => {
+test("catches up over several pages on return to the foreground", async () => {
   const { services, getBodies } = await startConnectedClient();
   services.appState.emit(false);
   await waitUntil(() => server.chat.socketCount === 0);
@@ -127,18 +131,28 @@ it("catches up over several pages on return to the foreground", async () => {
   expect(getBodies()).toEqual(["Hello", ...bodies]);
 });
 
-it("delivers the queue in the background and then closes the socket", async () => {
+test("delivers the queue in the background", async () => {
   const { client, services, getBodies } = await startConnectedClient();
   client.sendMessage(conversation.id, "Second");
   client.sendMessage(conversation.id, "Third");
 
   services.appState.emit(false);
-  await waitUntil(() => server.chat.socketCount === 0);
+  await waitUntil(() => client.outbox.countPendingMessages() === 0);
 
   expect(getBodies()).toEqual(["Hello", "Second", "Third"]);
 });
 
-it("connects when the API becomes reachable", async () => {
+test("closes the socket in the background once the queue is empty", async () => {
+  const { client, services } = await startConnectedClient();
+  client.sendMessage(conversation.id, "Second");
+
+  services.appState.emit(false);
+  await waitUntil(() => server.chat.socketCount === 0);
+
+  expect(client.outbox.countPendingMessages()).toBe(0);
+});
+
+test("connects when the API becomes reachable", async () => {
   const { client, isOnline$, getBodies } = startClient({ isOnline: false });
   client.sendMessage(conversation.id, "Hello");
 
@@ -148,7 +162,7 @@ it("connects when the API becomes reachable", async () => {
   expect(getBodies()).toEqual(["Hello"]);
 });
 
-it("fetches a message whose frame is missing from the sequence", async () => {
+test("fetches a message whose frame is missing from the sequence", async () => {
   const { getBodies } = await startConnectedClient();
   const input = { conversationId: conversation.id, body: "Second", clientId: "unannounced" };
 
@@ -159,7 +173,7 @@ it("fetches a message whose frame is missing from the sequence", async () => {
   expect(getBodies()).toEqual(["Hello", "Second", "Third"]);
 });
 
-it.each([2, 5])(
+test.each([2, 5])(
   "drops a cached message with sequence %i that the server lost",
   async (sequence) => {
     const { client, queryClient } = await startConnectedClient();
@@ -173,7 +187,7 @@ it.each([2, 5])(
   },
 );
 
-it("loads older messages a page at a time", async () => {
+test("loads older messages a page at a time", async () => {
   const bodies = createBodies(70);
   bodies.forEach((body) => server.chat.addIncomingMessage(conversation, body));
   const { client, getBodies } = startClient();
@@ -184,12 +198,27 @@ it("loads older messages a page at a time", async () => {
   expect(getBodies()).toEqual(bodies.slice(10));
 });
 
-it("invalidates the notifications and reports a notification frame", async () => {
-  const { queryClient, onNotification } = await startConnectedClient();
-  queryClient.setQueryData(["notifications", "list"], []);
+describe("a notification frame", () => {
+  const frame = { type: "notification:new", data: { kind: "suspended" } } as const;
 
-  server.chat.broadcastFrame({ type: "notification:new", data: { kind: "suspended" } });
-  await waitUntil(() => onNotification.mock.calls.length > 0);
+  test("calls onNotification once", async () => {
+    const { onNotification, getBodies } = await startConnectedClient();
 
-  expect(queryClient.getQueryState(["notifications", "list"])?.isInvalidated).toBe(true);
+    server.chat.broadcastFrame(frame);
+    // Frames arrive in order, so this message follows the notification.
+    server.chat.addIncomingMessage(conversation, "Second");
+    await waitUntil(() => getBodies().length === 2);
+
+    expect(onNotification).toHaveBeenCalledTimes(1);
+  });
+
+  test("invalidates the cached notifications", async () => {
+    const { queryClient, onNotification } = await startConnectedClient();
+    queryClient.setQueryData(NOTIFICATIONS_KEY, []);
+
+    server.chat.broadcastFrame(frame);
+    await waitUntil(() => onNotification.mock.calls.length > 0);
+
+    expect(queryClient.getQueryState(NOTIFICATIONS_KEY)?.isInvalidated).toBe(true);
+  });
 });

@@ -1,7 +1,7 @@
 import { hasPaymentRisk } from "@/lib/chat/paymentRisk";
 
 describe("hasPaymentRisk", () => {
-  it.each([
+  test.each([
     "Send the deposit to DE89 3704 0044 0532 0130 00 today",
     "de89370400440532013000",
     "IBAN: NL91 ABNA 0417 1643 00",
@@ -16,7 +16,7 @@ describe("hasPaymentRisk", () => {
     expect(hasPaymentRisk(body)).toBe(true);
   });
 
-  it.each([
+  test.each([
     "Is it available?",
     "18.500,00 is my last price",
     "Call me at 0049 170 1234 5678",

@@ -13,17 +13,17 @@ function getStates(...args: Parameters<typeof buildTimeline>) {
 }
 
 describe("buildTimeline", () => {
-  it("shows one bubble for a stored message whose ack was lost", () => {
+  test("shows one bubble for a stored message whose ack was lost", () => {
     expect(getStates([stored], [queued], "own-id")).toEqual(["sent"]);
   });
 
-  it("keeps a queued message whose clientId the other member also used", () => {
+  test("keeps a queued message whose clientId the other member also used", () => {
     const received = { ...stored, senderId: "other-id" };
 
     expect(getStates([received], [queued], "own-id")).toEqual(["sending", "received"]);
   });
 
-  it("treats a deleted member's message as received", () => {
+  test("treats a deleted member's message as received", () => {
     expect(getStates([{ ...stored, senderId: undefined }], [], "own-id")).toEqual(["received"]);
   });
 });

@@ -37,18 +37,27 @@ test("a failed refresh keeps the stored response", async () => {
   expect(startClient().getQueryData(["builds"])).toEqual(["Solar roof"]);
 });
 
-test.each([
-  ["truncated", '{"version":1,"queryKey":["ev'],
-  ["null", "null"],
-  ["outdated", JSON.stringify({ version: CACHE_VERSION - 1, queryKey: ["events"], data: [] })],
-])("a %s entry is dropped, and the others are restored", (_, text) => {
-  startClient().setQueryData(["builds"], ["Solar roof"]);
-  storage.set('["events"]', text);
+describe.each([
+  ["a truncated", '{"version":1,"queryKey":["ev'],
+  ["a null", "null"],
+  ["an outdated", JSON.stringify({ version: CACHE_VERSION - 1, queryKey: ["events"], data: [] })],
+])("%s entry", (_, text) => {
+  test("is skipped by the restore", () => {
+    startClient().setQueryData(["builds"], ["Solar roof"]);
+    storage.set('["events"]', text);
 
-  const client = startClient();
+    const client = startClient();
 
-  expect(client.getQueriesData({})).toEqual([[["builds"], ["Solar roof"]]]);
-  expect(storage.getAllKeys()).toEqual(['["builds"]']);
+    expect(client.getQueriesData({})).toEqual([[["builds"], ["Solar roof"]]]);
+  });
+
+  test("is removed from the storage", () => {
+    storage.set('["events"]', text);
+
+    startClient();
+
+    expect(storage.getAllKeys()).toEqual([]);
+  });
 });
 
 test("beyond the entry limit, the least recently updated entry is evicted", () => {

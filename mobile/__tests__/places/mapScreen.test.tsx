@@ -1,5 +1,6 @@
 import { DEFAULT_POSITION } from "@dev/defaultPosition";
 import { buildPlace } from "@dev/stubServer/placeRoutes";
+import type { StubServer } from "@dev/stubServer/StubServer";
 import { act, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 
 import { pressButton } from "../support/interactions";
@@ -12,6 +13,18 @@ const viewpoints = Array.from({ length: 10 }, () =>
 );
 const harbour = buildPlace({ name: "Harbour", lat: 48.4, lon: -4.5, description: "Gulls at dawn" });
 const places = [hilltop, lakeside, ...viewpoints, harbour];
+
+async function openLoadedMap() {
+  const context = await setUpPlaces(places);
+  await context.renderMap();
+  await screen.findByLabelText("sleep pin");
+  return context;
+}
+
+/** Gives a request that the app has started the time to reach `server`. */
+async function waitForRoundTrip(server: StubServer) {
+  await act(() => fetch(`${server.url}/healthz`));
+}
 
 async function expectNearestPlace(text: RegExp) {
   await waitFor(() =>
@@ -38,17 +51,40 @@ test("lists the nearest place first", async () => {
   await expectNearestPlace(/Lakeside3\.0 km/);
 });
 
-test("needs one request for the first view, and none for a filter or a pan over loaded cells", async () => {
+test("needs one request for the first view", async () => {
   const { server, renderMap } = await setUpPlaces(places);
+
   await renderMap();
   await screen.findByLabelText("sleep pin");
 
-  await fireEventAsync.press(screen.getByLabelText("Park"));
+  expect(server.listRequests("GET /places")).toHaveLength(1);
+});
+
+test("needs no request for a pan over loaded cells", async () => {
+  const { server } = await openLoadedMap();
+
   await panMap({ lat: 45.88, lon: 6.13 }, 10);
+  await waitForRoundTrip(server);
+
+  expect(server.listRequests("GET /places")).toHaveLength(1);
+});
+
+test("needs no request for a filter", async () => {
+  const { server } = await openLoadedMap();
+
+  await fireEventAsync.press(screen.getByLabelText("Park"));
+  await waitForRoundTrip(server);
+
+  expect(server.listRequests("GET /places")).toHaveLength(1);
+});
+
+test("shows only the places of the chosen type", async () => {
+  await openLoadedMap();
+
+  await fireEventAsync.press(screen.getByLabelText("Park"));
 
   await expectNearestPlace(/Hilltop12\.0 km/);
   expect(screen.queryByLabelText("sleep pin")).toBeNull();
-  expect(server.listRequests("GET /places")).toHaveLength(1);
 });
 
 test("keeps places of unknown height in Fits my van", async () => {
@@ -63,29 +99,47 @@ test("keeps places of unknown height in Fits my van", async () => {
   await expectNearestPlace(/Hilltop/);
 });
 
-test("without permission, lists the places nearest to the centre of a zoomed-out map", async () => {
-  const { device, renderMap } = await setUpPlaces(places);
-  device.location.promptAnswer = "denied";
-  await renderMap();
+describe("without the location permission", () => {
+  async function openMapWithoutPermission() {
+    const { device, renderMap } = await setUpPlaces(places);
+    device.location.promptAnswer = "denied";
+    await renderMap();
+    return device;
+  }
 
-  await panMap({ lat: 49, lon: -9 }, 4);
+  test("lists the places nearest to the centre of a zoomed-out map", async () => {
+    await openMapWithoutPermission();
 
-  await expectNearestPlace(/Harbour/);
-  expect(screen.getByRole("button", { name: "Allow location" })).toBeOnTheScreen();
-});
+    await panMap({ lat: 49, lon: -9 }, 4);
 
-test("opens the settings from centre on me, and uses the position after they allow it", async () => {
-  const { device, renderMap } = await setUpPlaces(places);
-  device.location.promptAnswer = "denied";
-  await renderMap();
+    await expectNearestPlace(/Harbour/);
+  });
 
-  await pressButton("Centre on me");
-  await pressButton("Open settings");
-  device.location.permission = "granted";
-  await act(async () => device.appState.emit(true));
+  test("offers to allow location", async () => {
+    await openMapWithoutPermission();
 
-  expect(device.links.settingsOpenCount).toBe(1);
-  await expectNearestPlace(/Lakeside3\.0 km/);
+    expect(await screen.findByRole("button", { name: "Allow location" })).toBeOnTheScreen();
+  });
+
+  test("opens the settings from Centre on me", async () => {
+    const device = await openMapWithoutPermission();
+    await pressButton("Centre on me");
+
+    await pressButton("Open settings");
+
+    expect(device.links.settingsOpenCount).toBe(1);
+  });
+
+  test("uses the position on return from the settings that granted it", async () => {
+    const device = await openMapWithoutPermission();
+    await pressButton("Centre on me");
+    await pressButton("Open settings");
+    device.location.permission = "granted";
+
+    await act(async () => device.appState.emit(true));
+
+    await expectNearestPlace(/Lakeside3\.0 km/);
+  });
 });
 
 test.each([
@@ -101,10 +155,16 @@ test.each([
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
-test("shows counts when zoomed out, and zooms in on a tapped cluster", async () => {
-  const { renderMap } = await setUpPlaces(places);
-  await renderMap();
-  await screen.findByLabelText("sleep pin");
+test("shows counts when zoomed out", async () => {
+  await openLoadedMap();
+
+  await panMap(DEFAULT_POSITION, 7);
+
+  expect(await screen.findByLabelText("cluster of 12")).toBeOnTheScreen();
+});
+
+test("zooms in on a tapped cluster", async () => {
+  await openLoadedMap();
   await panMap(DEFAULT_POSITION, 7);
 
   await fireEventAsync.press(await screen.findByLabelText("cluster of 12"));
@@ -112,24 +172,29 @@ test("shows counts when zoomed out, and zooms in on a tapped cluster", async () 
   expect(await screen.findByLabelText("cluster of 10")).toBeOnTheScreen();
 });
 
-test("saves a favourite from the selected pin and filters by it", async () => {
-  const { favouriteIds, renderMap } = await setUpPlaces(places);
-  await renderMap();
-  await fireEventAsync.press(await screen.findByLabelText("park pin"));
+test("saves a favourite from the selected pin", async () => {
+  const { favouriteIds } = await openLoadedMap();
+  await fireEventAsync.press(screen.getByLabelText("park pin"));
 
   await pressButton("Add to favourites");
-  await pressButton("Close");
+
+  await waitFor(() => expect([...favouriteIds]).toEqual([hilltop.id]));
+});
+
+test("shows only favourites with the Favourites filter", async () => {
+  const { favouriteIds, renderMap } = await setUpPlaces(places);
+  favouriteIds.add(hilltop.id);
+  await renderMap();
+  await screen.findByLabelText("sleep pin");
+
   await pressButton("Favourites");
 
   await expectNearestPlace(/Hilltop/);
   expect(screen.queryByLabelText("sleep pin")).toBeNull();
-  await waitFor(() => expect([...favouriteIds]).toEqual([hilltop.id]));
 });
 
 test("offers Retry when places fail to load", async () => {
-  const { server, renderMap } = await setUpPlaces(places);
-  await renderMap();
-  await screen.findByLabelText("sleep pin");
+  const { server } = await openLoadedMap();
   server.failNextRequest("GET /places", 500);
   await panMap(harbour, 10);
 
@@ -138,23 +203,33 @@ test("offers Retry when places fail to load", async () => {
   expect(await screen.findByTestId(`map-marker-${harbour.id}`)).toBeOnTheScreen();
 });
 
-test("shows a downloaded country's clusters, Nearby and details after an offline restart", async () => {
-  const { server, device, renderMap } = await setUpPlaces(places);
-  await renderMap();
-  await pressButton("Offline maps");
-  await pressButton("Download a country");
-  await fireEventAsync.press(screen.getByText("France"));
-  await screen.findByText(/13 places.*Updated/s);
-  await screen.unmountAsync();
-  server.mode = "unreachable";
-  device.network.emit(false);
-  device.location.permission = "denied";
+describe("after an offline restart with a downloaded country", () => {
+  beforeEach(async () => {
+    const { server, device, renderMap } = await setUpPlaces(places);
+    await renderMap();
+    await pressButton("Offline maps");
+    await pressButton("Download a country");
+    await fireEventAsync.press(screen.getByText("France"));
+    await screen.findByText(/13 places.*Updated/s);
+    await screen.unmountAsync();
+    server.mode = "unreachable";
+    device.network.emit(false);
+    device.location.permission = "denied";
+    await renderMap();
+    await panMap({ lat: 48, lon: -4 }, 3);
+  });
 
-  await renderMap();
-  await panMap({ lat: 48, lon: -4 }, 3);
+  test("shows its clusters", async () => {
+    expect(await screen.findByLabelText("cluster of 12")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByLabelText("cluster of 12")).toBeOnTheScreen();
-  await expectNearestPlace(/Harbour/);
-  await pressButton(/Harbour/);
-  expect(await screen.findByText("Gulls at dawn")).toBeOnTheScreen();
+  test("lists its places in Nearby", async () => {
+    await expectNearestPlace(/Harbour/);
+  });
+
+  test("opens a place's details", async () => {
+    await pressButton(/Harbour/);
+
+    expect(await screen.findByText("Gulls at dawn")).toBeOnTheScreen();
+  });
 });

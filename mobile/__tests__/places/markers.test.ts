@@ -23,16 +23,11 @@ test.each([3, 8, 11, 14, 17])("represents every place at zoom %d", (zoom) => {
   ).toBe(500);
 });
 
-test("splits places at one position when zoomed in", () => {
-  const places = [buildPlace(), buildPlace()];
-
-  expect(buildPlaceMarkers(places, UNCLUSTERED_MIN_ZOOM - 1)).toMatchObject([
-    { kind: "cluster", count: 2 },
-  ]);
-  expect(buildPlaceMarkers(places, UNCLUSTERED_MIN_ZOOM)).toMatchObject([
-    { kind: "pin" },
-    { kind: "pin" },
-  ]);
+test.each([
+  [UNCLUSTERED_MIN_ZOOM - 1, [{ kind: "cluster", count: 2 }]],
+  [UNCLUSTERED_MIN_ZOOM, [{ kind: "pin" }, { kind: "pin" }]],
+])("at zoom %d, two places at one position are %j", (zoom, expectedMarkers) => {
+  expect(buildPlaceMarkers([buildPlace(), buildPlace()], zoom)).toMatchObject(expectedMarkers);
 });
 
 test("dims the pin of a pending place", () => {

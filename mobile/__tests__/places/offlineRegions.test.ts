@@ -1,23 +1,10 @@
 import { buildPlace } from "@dev/stubServer/placeRoutes";
 
-import { searchStoredLocations } from "@/lib/places/locations";
 import { listStoredClusters, readDownloadedPlace } from "@/lib/places/storedCells";
-import { coversRegion, defineCountryRegion, defineTripRegion } from "@/state/offlineRegions";
+import { coversRegion, defineTripRegion } from "@/state/offlineRegions";
 
 import { createPlacesDevice, loadNamesAt } from "./createPlacesDevice";
-
-const france = defineCountryRegion("FR");
-const annecy = buildPlace({ name: "Annecy", lat: 45.9, lon: 6.1, description: "By the lake" });
-const brest = buildPlace({ name: "Brest", lat: 48.4, lon: -4.5, type: "park" });
-const porto = buildPlace({ name: "Porto", lat: 41.1, lon: -8.6, country: "PT" });
-
-async function downloadFrance() {
-  const places = [annecy, brest, porto];
-  const device = await createPlacesDevice(places);
-  const { offlineRegions } = device.startApp();
-  await offlineRegions.downloadRegion(france);
-  return { ...device, places, offlineRegions };
-}
+import { annecy, brest, downloadFrance, france, porto } from "./downloadFrance";
 
 test("serves a downloaded country offline after a restart", async () => {
   const { server, startApp } = await downloadFrance();
@@ -155,36 +142,15 @@ test("a trip region covers the places between distant stops", async () => {
   expect(await loadNamesAt(startApp().cellCache, halfway)).toEqual(["Halfway"]);
 });
 
-test("a trip region is outdated by a longer route, not by a shorter one", () => {
+test.each([
+  ["covers a shorter", 8, true],
+  ["does not cover a longer", 10, false],
+])("a trip region %s route", (_, editedEndLon, expected) => {
   const defineRegion = (endLon: number) =>
     defineTripRegion("1", "East", [
       [6, 46],
       [endLon, 46],
     ]);
 
-  expect(coversRegion(defineRegion(9), defineRegion(8))).toBe(true);
-  expect(coversRegion(defineRegion(9), defineRegion(10))).toBe(false);
-});
-
-test.each([
-  ["BRÈST", ["Brest"]],
-  ["porto", []],
-  ["37.00769, -8.94489", ["37.00769, -8.94489"]],
-  ["137.0, 8.9", []],
-])("an offline search for %s finds %j", async (text, expected) => {
-  const { offlineRegions } = await downloadFrance();
-
-  const locations = await searchStoredLocations(offlineRegions.listStores(), text, annecy);
-
-  expect(locations.map(({ label }) => label)).toEqual(expected);
-});
-
-test("an offline search ignores a place that a newer file no longer has", async () => {
-  const places = [annecy, brest];
-  const { cellCache, offlineRegions } = (await createPlacesDevice(places)).startApp();
-  await loadNamesAt(cellCache, brest);
-  places[1] = { ...brest, name: "Harbour" };
-  await offlineRegions.downloadRegion(france);
-
-  expect(await searchStoredLocations(cellCache.listStores(), "brest", annecy)).toEqual([]);
+  expect(coversRegion(defineRegion(9), defineRegion(editedEndLon))).toBe(expected);
 });

@@ -18,7 +18,7 @@ async function openEditor(accountFields?: Partial<Schemas["Account"]>) {
   return server;
 }
 
-test("a height of 285 asks for metres and is not sent", async () => {
+test("a height of 285 is refused with a message that asks for metres", async () => {
   const server = await openEditor();
   await enterText("Height (m)", "285");
 

@@ -23,11 +23,19 @@ async function openSettings(element = <SettingsScreen />) {
 }
 
 test("signing out with unsynced changes says how many would be lost", async () => {
-  const { device } = await openSettings(<SettingsWithUnsyncedChanges />);
+  await openSettings(<SettingsWithUnsyncedChanges />);
 
   await pressButton("Sign out");
 
   expect(await screen.findByText(/2 changes are only on this phone/)).toBeOnTheScreen();
+});
+
+test("a cancelled sign-out keeps the session", async () => {
+  const { device } = await openSettings();
+  await pressButton("Sign out");
+
+  await pressButton("Cancel");
+
   expect(device.tokenStore.getToken()).not.toBeNull();
 });
 
@@ -50,14 +58,24 @@ test("signing out works while the server is unreachable", async () => {
   expect(device.tokenStore.getToken()).toBeNull();
 });
 
-test("a failed account deletion is shown and keeps the member signed in", async () => {
-  const { server, device } = await openSettings();
+test("a failed account deletion is shown", async () => {
+  const { server } = await openSettings();
   server.failNextRequest("DELETE /me", 500);
   await pressButton("Delete account");
 
   await pressButton("Delete for good");
 
   expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
+});
+
+test("a failed account deletion keeps the session", async () => {
+  const { server, device } = await openSettings();
+  server.failNextRequest("DELETE /me", 500);
+  await pressButton("Delete account");
+
+  await pressButton("Delete for good");
+  await screen.findByText(/went wrong on our side/);
+
   expect(device.tokenStore.getToken()).not.toBeNull();
 });
 
@@ -80,11 +98,18 @@ test("the mail switch is saved in the account", async () => {
   expect(account.isMessageMailEnabled).toBe(false);
 });
 
-test("a chosen language applies to the app and to the account's mails", async () => {
-  const { account } = await openSettings();
+test("a chosen language applies to the app", async () => {
+  await openSettings();
 
   await fireEventAsync.press(screen.getByText("Deutsch"));
 
   expect(await screen.findByText("Einstellungen")).toBeOnTheScreen();
+});
+
+test("a chosen language is saved for the account's mails", async () => {
+  const { account } = await openSettings();
+
+  await fireEventAsync.press(screen.getByText("Deutsch"));
+
   await waitFor(() => expect(account.language).toBe("de"));
 });

@@ -1,20 +1,10 @@
+import { buildPlace } from "@dev/stubServer/placeRoutes";
 import { type ProblemStatus, StubProblem } from "@dev/stubServer/StubProblem";
 import type { RouteHandler, StubRequest } from "@dev/stubServer/StubServer";
 import { addSyncRoutes } from "@dev/stubServer/syncRoutes";
 
-import type { Schemas } from "@/lib/api/types";
-
-export function createPlace(id: string): Schemas["PlaceSummary"] {
-  const position = { lat: 47, lon: 11 };
-  return {
-    id,
-    name: id,
-    type: "sleep",
-    ...position,
-    amenities: [],
-    reviewCount: 0,
-    status: "approved",
-  };
+export function createPlace(id: string) {
+  return buildPlace({ id, name: id });
 }
 
 export function createProblemResponse(status: ProblemStatus, fields = {}) {

@@ -41,6 +41,14 @@ test("edits on two devices are both kept, one as a named copy", async () => {
   await phone.synchronize();
 
   expect(summarizeTrips(server.trips)).toEqual(["Alps (copy): A B P", "Alps: A B T"]);
+});
+
+test("the device whose edit became a copy gets a notice", async () => {
+  await saveStopsOnTablet("A", "B", "T");
+  phone.sync.setStops(tripId, createStops("A", "B", "P"));
+
+  await phone.synchronize();
+
   expect(phone.state.notices).toMatchObject([
     { type: "editConflict", name: "Alps", copy: { name: "Alps (copy)" } },
   ]);
@@ -111,13 +119,21 @@ test("an edit overrides an earlier deletion on another device", async () => {
   expect(summarizeTrips(server.trips)).toEqual(["Alps: A B P"]);
 });
 
-test("an edit overrides a later deletion on another device, which gets a notice", async () => {
+test("an edit overrides a later deletion on another device", async () => {
   await saveStopsOnTablet("A", "B", "T");
   phone.sync.deleteTrip(tripId);
 
   await phone.synchronize();
 
   expect(summarizeTrips(phone.state.trips)).toEqual(["Alps: A B T"]);
+});
+
+test("the device whose deletion was overridden gets a notice", async () => {
+  await saveStopsOnTablet("A", "B", "T");
+  phone.sync.deleteTrip(tripId);
+
+  await phone.synchronize();
+
   expect(phone.state.notices).toMatchObject([{ type: "deleteConflict", name: "Alps" }]);
 });
 

@@ -171,7 +171,7 @@ test("two devices converge with no edit lost", async () => {
   await fc.assert(property, { seed: 2027, numRuns: 150 });
 });
 
-test("a single device ends with exactly what it showed, and never with a copy", async () => {
+test("a single device converges on exactly what it showed", async () => {
   const property = fc.asyncProperty(createScenarioArbitrary(1), async (steps) => {
     const simulation = await runScenario(steps);
     const { trips, favouriteIds } = simulation.devices[0].state;

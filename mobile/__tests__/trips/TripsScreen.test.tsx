@@ -48,17 +48,25 @@ test("a trip is deleted after a confirmation", async () => {
   await waitFor(() => expect(trips.listTrips()).toEqual([]));
 });
 
-test("an offline rename shows at once and counts as waiting", async () => {
+test("an offline rename shows at once", async () => {
   const { server } = await chooseOption("Rename");
   server.mode = "unreachable";
 
   await submitName(" Dolomites ");
 
   expect(screen.getByText("Dolomites")).toBeOnTheScreen();
+});
+
+test("an offline rename counts as a pending change", async () => {
+  const { server } = await chooseOption("Rename");
+  server.mode = "unreachable";
+
+  await submitName("Dolomites");
+
   expect(await screen.findByText("1 change waiting to sync")).toBeOnTheScreen();
 });
 
-test("a conflict is explained and leads to the copy", async () => {
+test("a conflict's notice leads to the copy", async () => {
   const { server, trips, saveOnServer } = await chooseOption("Rename");
   server.addRoute<Schemas["TripInput"]>("PUT /trips/:id", ({ params, body }) => {
     // Another device saves first.

@@ -23,16 +23,28 @@ test("a missing map app falls back to the web link", async () => {
   );
 });
 
-test("a trip of 12 stops names the dropped stops and offers them as a second part", async () => {
-  const { device, openApp } = await openEditor("ABCDEFGHIJKL");
-  device.links.installedSchemes.push("comgooglemaps", "google.navigation");
-  await pressButton("Open in…");
-  await pressButton(/Google Maps/);
-  expect(screen.getByText(/The last 2 stops are dropped/)).toBeOnTheScreen();
+describe("a trip of 12 stops in Google Maps", () => {
+  async function chooseGoogleMaps() {
+    const { device, openApp } = await openEditor("ABCDEFGHIJKL");
+    device.links.installedSchemes.push("comgooglemaps", "google.navigation");
+    await pressButton("Open in…");
+    await pressButton(/Google Maps/);
+    return openApp;
+  }
 
-  await pressButton(/Part 2: stops 10–12/);
+  test("names the dropped stops", async () => {
+    await chooseGoogleMaps();
 
-  expect(openApp.mock.calls).toEqual([[expect.stringContaining("origin=37.000000%2C9.000000")]]);
+    expect(screen.getByText(/The last 2 stops are dropped/)).toBeOnTheScreen();
+  });
+
+  test("opens the dropped stops as a second part", async () => {
+    const openApp = await chooseGoogleMaps();
+
+    await pressButton(/Part 2: stops 10–12/);
+
+    expect(openApp.mock.calls).toEqual([[expect.stringContaining("origin=37.000000%2C9.000000")]]);
+  });
 });
 
 test("Navigate opens directions to one stop", async () => {

@@ -15,11 +15,19 @@ async function openEditor(...labels: string[]) {
   return context;
 }
 
+test("a removed stop leaves the list", async () => {
+  await openEditor("A", "B", "C");
+  await pressButton("Stop 2: B");
+
+  await pressButton("Remove stop");
+
+  expect(getStopLabels()).toEqual(["A", "C"]);
+});
+
 test("a removed stop returns to its index on Undo", async () => {
   await openEditor("A", "B", "C");
   await pressButton("Stop 2: B");
   await pressButton("Remove stop");
-  expect(getStopLabels()).toEqual(["A", "C"]);
 
   await pressButton("Undo");
 

@@ -1,4 +1,6 @@
+import { useIsFetching } from "@tanstack/react-query";
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { Text } from "react-native";
 
 import type { Schemas } from "@/lib/api/types";
 
@@ -7,6 +9,12 @@ import { createStops } from "../sync/FakeDevice";
 import { createRoute, setUpTrips } from "./renderTrips";
 
 const STOPS = createStops("A", "B", "C", "D");
+
+/** The editor shows no change when routing fails for a saved route, so a test waits for this text. */
+function RouteFetchStatus() {
+  const fetchCount = useIsFetching({ queryKey: ["route"] });
+  return <Text>Route query: {fetchCount > 0 ? "fetching" : "idle"}</Text>;
+}
 
 test("the computed route is shown with its legs", async () => {
   const { renderRoute } = await setUpTrips(STOPS);
@@ -28,11 +36,12 @@ test("the computed route is saved with the trip", async () => {
 describe("after a trip edit", () => {
   afterEach(() => jest.useRealTimers());
 
-  test("the route is requested only once the 1 s debounce has passed", async () => {
+  test.each([
+    [0, 999],
+    [1, 1_000],
+  ])("%i route requests are sent within %i ms", async (expectedCount, elapsedMs) => {
     const { device, renderRoute } = await setUpTrips(STOPS);
     const fetchSpy = jest.spyOn(device, "fetch");
-    const countRouteRequests = () =>
-      fetchSpy.mock.calls.filter(([request]) => (request as Request).url.endsWith("/route")).length;
     await renderRoute("TripEditor");
     await screen.findByTestId("map-line");
     fetchSpy.mockClear();
@@ -41,11 +50,10 @@ describe("after a trip edit", () => {
     await fireEventAsync(screen.getByLabelText("Stop 1: A"), "accessibilityAction", {
       nativeEvent: { actionName: "Move down" },
     });
+    await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
 
-    await act(() => jest.advanceTimersByTimeAsync(999));
-    expect(countRouteRequests()).toBe(0);
-    await act(() => jest.advanceTimersByTimeAsync(1));
-    expect(countRouteRequests()).toBe(1);
+    const urls = fetchSpy.mock.calls.map(([request]) => (request as Request).url);
+    expect(urls.filter((url) => url.endsWith("/route"))).toHaveLength(expectedCount);
   });
 });
 
@@ -81,41 +89,54 @@ test("a late response for older stops is neither shown nor saved", async () => {
   expect(savedBodies).not.toContainEqual(expect.objectContaining({ distanceM: 300_000 }));
 });
 
-test("a routing failure shows straight segments without a distance, until Retry succeeds", async () => {
-  const { server, renderRoute } = await setUpTrips(STOPS);
-  server.failNextRequest("POST /route", 503, { code: "route_unavailable" });
-  await renderRoute("TripEditor");
-  await screen.findByText("Route unavailable");
-  expect(screen.getByTestId("map-dashed-line")).toBeOnTheScreen();
-  expect(screen.queryByText(/km ·/)).toBeNull();
+describe("after a routing failure", () => {
+  beforeEach(async () => {
+    const { server, renderRoute } = await setUpTrips(STOPS);
+    server.failNextRequest("POST /route", 503, { code: "route_unavailable" });
+    await renderRoute("TripEditor");
+    await screen.findByText("Route unavailable");
+  });
 
-  await pressButton("Retry");
+  test("the map shows straight segments", () => {
+    expect(screen.getByTestId("map-dashed-line")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByTestId("map-line")).toBeOnTheScreen();
+  test("no distance is shown", () => {
+    expect(screen.queryByText(/km ·/)).toBeNull();
+  });
+
+  test("Retry computes the route", async () => {
+    await pressButton("Retry");
+
+    expect(await screen.findByTestId("map-line")).toBeOnTheScreen();
+  });
 });
 
-test("a saved route stays while routing fails", async () => {
+test("a saved route stays after a routing failure", async () => {
   const { server, renderRoute } = await setUpTrips(STOPS, createRoute(STOPS));
   server.failNextRequest("POST /route", 503, { code: "route_unavailable" });
 
-  await renderRoute("TripEditor");
+  await renderRoute("TripEditor", <RouteFetchStatus />);
   await waitFor(() => expect(server.listRequests("POST /route")).toHaveLength(1));
+  await screen.findByText("Route query: idle");
 
   expect(screen.getByText("300 km · 3 h")).toBeOnTheScreen();
 });
 
-test("only a route computed for the van's current size is said to avoid its restrictions", async () => {
+test("a saved route is not said to avoid the van's restrictions", async () => {
   const { server, renderRoute } = await setUpTrips(STOPS, createRoute(STOPS));
-  const pendingResponses: (() => void)[] = [];
-  server.addRoute(
-    "POST /route",
-    () => new Promise((resolve) => pendingResponses.push(() => resolve(createRoute(STOPS)))),
-  );
-  await renderRoute("TripEditor");
-  await waitFor(() => expect(pendingResponses).toHaveLength(1));
-  expect(screen.getByText(/^Saved route/)).toBeOnTheScreen();
+  server.addRoute("POST /route", () => new Promise(() => {}));
 
-  pendingResponses[0]();
+  await renderRoute("TripEditor");
+
+  expect(await screen.findByText(/^Saved route/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Avoids known restrictions/)).toBeNull();
+});
+
+test("a recomputed route is said to avoid the van's restrictions", async () => {
+  const { renderRoute } = await setUpTrips(STOPS, createRoute(STOPS));
+
+  await renderRoute("TripEditor");
 
   expect(await screen.findByText(/^Avoids known restrictions/)).toBeOnTheScreen();
 });
@@ -130,18 +151,31 @@ test("a saved route is withdrawn once the van no longer fits it", async () => {
   await waitFor(() => expect(trips.getTrip(tripId).geometry).toBeUndefined());
 });
 
-test("an offline edit is routed and synchronised when the connection returns", async () => {
-  const { server, device, trips, tripId, renderRoute } = await setUpTrips(STOPS);
-  await renderRoute("TripEditor");
-  await waitFor(() => expect(trips.getTrip(tripId).version).toBe(2));
-  await pressButton("Stop 4: D");
-  server.mode = "unreachable";
-  await pressButton("Remove stop");
-  await screen.findByText("3 stops · Waiting to sync");
-  expect(await screen.findByText("Route unavailable")).toBeOnTheScreen();
+describe("an offline edit", () => {
+  async function removeStopOffline() {
+    const context = await setUpTrips(STOPS);
+    await context.renderRoute("TripEditor");
+    await waitFor(() => expect(context.trips.getTrip(context.tripId).version).toBe(2));
+    await pressButton("Stop 4: D");
+    context.server.mode = "unreachable";
+    await pressButton("Remove stop");
+    await screen.findByText("3 stops · Waiting to sync");
+    return context;
+  }
 
-  server.mode = "online";
-  await act(async () => device.network.emit(true));
+  test("leaves the trip without a route", async () => {
+    await removeStopOffline();
 
-  await waitFor(() => expect(trips.getTrip(tripId).distanceM).toBe(200_000));
+    expect(await screen.findByText("Route unavailable")).toBeOnTheScreen();
+  });
+
+  test("reaches the server with its route when the connection returns", async () => {
+    const { server, device, trips, tripId } = await removeStopOffline();
+    await screen.findByText("Route unavailable");
+
+    server.mode = "online";
+    await act(async () => device.network.emit(true));
+
+    await waitFor(() => expect(trips.getTrip(tripId).distanceM).toBe(200_000));
+  });
 });

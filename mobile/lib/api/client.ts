@@ -8,7 +8,7 @@ import type { Schemas } from "./types";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 /** Long enough for a 5 MB photo at 140 kbit/s. */
-export const TRANSFER_TIMEOUT_MS = 300_000;
+const TRANSFER_TIMEOUT_MS = 300_000;
 
 const TRANSFER_URL_PATTERN = /\/(media|places\/details|me\/export)(\?|$)/;
 

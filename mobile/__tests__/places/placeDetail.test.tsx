@@ -1,21 +1,11 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { Schemas } from "@/lib/api/types";
 import type { Place } from "@/lib/places/types";
 
 import { pressButton } from "../support/interactions";
+import { MEMBER_ID, openPlace } from "./openPlace";
 import { buildPlaceAt, setUpPlaces } from "./renderPlaces";
-
-const MEMBER_ID = "00000000-0000-4000-8000-000000000001";
-
-async function openPlace(fields: Partial<Place>, accountFields?: Partial<Schemas["Account"]>) {
-  const places = [buildPlaceAt(0, { name: "Lakeside", ...fields })];
-  const context = await setUpPlaces(places, { id: MEMBER_ID, ...accountFields });
-  await context.renderMap();
-  await pressButton(/Lakeside/);
-  await screen.findByText("Annecy, France");
-  return { ...context, places, place: places[0] };
-}
 
 test("shows unknown facts as unknown", async () => {
   await openPlace({ source: "osm" });
@@ -99,58 +89,4 @@ test("removes a deleted place from the map", async () => {
   await pressButton("Delete");
 
   expect(await screen.findByText(/No places within/)).toBeOnTheScreen();
-});
-
-test("refuses a review without stars", async () => {
-  await openPlace({});
-  await pressButton("Write a review");
-
-  await pressButton("Post review");
-
-  expect(await screen.findByText("Choose from 1 to 5 stars.")).toBeOnTheScreen();
-});
-
-test("replaces the member's own review", async () => {
-  const ownReview = {
-    id: "1",
-    author: { id: MEMBER_ID, displayName: "Mara" },
-    rating: 2,
-    body: "Loud",
-    visitMonth: "2025-07",
-    status: "visible",
-  } as const;
-  const { server, place } = await openPlace({ ownReview });
-  server.addRoute<Schemas["ReviewInput"]>("PUT /places/:id/review", ({ body }) => ({
-    ...place,
-    ownReview: { ...ownReview, ...body },
-  }));
-  await pressButton("Edit your review");
-
-  await fireEventAsync.press(screen.getByRole("radio", { name: "5 stars" }));
-  await pressButton("Next month");
-  await pressButton("Save");
-
-  expect(await screen.findByLabelText("5 out of 5 stars")).toBeOnTheScreen();
-  expect(server.listRequests("PUT /places/:id/review")[0].body).toEqual({
-    rating: 5,
-    body: "Loud",
-    visitMonth: "2025-08",
-  });
-});
-
-test.each([
-  [99, 1],
-  [101, 0],
-])("a position %d m from a place gets %d duplicate warnings", async (distanceM, warningCount) => {
-  const { renderMap } = await setUpPlaces([buildPlaceAt(distanceM, { name: "Lakeside" })]);
-  await renderMap();
-  await screen.findByLabelText("sleep pin");
-  await pressButton("Add place");
-
-  await pressButton(/Choose the position/);
-  await pressButton("Use my current position");
-  await pressButton("Use this position");
-
-  await waitFor(() => expect(screen.queryByText("Choose a position")).toBeNull());
-  expect(screen.queryAllByText(/is \d+ m from here/)).toHaveLength(warningCount);
 });
