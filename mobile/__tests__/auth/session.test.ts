@@ -74,6 +74,15 @@ test("a late 401 for an old token does not end the new session", async () => {
   expect(getState().token).toBe(newSession.token);
 });
 
+test.each([403, 429, 500, 503] as const)("a %i keeps the session", async (status) => {
+  const { server, account, requestAccount, getState } = await startSignedIn();
+  server.failNextRequest("GET /me", status);
+
+  await requestAccount();
+
+  expect(getState().account).toEqual(account);
+});
+
 test.each(["unreachable", "captive_portal"] as const)(
   "server mode %s keeps the session",
   async (mode) => {

@@ -2,9 +2,9 @@ import createClient, { type Client } from "openapi-fetch";
 
 import type { Fetch } from "@/lib/services";
 
-import { ApiError } from "./errors";
+import { ApiError, createNetworkError } from "./errors";
+import { readBody, validateResponse } from "./response";
 import type { paths } from "./schema.gen";
-import type { Schemas } from "./types";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 /** Long enough for a 5 MB photo at 140 kbit/s. */
@@ -63,7 +63,7 @@ async function fetchWithTimeout(fetch: Fetch, request: Request): Promise<Respons
   try {
     const response = await fetch(request, { signal: controller.signal });
     // The body is read here so that the timeout also covers a stalled download.
-    return validateResponse(response, await response.text());
+    return validateResponse(response, await readBody(response, controller.signal));
   } catch (error) {
     if (error instanceof ApiError || request.signal.aborted) throw error;
     // Expo's fetch does not name its abort error "AbortError".
@@ -75,23 +75,4 @@ async function fetchWithTimeout(fetch: Fetch, request: Request): Promise<Respons
     clearTimeout(timer);
     request.signal.removeEventListener("abort", abortRequest);
   }
-}
-
-/** Accepts only what the API sends; anything else comes from a captive portal or a proxy. */
-function validateResponse({ ok, status, headers }: Response, body: string): Response {
-  const contentType = headers.get("Content-Type") ?? "";
-  if (contentType.startsWith("application/problem+json")) {
-    throw new ApiError(JSON.parse(body) as Schemas["Problem"]);
-  }
-  if (body === "" && [202, 204, 304].includes(status)) {
-    return new Response(null, { status, headers });
-  }
-  if (ok && contentType.startsWith("application/json")) {
-    return new Response(body, { status, headers });
-  }
-  throw createNetworkError(`Unexpected response ${status} with Content-Type "${contentType}"`);
-}
-
-function createNetworkError(detail: string): ApiError {
-  return new ApiError({ status: 0, code: "network_error", detail });
 }

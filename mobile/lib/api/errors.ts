@@ -30,6 +30,10 @@ export class ApiError extends Error {
   }
 }
 
+export function createNetworkError(detail: string): ApiError {
+  return new ApiError({ status: 0, code: "network_error", detail });
+}
+
 export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }

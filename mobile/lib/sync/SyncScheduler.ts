@@ -1,4 +1,4 @@
-import { ApiError } from "@/lib/api/errors";
+import { ApiError, createNetworkError } from "@/lib/api/errors";
 import { ExponentialBackoff } from "@/lib/backoff";
 
 import { pullCollection } from "./pull";
@@ -7,7 +7,7 @@ import type { Collection } from "./SyncStore";
 
 export const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
-const OFFLINE_ERROR = new ApiError({ status: 0, code: "network_error", detail: "Offline" });
+const OFFLINE_ERROR = createNetworkError("The API is unreachable");
 
 /**
  * Runs pushes and pulls one at a time. That keeps the queue's order, and no pull can return a state
