@@ -1,23 +1,13 @@
-import timers from "node:timers";
-
-import { timeoutManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
 
 import type { Schemas } from "@/lib/api/types";
 import { ModerationScreen } from "@/screens/moderation/ModerationScreen";
 
+import "../query/unrefQueryTimers";
 import { createDevice } from "../support/createDevice";
 import { pressButton } from "../support/interactions";
 import { renderScreen } from "../support/renderScreen";
 import { startStubServer } from "../support/stubServer";
-
-// The garbage collection timer of an unpersisted query would keep Jest's process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timerId) => timers.clearTimeout(Number(timerId)),
-  setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
-  clearInterval: (timerId) => timers.clearInterval(Number(timerId)),
-});
 
 const ACTION_ROUTE = "POST /moderation/actions";
 

@@ -1,5 +1,9 @@
 import { FakeStorage } from "@dev/fakes/FakeStorage";
+import type { QueryClient } from "@tanstack/react-query";
 
+import { createApiClient } from "@/lib/api/client";
+import { ApiError } from "@/lib/api/errors";
+import { getClusterQuery } from "@/lib/places/queries";
 import {
   CACHE_VERSION,
   MAX_CACHE_ENTRY_COUNT,
@@ -7,6 +11,8 @@ import {
   persistQueryCache,
 } from "@/lib/query/persistence";
 import { createQueryClient } from "@/lib/query/queryClient";
+
+import "../query/unrefQueryTimers";
 
 let storage: FakeStorage;
 
@@ -20,6 +26,11 @@ function startClient() {
   return queryClient;
 }
 
+function failRefresh(client: QueryClient, queryKey: string[], error: ApiError) {
+  const queryFn = () => Promise.reject(error);
+  return client.prefetchQuery({ queryKey, queryFn, staleTime: 0, retry: false });
+}
+
 test("a response from ten years ago is restored", () => {
   const updatedAt = Date.now() - 10 * 365 * 86_400_000;
   startClient().setQueryData(["builds"], ["Solar roof"], { updatedAt });
@@ -27,14 +38,53 @@ test("a response from ten years ago is restored", () => {
   expect(startClient().getQueryData(["builds"])).toEqual(["Solar roof"]);
 });
 
-test("a failed refresh keeps the stored response", async () => {
+test.each([
+  [0, "network_error"],
+  [0, "timeout"],
+  [403, "forbidden"],
+  [500, "internal_error"],
+] as const)("a refresh that fails with %i %s keeps the stored response", async (status, code) => {
   const client = startClient();
   client.setQueryData(["builds"], ["Solar roof"]);
 
-  const queryFn = () => Promise.reject(new Error("Refused"));
-  await client.prefetchQuery({ queryKey: ["builds"], queryFn, staleTime: 0 });
+  await failRefresh(client, ["builds"], new ApiError({ status, code, detail: "" }));
 
   expect(startClient().getQueryData(["builds"])).toEqual(["Solar roof"]);
+});
+
+test("an item that the server no longer has is not restored", async () => {
+  const client = startClient();
+  client.setQueryData(["listing"], { title: "Hidden van" });
+
+  await failRefresh(
+    client,
+    ["listing"],
+    new ApiError({ status: 404, code: "not_found", detail: "" }),
+  );
+
+  expect(startClient().getQueryData(["listing"])).toBeUndefined();
+});
+
+test("a query succeeds when the storage is full", async () => {
+  storage.set = () => {
+    throw new Error("Failed to set value");
+  };
+
+  const data = await startClient().fetchQuery({
+    queryKey: ["builds"],
+    queryFn: () => ["Solar roof"],
+  });
+
+  expect(data).toEqual(["Solar roof"]);
+});
+
+test("the map's cluster counts are not stored", async () => {
+  const fetch = async () => Response.json({ cellSizeDeg: 1, items: [] });
+  const api = createApiClient({ apiUrl: "https://api.test", fetch });
+
+  await startClient().fetchQuery(getClusterQuery(api, [0, 40, 20, 55]));
+
+  expect(storage.getAllKeys()).toEqual([]);
 });
 
 describe.each([

@@ -9,6 +9,7 @@ import { METRES_PER_DEGREE, type Position } from "@/lib/geo/position";
 import type { Place } from "@/lib/places/types";
 import { MapTab, placesRoutes } from "@/screens/places/routes";
 
+import "../query/unrefQueryTimers";
 import { createDevice } from "../support/createDevice";
 import { renderScreen, RouteStack } from "../support/renderScreen";
 import { startStubServer } from "../support/stubServer";

@@ -4,6 +4,7 @@ import type { Schemas } from "@/lib/api/types";
 import { type Bounds, clampBounds } from "@/lib/geo/bounds";
 
 const CLUSTER_STALE_TIME_MS = 60 * 60 * 1000;
+const CLUSTER_GC_TIME_MS = 5 * 60 * 1000;
 
 /** For a query over the cell cache, which works offline and has its own persistence. */
 export const DEVICE_QUERY_OPTIONS = {
@@ -23,6 +24,8 @@ interface ClusterQuery {
   queryKey: unknown[];
   queryFn: () => Promise<Schemas["PlaceClusterList"]>;
   staleTime: number;
+  gcTime: number;
+  meta: { isPersisted: boolean };
 }
 
 /** Widens `bounds` to a coarse grid, so that views near each other share one cached response. */
@@ -41,5 +44,8 @@ export function getClusterQuery(
     queryKey: [...placeKeys.clusters, bounds],
     queryFn: () => listPlaceClusters(api, bounds),
     staleTime: CLUSTER_STALE_TIME_MS,
+    gcTime: CLUSTER_GC_TIME_MS,
+    // The offline map counts the stored cells, so these large responses would only evict feeds.
+    meta: { isPersisted: false },
   };
 }

@@ -1,5 +1,6 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from "@tanstack/react-query";
 
+import { hasErrorCode } from "@/lib/api/errors";
 import { readJson, type KeyValueStorage } from "@/lib/storage";
 
 /** Increment when a cached response changes shape; entries of another version are dropped. */
@@ -45,8 +46,13 @@ export function persistQueryCache(queryClient: QueryClient, storage: KeyValueSto
       data: limitPages(state.data),
     } satisfies CacheEntry);
     if (text.length > MAX_CACHE_LENGTH) return removeEntry(queryHash);
+    try {
+      storage.set(queryHash, text);
+    } catch {
+      // MMKV throws on a full disk, which must not fail the query.
+      return;
+    }
     untrackEntry(queryHash);
-    storage.set(queryHash, text);
     lengthByHash.set(queryHash, text.length);
     totalLength += text.length;
   }
@@ -62,10 +68,13 @@ export function persistQueryCache(queryClient: QueryClient, storage: KeyValueSto
 
   return queryCache.subscribe((event) => {
     if (event.type === "removed") removeEntry(event.query.queryHash);
-    const isNewResult = event.type === "updated" && event.action.type === "success";
-    if (isNewResult && event.query.meta?.isPersisted !== false) {
-      saveEntry(event.query);
+    if (event.type !== "updated") return;
+    const { action, query } = event;
+    if (action.type === "success" && query.meta?.isPersisted !== false) {
+      saveEntry(query);
       evictOldestEntries();
+    } else if (action.type === "error" && hasErrorCode(action.error, "not_found")) {
+      removeEntry(query.queryHash);
     }
   });
 }
