@@ -58,8 +58,9 @@ export function createConnectivityMonitor(
     else markUnreachable();
   }
 
-  function restartProbesIfOffline(): void {
-    if (isOnline$.peek()) return;
+  /** An active probe may have started on a lost link or before a suspension, so it is replaced. */
+  function restartPendingProbe(): void {
+    if (isOnline$.peek() && !activeProbe) return;
     cancelProbes();
     backoff.resetDelay();
     void probeApi();
@@ -68,11 +69,11 @@ export function createConnectivityMonitor(
   function start(): Unsubscribe {
     isRunning = true;
     const unsubscribeNetwork = services.network.subscribe((isConnected) => {
-      if (isConnected) restartProbesIfOffline();
+      if (isConnected) restartPendingProbe();
       else markUnreachable();
     });
     const unsubscribeAppState = services.appState.subscribe((isForeground) => {
-      if (isForeground) restartProbesIfOffline();
+      if (isForeground) restartPendingProbe();
     });
     return () => {
       isRunning = false;

@@ -67,6 +67,20 @@ test("an API that recovers is found without a network event", async () => {
 });
 
 test.each(["network", "appState"] as const)(
+  "the failure of a probe from before a %s event is ignored",
+  async (source) => {
+    const monitor = startMonitor(respondAsApi);
+    monitor.fetch.mockImplementationOnce(refuseConnection);
+    void monitor.probeApi();
+
+    monitor[source].emit(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(monitor.isOnline$.peek()).toBe(true);
+  },
+);
+
+test.each(["network", "appState"] as const)(
   "a %s event probes without the delay",
   async (source) => {
     const monitor = startMonitor(respondAsApi, false);
