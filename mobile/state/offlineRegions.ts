@@ -4,6 +4,7 @@ import { listPlaceCells } from "@/lib/api/places";
 import { type CellRange, containsCell, coverCells, listCells } from "@/lib/geo/grid";
 import { CellFileStore } from "@/lib/places/cellFileStore";
 import { buildRouteCorridor } from "@/lib/places/routeCorridor";
+import { listStoredClusters } from "@/lib/places/storedCells";
 import type { FileService } from "@/lib/services";
 import { readJson, writeJson } from "@/lib/storage";
 
@@ -59,9 +60,7 @@ export class OfflineRegionManager {
     private readonly scope: Pick<AccountScope, "api" | "storage" | "directory">,
     private readonly files: FileService,
   ) {
-    this.regions$ = observable(
-      readJson<Record<string, OfflineRegion>>(scope.storage, STORAGE_KEY) ?? {},
-    );
+    this.regions$ = observable(readJson(scope.storage, STORAGE_KEY, isValidRegionMap) ?? {});
   }
 
   listStores = (): CellFileStore[] =>
@@ -78,11 +77,11 @@ export class OfflineRegionManager {
     const { signal } = controller;
     const store = this.openStore(id);
     this.downloads.set(id, controller);
-    this.updateRegion(id, {
-      definition: this.regions$.peek()[id]?.definition ?? definition,
-      progress: 0,
-    });
     try {
+      this.updateRegion(id, {
+        definition: this.regions$.peek()[id]?.definition ?? definition,
+        progress: 0,
+      });
       const ranges = await this.listRanges(definition, signal);
       for (const [index, range] of ranges.entries()) {
         await store.saveBatch(await store.fetchBatch(range, signal));
@@ -139,8 +138,8 @@ export class OfflineRegionManager {
   }
 
   private updateRegion(id: string, change: Partial<OfflineRegion>): void {
-    const { entries } = this.openStore(id);
-    const clusters = entries.flatMap((entry) => entry.clusters);
+    const store = this.openStore(id);
+    const clusters = listStoredClusters([store]);
     this.regions$[id].set({
       ...this.regions$.peek()[id],
       ...change,
@@ -148,7 +147,7 @@ export class OfflineRegionManager {
         (sum, { park, sleep, explore }) => sum + park + sleep + explore,
         0,
       ),
-      byteCount: entries.reduce((sum, entry) => sum + entry.byteCount, 0),
+      byteCount: store.entries.reduce((sum, entry) => sum + entry.byteCount, 0),
     });
     this.saveRegions();
   }
@@ -161,4 +160,11 @@ export class OfflineRegionManager {
     ]);
     writeJson(this.scope.storage, STORAGE_KEY, Object.fromEntries(regions));
   }
+}
+
+function isValidRegionMap(regions: Record<string, OfflineRegion>): boolean {
+  return (
+    typeof regions === "object" &&
+    Object.entries(regions).every(([id, { definition }]) => definition.id === id)
+  );
 }

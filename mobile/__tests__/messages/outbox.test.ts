@@ -1,3 +1,5 @@
+import { FakeStorage } from "@dev/fakes/FakeStorage";
+
 import { REPLY_TIMEOUT_MS } from "@/lib/chat/connection";
 
 import { startConnection } from "./startConnection";
@@ -59,4 +61,14 @@ describe("after a permanent refusal", () => {
 
     expect(sockets[0].frames).toEqual([first, second]);
   });
+});
+
+test.each(["42", "[null]"])("starts empty from the corrupt value %s", (storedValue) => {
+  const storage = new FakeStorage();
+  startConnection(storage).outbox.addMessage(first.data);
+  for (const key of storage.getAllKeys()) storage.set(key, storedValue);
+
+  const { outbox } = startConnection(storage);
+
+  expect(outbox.countPendingMessages()).toBe(0);
 });

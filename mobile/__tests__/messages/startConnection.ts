@@ -5,7 +5,7 @@ import { createOutbox } from "@/lib/chat/outbox";
 import type { SocketListener } from "@/lib/services";
 
 /** Connects an outbox over fake sockets, whose events the test emits through their listeners. */
-export function startConnection() {
+export function startConnection(storage = new FakeStorage()) {
   const sockets: { listener: SocketListener; frames: unknown[] }[] = [];
   const onFrame = jest.fn();
   const onRefused = jest.fn();
@@ -19,7 +19,7 @@ export function startConnection() {
     onFrame,
     onRefused,
   });
-  const outbox = createOutbox(new FakeStorage(), connection);
+  const outbox = createOutbox(storage, connection);
   connection.connect();
   return { connection, outbox, sockets, onFrame, onRefused };
 }

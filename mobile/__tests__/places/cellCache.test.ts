@@ -3,7 +3,7 @@ import { buildPlace } from "@dev/stubServer/placeRoutes";
 import { getCell, getCellRange, listCells } from "@/lib/geo/grid";
 import { MAX_CACHE_FILE_COUNT, type PlaceCellCache } from "@/lib/places/cellCache";
 
-import { createPlacesDevice, loadNamesAt } from "./createPlacesDevice";
+import { createPlacesDevice, interruptWrites, loadNamesAt } from "./createPlacesDevice";
 
 const aire = buildPlace({ name: "Aire", lat: 45.9, lon: 6.1 });
 const viewCells = listCells(getCellRange([5.8, 45.6, 6.4, 46.2]));
@@ -79,6 +79,19 @@ test("revalidates unchanged cells with their ETag", async () => {
   expect(await loadNamesAt(cellCache, aire)).toEqual(["Aire"]);
 });
 
+test("revalidates a file once when it spans two request blocks", async () => {
+  const { api, startApp } = await createPlacesDevice([]);
+  const { cellCache } = startApp();
+  const storedCells = listCells([6, 0, 9, 0]);
+  await cellCache.loadCells(storedCells);
+  const sendRequest = jest.spyOn(api, "GET");
+
+  await cellCache.loadCells([...storedCells, { column: 30, row: 0 }], 0);
+
+  // One request for the stored file and one for the new cell.
+  expect(sendRequest).toHaveBeenCalledTimes(2);
+});
+
 test("drops a deleted place on revalidation", async () => {
   const places = [aire];
   const { cellCache } = (await createPlacesDevice(places)).startApp();
@@ -115,9 +128,26 @@ test("replaces a corrupt file", async () => {
   expect(statuses).toEqual([200, 200]);
 });
 
+test.each(["42", "[null]"])("replaces the corrupt index %s", async (storedValue) => {
+  const { storage, startApp } = await createPlacesDevice([aire]);
+  await startApp().cellCache.loadCells(viewCells);
+  for (const key of storage.getAllKeys()) storage.set(key, storedValue);
+
+  expect(await loadNamesAt(startApp().cellCache, aire)).toEqual(["Aire"]);
+});
+
+test("removes a partly written file", async () => {
+  const { files, startApp } = await createPlacesDevice([aire]);
+  interruptWrites(files);
+
+  await startApp().cellCache.loadCells(viewCells);
+
+  expect(files.textByPath.size).toBe(0);
+});
+
 test("shows places when the storage is full", async () => {
   const { files, startApp } = await createPlacesDevice([aire]);
-  files.writeText = () => Promise.reject(new Error("ENOSPC"));
+  interruptWrites(files);
 
   expect(await loadNamesAt(startApp().cellCache, aire)).toEqual(["Aire"]);
 });

@@ -32,9 +32,10 @@ export async function createPlacesDevice(places: Place[]) {
       return new Response(status === 304 ? null : body, { status, headers });
     },
   });
-  const scope = { api, storage: new FakeStorage(), directory: "account" };
+  const storage = new FakeStorage();
+  const scope = { api, storage, directory: "account" };
   const startApp = () => createPlaceStores(scope, files, () => server.mode === "online");
-  return { server, api, files, statuses, startApp };
+  return { server, api, files, storage, statuses, startApp };
 }
 
 /** Loads the cell at `position`. Resolves to its place names, or to undefined if it is unknown. */
@@ -44,4 +45,12 @@ export async function loadNamesAt(cellCache: PlaceCellCache, position: Position)
     .getCells()
     .get(getCellKey(getCell(position)))
     ?.places.map(({ name }) => name);
+}
+
+/** Makes each write fail partway, as on a full disk. */
+export function interruptWrites(files: FakeFiles) {
+  files.writeText = async (path, text) => {
+    files.textByPath.set(path, text.slice(0, 10));
+    throw new Error("ENOSPC");
+  };
 }

@@ -1,9 +1,10 @@
 import { buildPlace } from "@dev/stubServer/placeRoutes";
 
+import { type CellRange, getCell } from "@/lib/geo/grid";
 import { listStoredClusters, readDownloadedPlace } from "@/lib/places/storedCells";
 import { coversRegion, defineTripRegion } from "@/state/offlineRegions";
 
-import { createPlacesDevice, loadNamesAt } from "./createPlacesDevice";
+import { createPlacesDevice, interruptWrites, loadNamesAt } from "./createPlacesDevice";
 import { annecy, brest, downloadFrance, france, porto } from "./downloadFrance";
 
 test("serves a downloaded country offline after a restart", async () => {
@@ -105,16 +106,55 @@ test("an update that loses the connection keeps the previous download", async ()
 test("an update that fails while writing a file keeps the previous file", async () => {
   const { server, places, files, offlineRegions, startApp } = await downloadFrance();
   places[0] = { ...annecy, name: "Renamed" };
-  files.writeText = async (path, text) => {
-    files.textByPath.set(path, text.slice(0, 10));
-    throw new Error("ENOSPC");
-  };
+  interruptWrites(files);
 
   await expect(offlineRegions.downloadRegion(france)).rejects.toThrow("ENOSPC");
 
   server.mode = "unreachable";
   expect(await loadNamesAt(startApp().cellCache, annecy)).toEqual(["Annecy"]);
 });
+
+test("an interrupted update counts a place in an old and a new file once", async () => {
+  const { server, startApp } = await createPlacesDevice([annecy]);
+  const { offlineRegions } = startApp();
+  const { column, row } = getCell(annecy);
+  const trip = { id: "trip-1", kind: "trip", name: "Alps" } as const;
+  await offlineRegions.downloadRegion({ ...trip, ranges: [[column - 1, row, column, row]] });
+  offlineRegions.regions$[trip.id].progress.onChange(({ value }) => {
+    if (value === 0.5) server.mode = "unreachable";
+  });
+  const ranges: CellRange[] = [
+    [column, row, column + 1, row],
+    [column + 2, row, column + 3, row],
+  ];
+
+  await expect(offlineRegions.downloadRegion({ ...trip, ranges })).rejects.toThrow();
+
+  expect(offlineRegions.regions$.peek()[trip.id].placeCount).toBe(1);
+});
+
+test("a download that a full storage refused can be repeated", async () => {
+  const { storage, startApp } = await createPlacesDevice([annecy]);
+  const { offlineRegions } = startApp();
+  jest.spyOn(storage, "set").mockImplementationOnce(() => {
+    throw new Error("Failed to set value");
+  });
+  await offlineRegions.downloadRegion(france).catch(() => {});
+
+  await offlineRegions.downloadRegion(france);
+
+  expect(offlineRegions.regions$.peek()[france.id].placeCount).toBe(1);
+});
+
+test.each(["42", '{"country-FR":null}'])(
+  "the corrupt region list %s is empty",
+  async (storedValue) => {
+    const { storage, startApp } = await downloadFrance();
+    for (const key of storage.getAllKeys()) storage.set(key, storedValue);
+
+    expect(startApp().offlineRegions.regions$.peek()).toEqual({});
+  },
+);
 
 test("removing a region during its update leaves no files", async () => {
   const { files, offlineRegions, startApp } = await downloadFrance();

@@ -180,15 +180,30 @@ test("a refused trip is reported", async () => {
   expect(device.state.notices).toMatchObject([{ type: "saveTripRefused", name: "Alps" }]);
 });
 
-test.each(["{not json", "42"])(
-  "the corrupt replica %s does not invalidate the queue",
+describe.each(["{not json", "42", "{}", "[null]", "[{}]"])(
+  "the corrupt value %s",
   (storedValue) => {
-    device.sync.createTrip("Alps", createStops("A", "B"));
-    device.storedValues.set(SYNC_STORAGE_KEYS.trips, storedValue);
+    test.each(["trips", "favourites"] as const)(
+      "in the %s replica keeps the queue",
+      (collection) => {
+        device.sync.createTrip("Alps", createStops("A", "B"));
+        device.storedValues.set(SYNC_STORAGE_KEYS[collection], storedValue);
 
-    device.restart();
+        device.restart();
 
-    expect(summarizeTrips(device.state.trips)).toEqual(["Alps: A B"]);
+        expect(summarizeTrips(device.state.trips)).toEqual(["Alps: A B"]);
+      },
+    );
+
+    test("in the queue keeps the replica", async () => {
+      device.sync.createTrip("Alps", createStops("A", "B"));
+      await device.synchronize();
+      device.storedValues.set(SYNC_STORAGE_KEYS.queue, storedValue);
+
+      device.restart();
+
+      expect(summarizeTrips(device.state.trips)).toEqual(["Alps: A B"]);
+    });
   },
 );
 

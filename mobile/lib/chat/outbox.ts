@@ -1,7 +1,7 @@
 import { observable, type Observable } from "@legendapp/state";
 
 import type { Schemas } from "@/lib/api/types";
-import { readJson, writeJson, type KeyValueStorage } from "@/lib/storage";
+import { readJsonArray, writeJson, type KeyValueStorage } from "@/lib/storage";
 
 import { REPLY_TIMEOUT_MS, type Connection } from "./connection";
 
@@ -35,7 +35,12 @@ export interface Outbox {
 }
 
 export function createOutbox(storage: KeyValueStorage, connection: Connection): Outbox {
-  const entries$ = observable(readJson<OutboxEntry[]>(storage, OUTBOX_KEY) ?? []);
+  const storedEntries = readJsonArray<OutboxEntry>(
+    storage,
+    OUTBOX_KEY,
+    ({ clientId }) => typeof clientId === "string",
+  );
+  const entries$ = observable(storedEntries ?? []);
   let inFlightClientId: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 

@@ -100,6 +100,7 @@ export class PlaceCellCache {
       .filter((range) => containsRange(range, staleRange))
       .sort((a, b) => getRangeSpan(a) - getRangeSpan(b));
     const range = storedRange ?? staleRange;
+    if (this.requests.has(range)) return;
     const request = this.cacheStore
       .fetchBatch(range)
       .then((batch) => this.cacheBatch(batch))

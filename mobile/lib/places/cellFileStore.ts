@@ -2,7 +2,7 @@ import type { ApiClient } from "@/lib/api/client";
 import { listPlaces } from "@/lib/api/places";
 import { type CellRange, containsRange, getRangeBounds } from "@/lib/geo/grid";
 import type { FileService } from "@/lib/services";
-import { type KeyValueStorage, readJson, writeJson } from "@/lib/storage";
+import { type KeyValueStorage, readJsonArray, writeJson } from "@/lib/storage";
 
 import { splitIntoCells, summarizePlaces } from "./cells";
 import type { PlaceCluster, PlaceSummary } from "./types";
@@ -40,7 +40,12 @@ export class CellFileStore {
 
   constructor(private readonly options: CellFileStoreOptions) {
     this.indexKey = `cellFiles.v1:${options.directory}`;
-    this.entries = readJson<CellFile[]>(options.storage, this.indexKey) ?? [];
+    this.entries =
+      readJsonArray<CellFile>(
+        options.storage,
+        this.indexKey,
+        ({ range, clusters }) => Array.isArray(range) && Array.isArray(clusters),
+      ) ?? [];
   }
 
   /** Resolves to `null`, and drops the entry, if its file is missing or corrupt. */
@@ -86,7 +91,7 @@ export class CellFileStore {
     }
     const path = `${this.options.directory}/${range.join("_")}-${fetchedAt}.json`;
     const text = JSON.stringify(places);
-    await this.options.files.writeText(path, text);
+    await this.writeFile(path, text);
     if (this.isClosed) return this.options.files.removePath(path);
     const clusters = splitIntoCells(places, range, fetchedAt)
       .filter((cell) => cell.places.length > 0)
@@ -115,6 +120,17 @@ export class CellFileStore {
     this.close();
     this.options.storage.remove(this.indexKey);
     await this.options.files.removePath(this.options.directory);
+  }
+
+  /** A partly written file is not in the index, so no eviction would ever remove it. */
+  private async writeFile(path: string, text: string): Promise<void> {
+    const { files } = this.options;
+    try {
+      await files.writeText(path, text);
+    } catch (error) {
+      await files.removePath(path);
+      throw error;
+    }
   }
 
   private findEntry(range: CellRange): CellFile | undefined {

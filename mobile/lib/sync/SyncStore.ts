@@ -1,6 +1,6 @@
 import { observable } from "@legendapp/state";
 
-import { type KeyValueStorage, readJson, writeJson } from "@/lib/storage";
+import { type KeyValueStorage, readJson, readJsonArray, writeJson } from "@/lib/storage";
 import type { Trip, VersionedTrip } from "@/lib/trips/trip";
 
 import { projectFavourites, projectTrips } from "./projection";
@@ -63,10 +63,12 @@ export class SyncStore {
   private readonly revision$ = observable(0);
 
   constructor(private readonly storage: KeyValueStorage) {
-    this.queue = readJson<SyncQueue>(storage, SYNC_STORAGE_KEYS.queue) ?? EMPTY_QUEUE;
+    this.queue = readJson(storage, SYNC_STORAGE_KEYS.queue, isValidQueue) ?? EMPTY_QUEUE;
     this.replica = {
-      trips: readArray(storage, SYNC_STORAGE_KEYS.trips),
-      favourites: readArray(storage, SYNC_STORAGE_KEYS.favourites),
+      trips: readJsonArray<VersionedTrip>(storage, SYNC_STORAGE_KEYS.trips, ({ trip }) =>
+        hasId(trip),
+      ),
+      favourites: readJsonArray<FavouritePlace>(storage, SYNC_STORAGE_KEYS.favourites, hasId),
     };
     this.state = projectState(this.replica, this.queue, this.loadErrors);
   }
@@ -148,7 +150,10 @@ function projectState(
   };
 }
 
-function readArray<Item>(storage: KeyValueStorage, key: string): Item[] | undefined {
-  const value = readJson<Item[]>(storage, key);
-  return Array.isArray(value) ? value : undefined;
+function isValidQueue({ mutations, drafts, notices }: SyncQueue): boolean {
+  return [...mutations, ...drafts, ...notices].every(hasId);
+}
+
+function hasId({ id }: { id: string }): boolean {
+  return typeof id === "string";
 }
