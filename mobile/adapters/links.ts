@@ -15,7 +15,11 @@ export const links: LinkService = {
     return url;
   },
   subscribe: (listener) => {
-    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+    const subscription = Linking.addEventListener("url", ({ url }) => {
+      // The library also records this link as the initial URL, which crash recovery would reopen.
+      Linking.clearInitialURL();
+      listener(url);
+    });
     return () => subscription.remove();
   },
 };
