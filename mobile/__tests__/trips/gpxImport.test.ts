@@ -59,6 +59,7 @@ test.each([
   ["B&amp;B S&#252;d &#xE9;", "B&B Süd é"],
   ["<![CDATA[Bar & <Grill>]]>", "Bar & <Grill>"],
   [" ", undefined],
+  ["&#x200B;", undefined],
 ])("the point name %j is read as %j", async (xml, expected) => {
   const { points } = await readBody(createPoints("wpt", xml, "B"));
 

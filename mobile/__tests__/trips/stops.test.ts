@@ -29,6 +29,7 @@ test.each([
 
 test.each([
   [" Lake\n\u0000Side ", "Lake Side"],
+  ["\u200bLake\u200b", "Lake"],
   ["Su\u0308d", "Süd"],
   ["🚐".repeat(101), "🚐".repeat(100)],
 ])("a label is stored in the form that the server accepts (%#)", (label, expected) => {

@@ -26,6 +26,7 @@ describe("createTextSchema", () => {
 
   test.each([
     ["only spaces", "   ", "errors:fields.required"],
+    ["only zero-width spaces", "\u200b\u200b", "errors:fields.required"],
     ["one character", "A", "errors:rules.minLength|2"],
     ["41 characters", "a".repeat(41), "errors:rules.maxLength|40"],
     ["U+0000", "Ma\0ra", "errors:fields.invalid"],

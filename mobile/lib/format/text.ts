@@ -4,9 +4,17 @@ const FOLDED_CHARACTERS: Record<string, string> = {
   ł: "l", ø: "o", ß: "ss", æ: "ae", œ: "oe", đ: "d", ð: "d", þ: "th", ħ: "h", ı: "i", "’": "'",
 };
 
+/** Unlike `String.trim`, the server also trims U+0085 and U+200B. */
+const SURROUNDING_WHITESPACE = /^[\s\u0085\u200b]+|[\s\u0085\u200b]+$/g;
+
 /** Trims and NFC-normalises text, as the server does before it validates. */
 export function normalizeText(text: string): string {
-  return text.trim().normalize("NFC");
+  return text.replace(SURROUNDING_WHITESPACE, "").normalize("NFC");
+}
+
+/** Normalises text with one space in place of each run of whitespace and control characters. */
+export function toSingleLine(text: string): string {
+  return normalizeText(text.replace(/[\s\p{Cc}]+/gu, " "));
 }
 
 /** Counts code points after normalisation, which is the length that the server's limits apply to. */

@@ -1,6 +1,7 @@
 import { EntityDecoder } from "@nodable/entities";
 import { XMLParser } from "fast-xml-parser";
 
+import { toSingleLine } from "@/lib/format/text";
 import type { Position } from "@/lib/geo/position";
 import type { PickedDocument } from "@/lib/services";
 
@@ -124,5 +125,5 @@ function selectNodes(parent: XmlNode, path: string[]): XmlNode[] {
 function readText(parent: XmlNode, path: string[]): string | undefined {
   const [node] = selectNodes(parent, path);
   const text = typeof node === "object" ? node["#text"] : node;
-  return (typeof text === "string" && text.replace(/\p{Cc}/gu, " ").trim()) || undefined;
+  return (typeof text === "string" && toSingleLine(text)) || undefined;
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
+import { normalizeText, toSingleLine } from "@/lib/format/text";
 import { limits } from "@/lib/validation/limits.gen";
 
 export const MIN_STOP_COUNT = limits.TripInput.stops.minItems;
@@ -58,6 +59,5 @@ export function appendNameSuffix(name: string, suffix: string): string {
 
 /** Returns `text` on one line, in NFC as the server stores it, with at most `maxLength` code points. */
 export function truncateToLine(text: string, maxLength: number): string {
-  const singleLine = text.replace(/[\s\p{Cc}]+/gu, " ").trim();
-  return Array.from(singleLine.normalize("NFC")).slice(0, maxLength).join("").trimEnd();
+  return normalizeText([...toSingleLine(text)].slice(0, maxLength).join(""));
 }
