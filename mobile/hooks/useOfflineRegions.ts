@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { usePlaceStores } from "@/contexts/PlacesContext";
 import { ApiError } from "@/lib/api/errors";
-import type { OfflineRegion, RegionDefinition } from "@/state/offlineRegions";
+import type { RegionDefinition } from "@/lib/places/regions";
+import type { OfflineRegion } from "@/state/offlineRegions";
 
 import { useMemberAction } from "./useMemberAction";
 import { useToast } from "./useOverlays";

@@ -1,9 +1,9 @@
 import { type Observable, observable } from "@legendapp/state";
 
 import { listPlaceCells } from "@/lib/api/places";
-import { type CellRange, containsCell, coverCells, listCells } from "@/lib/geo/grid";
+import { type CellRange, coverCells } from "@/lib/geo/grid";
 import { CellFileStore } from "@/lib/places/cellFileStore";
-import { buildRouteCorridor } from "@/lib/places/routeCorridor";
+import { REGION_FILE_SPAN, type RegionDefinition } from "@/lib/places/regions";
 import { listStoredClusters } from "@/lib/places/storedCells";
 import type { FileService } from "@/lib/services";
 import { readJson, writeJson } from "@/lib/storage";
@@ -11,13 +11,6 @@ import { readJson, writeJson } from "@/lib/storage";
 import type { AccountScope } from "./accountScope";
 
 const STORAGE_KEY = "offlineRegions.v1";
-/** 1° a side keeps a file quick to parse and cheap to repeat after a lost connection. */
-const FILE_SPAN = 4;
-export const TRIP_REGION_RADIUS_M = 25_000;
-
-export type RegionDefinition = { id: string } & (
-  { kind: "country"; country: string } | { kind: "trip"; name: string; ranges: CellRange[] }
-);
 
 export interface OfflineRegion {
   definition: RegionDefinition;
@@ -27,27 +20,6 @@ export interface OfflineRegion {
   byteCount: number;
   /** From 0 to 1 while a download runs. */
   progress?: number;
-}
-
-export function defineCountryRegion(country: string): RegionDefinition {
-  return { id: `country-${country}`, kind: "country", country };
-}
-
-export function defineTripRegion(
-  tripId: string,
-  name: string,
-  geometry: readonly number[][],
-): RegionDefinition {
-  const ranges = coverCells(buildRouteCorridor(geometry, TRIP_REGION_RADIUS_M).cells, FILE_SPAN);
-  return { id: `trip-${tripId}`, kind: "trip", name, ranges };
-}
-
-/** Whether the cells of `downloaded` include those that an edited trip now needs. */
-export function coversRegion(downloaded: RegionDefinition, current: RegionDefinition): boolean {
-  if (downloaded.kind !== "trip" || current.kind !== "trip") return downloaded.id === current.id;
-  return current.ranges
-    .flatMap(listCells)
-    .every((cell) => downloaded.ranges.some((range) => containsCell(range, cell)));
 }
 
 /** Downloads regions as cell files, which `PlaceCellCache` reads like its own. */
@@ -125,7 +97,7 @@ export class OfflineRegionManager {
   ): Promise<CellRange[]> {
     if (definition.kind === "trip") return definition.ranges;
     const { items } = await listPlaceCells(this.scope.api, definition.country, signal);
-    return coverCells(items, FILE_SPAN);
+    return coverCells(items, REGION_FILE_SPAN);
   }
 
   private openStore(id: string): CellFileStore {

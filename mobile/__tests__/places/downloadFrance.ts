@@ -1,6 +1,6 @@
 import { buildPlace } from "@dev/stubServer/placeRoutes";
 
-import { defineCountryRegion } from "@/state/offlineRegions";
+import { defineCountryRegion } from "@/lib/places/regions";
 
 import { createPlacesDevice } from "./createPlacesDevice";
 

@@ -1,8 +1,8 @@
 import { buildPlace } from "@dev/stubServer/placeRoutes";
 
 import { type CellRange, getCell } from "@/lib/geo/grid";
+import { coversRegion, defineTripRegion } from "@/lib/places/regions";
 import { listStoredClusters, readDownloadedPlace } from "@/lib/places/storedCells";
-import { coversRegion, defineTripRegion } from "@/state/offlineRegions";
 
 import { createPlacesDevice, interruptWrites, loadNamesAt } from "./createPlacesDevice";
 import { annecy, brest, downloadFrance, france, porto } from "./downloadFrance";

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useFormat } from "@/hooks/useFormat";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useOfflineRegions, useRegionDownload } from "@/hooks/useOfflineRegions";
-import { coversRegion, defineTripRegion, TRIP_REGION_RADIUS_M } from "@/state/offlineRegions";
+import { coversRegion, defineTripRegion, TRIP_REGION_RADIUS_M } from "@/lib/places/regions";
 
 import { OfflineRegionRow } from "./OfflineRegionRow";
 

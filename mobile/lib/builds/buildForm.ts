@@ -28,5 +28,3 @@ export function toBuildFormValues(build: BuildDetail | undefined): BuildFormValu
     isQuestion: build?.isQuestion ?? false,
   };
 }
-
-export const answerFormSchema = z.object({ body: createTextSchema(limits.AnswerInput.body) });

@@ -67,11 +67,3 @@ export function toPlaceInput(
   const amenities = AMENITIES.filter((amenity) => fields.amenities.includes(amenity));
   return { ...fields, ...position, amenities, priceText, photoKeys };
 }
-
-export const reviewFormSchema = z.object({
-  rating: z
-    .number()
-    .check(z.minimum(limits.ReviewInput.rating.minimum, "places:reviews.ratingRequired")),
-  visitMonth: z.string(),
-  body: createTextSchema(limits.ReviewInput.body),
-});

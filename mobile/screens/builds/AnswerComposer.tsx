@@ -18,7 +18,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLatestCallback } from "@/hooks/useLatestCallback";
 import { createAnswer } from "@/lib/api/answers";
 import { storeAnswer } from "@/lib/builds/buildCache";
-import { answerFormSchema } from "@/lib/builds/buildForm";
+import { answerFormSchema } from "@/lib/builds/answerForm";
 import { limits } from "@/lib/validation/limits.gen";
 
 const EMPTY_VALUES = { body: "" };

@@ -15,7 +15,7 @@ import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { updateAnswer } from "@/lib/api/answers";
 import type { Schemas } from "@/lib/api/types";
 import { storeAnswer } from "@/lib/builds/buildCache";
-import { answerFormSchema } from "@/lib/builds/buildForm";
+import { answerFormSchema } from "@/lib/builds/answerForm";
 import { limits } from "@/lib/validation/limits.gen";
 import type { ScreenProps } from "@/navigation/types";
 

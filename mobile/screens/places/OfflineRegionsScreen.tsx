@@ -17,7 +17,8 @@ import { useFormat } from "@/hooks/useFormat";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useMemberAction } from "@/hooks/useMemberAction";
 import { useOfflineRegions, useRegionDownload } from "@/hooks/useOfflineRegions";
-import { defineCountryRegion, type OfflineRegion } from "@/state/offlineRegions";
+import { defineCountryRegion } from "@/lib/places/regions";
+import { type OfflineRegion } from "@/state/offlineRegions";
 
 export function OfflineRegionsScreen(): ReactElement {
   const { t } = useTranslation("offline");

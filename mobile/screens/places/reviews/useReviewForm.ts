@@ -11,7 +11,7 @@ import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { deleteReview, saveReview } from "@/lib/api/places";
 import type { Schemas } from "@/lib/api/types";
 import { getToday, toCalendarMonth } from "@/lib/format/calendarDate";
-import { reviewFormSchema } from "@/lib/places/placeForm";
+import { reviewFormSchema } from "@/lib/places/reviewForm";
 import type { Place } from "@/lib/places/types";
 
 import { usePlaceChange } from "../usePlaceChange";
