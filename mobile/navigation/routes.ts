@@ -8,9 +8,9 @@ import { placesRoutes } from "@/screens/places/routes";
 import { profileRoutes } from "@/screens/profile/routes";
 import { tripsRoutes } from "@/screens/trips/routes";
 
-import type { AreaRoutes } from "./types";
+import type { AreaParams, AreaRoutes } from "./types";
 
-export const areaRoutes: AreaRoutes = {
+export const areaRoutes: AreaRoutes<keyof AreaParams> = {
   ...buildsRoutes,
   ...eventsRoutes,
   ...marketRoutes,

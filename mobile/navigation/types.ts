@@ -24,8 +24,7 @@ export type TabParams = {
   Profile: undefined;
 };
 
-export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthParams &
-  BuildsParams &
+export type AreaParams = BuildsParams &
   EventsParams &
   MarketParams &
   MessagesParams &
@@ -35,11 +34,14 @@ export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
   ProfileParams &
   TripsParams;
 
+export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthParams &
+  AreaParams;
+
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 /** An area's screens in the root stack. */
-export type AreaRoutes = {
-  [Name in keyof StackParams]?: {
+export type AreaRoutes<Names extends keyof AreaParams> = {
+  [Name in Names]: {
     component: ComponentType<ScreenProps<Name>>;
     /** The deep-link path, such as `builds/:id`. */
     path?: string;

@@ -7,7 +7,8 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 import type { Schemas } from "@/lib/api/types";
 import { METRES_PER_DEGREE, type Position } from "@/lib/geo/position";
 import type { Place } from "@/lib/places/types";
-import { MapTab, placesRoutes } from "@/screens/places/routes";
+import { MapScreen } from "@/screens/places/map/MapScreen";
+import { placesRoutes } from "@/screens/places/routes";
 
 import "../query/unrefQueryTimers";
 import { createDevice } from "../support/createDevice";
@@ -33,7 +34,7 @@ export async function setUpPlaces(places: Place[], accountFields?: Partial<Schem
   const { favouriteIds } = addSyncRoutes(server, (id) => places.find((place) => place.id === id));
   const device = createDevice(server, server.accounts.addAccount(accountFields));
   const renderMap = () =>
-    renderScreen(<RouteStack routes={{ Map: { component: MapTab }, ...placesRoutes }} />, {
+    renderScreen(<RouteStack routes={{ Map: { component: MapScreen }, ...placesRoutes }} />, {
       ...device,
       MapView: FakeMapView,
     });

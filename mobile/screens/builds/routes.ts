@@ -3,7 +3,6 @@ import type { AreaRoutes } from "@/navigation/types";
 import { AnswerEditorScreen } from "./AnswerEditorScreen";
 import { BuildDetailScreen } from "./BuildDetailScreen";
 import { BuildEditorScreen } from "./BuildEditorScreen";
-import { BuildsScreen } from "./BuildsScreen";
 
 export type BuildsParams = {
   BuildDetail: { id: string };
@@ -11,9 +10,7 @@ export type BuildsParams = {
   AnswerEditor: { postId: string; id: string };
 };
 
-export const BuildsTab = BuildsScreen;
-
-export const buildsRoutes: AreaRoutes = {
+export const buildsRoutes: AreaRoutes<keyof BuildsParams> = {
   BuildDetail: { component: BuildDetailScreen, path: "builds/:id" },
   BuildEditor: { component: BuildEditorScreen, options: { animation: "slide_from_bottom" } },
   AnswerEditor: { component: AnswerEditorScreen, options: { animation: "slide_from_bottom" } },

@@ -1,6 +1,5 @@
 import type { AreaRoutes } from "@/navigation/types";
 
-import { EventsScreen } from "./calendar/EventsScreen";
 import { AttendeesScreen } from "./detail/AttendeesScreen";
 import { EventDetailScreen } from "./detail/EventDetailScreen";
 import { EventEditorScreen } from "./editor/EventEditorScreen";
@@ -11,9 +10,7 @@ export type EventsParams = {
   EventEditor: { id?: string } | undefined;
 };
 
-export const EventsTab = EventsScreen;
-
-export const eventsRoutes: AreaRoutes = {
+export const eventsRoutes: AreaRoutes<keyof EventsParams> = {
   EventDetail: { component: EventDetailScreen, path: "events/:id" },
   EventAttendees: { component: AttendeesScreen },
   EventEditor: { component: EventEditorScreen, options: { animation: "slide_from_bottom" } },

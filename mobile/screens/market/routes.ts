@@ -3,7 +3,6 @@ import type { AreaRoutes } from "@/navigation/types";
 
 import { ListingDetailScreen } from "./detail/ListingDetailScreen";
 import { ListingEditorScreen } from "./editor/ListingEditorScreen";
-import { MarketScreen } from "./feed/MarketScreen";
 
 export type MarketParams = {
   ListingDetail: { id: string };
@@ -11,9 +10,7 @@ export type MarketParams = {
   ListingEditor: { id?: string; kind?: ListingKind } | undefined;
 };
 
-export const MarketTab = MarketScreen;
-
-export const marketRoutes: AreaRoutes = {
+export const marketRoutes: AreaRoutes<keyof MarketParams> = {
   ListingDetail: { component: ListingDetailScreen, path: "listings/:id" },
   ListingEditor: { component: ListingEditorScreen, options: { animation: "slide_from_bottom" } },
 };

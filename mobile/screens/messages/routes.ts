@@ -8,7 +8,7 @@ export type MessagesParams = {
   Conversation: { id: string };
 };
 
-export const messagesRoutes: AreaRoutes = {
+export const messagesRoutes: AreaRoutes<keyof MessagesParams> = {
   Conversations: { component: ConversationsScreen, path: "conversations" },
   Conversation: { component: ConversationScreen, path: "conversations/:id" },
 };

@@ -21,7 +21,7 @@ export type ModerationParams = {
   Submissions: undefined;
 };
 
-export const moderationRoutes: AreaRoutes = {
+export const moderationRoutes: AreaRoutes<keyof ModerationParams> = {
   Moderation: { component: ModerationScreen },
   ModerationLog: { component: ActionLogScreen },
   ModerationReason: { component: ActionReasonScreen, options: { animation: "slide_from_bottom" } },

@@ -6,6 +6,6 @@ export type NotificationsParams = {
   Notifications: undefined;
 };
 
-export const notificationsRoutes: AreaRoutes = {
+export const notificationsRoutes: AreaRoutes<keyof NotificationsParams> = {
   Notifications: { component: NotificationsScreen },
 };

@@ -19,9 +19,7 @@ export type PlacesParams = {
   OfflineRegions: undefined;
 };
 
-export { MapScreen as MapTab } from "./map/MapScreen";
-
-export const placesRoutes: AreaRoutes = {
+export const placesRoutes: AreaRoutes<keyof PlacesParams> = {
   PlaceDetail: { component: PlaceDetailScreen, path: "places/:id" },
   PlaceEditor: { component: PlaceEditorScreen, options: { animation: "slide_from_bottom" } },
   PlaceReviews: { component: PlaceReviewsScreen },

@@ -3,22 +3,18 @@ import type { AreaRoutes } from "@/navigation/types";
 import { BlockedMembersScreen } from "./BlockedMembersScreen";
 import { CreditsScreen } from "./CreditsScreen";
 import { MemberProfileScreen } from "./MemberProfileScreen";
-import { OwnProfileScreen } from "./OwnProfileScreen";
 import { ProfileEditorScreen } from "./ProfileEditorScreen";
 import { SettingsScreen } from "./SettingsScreen";
 
 export type ProfileParams = {
   MemberProfile: { id: string };
   ProfileEditor: undefined;
-  Submissions: undefined;
   Settings: undefined;
   BlockedMembers: undefined;
   Credits: undefined;
 };
 
-export const ProfileTab = OwnProfileScreen;
-
-export const profileRoutes: AreaRoutes = {
+export const profileRoutes: AreaRoutes<keyof ProfileParams> = {
   MemberProfile: { component: MemberProfileScreen, path: "members/:id" },
   ProfileEditor: { component: ProfileEditorScreen, options: { animation: "slide_from_bottom" } },
   Settings: { component: SettingsScreen, path: "settings" },

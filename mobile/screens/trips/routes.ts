@@ -12,7 +12,7 @@ export type TripsParams = {
   RouteCorridor: { tripId: string };
 };
 
-export const tripsRoutes: AreaRoutes = {
+export const tripsRoutes: AreaRoutes<keyof TripsParams> = {
   Trips: { component: TripsScreen, path: "trips" },
   TripEditor: { component: TripEditorScreen, path: "trips/:tripId" },
   RouteCorridor: { component: RouteCorridorScreen },
