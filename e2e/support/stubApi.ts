@@ -7,6 +7,8 @@ import { API_URL } from "./addresses";
 type Problem = Pick<Schemas["Problem"], "status" | "code">;
 type StubResponse = "pending" | { problem: Problem } | { json: object };
 
+const IN_FLIGHT_DURATION_MS = 1000;
+
 export const SERVER_ERROR: StubResponse = { problem: { status: 500, code: "internal_error" } };
 export const NOT_FOUND: StubResponse = { problem: { status: 404, code: "not_found" } };
 
@@ -43,6 +45,8 @@ export async function stubApi(
 /** Takes the device offline. The preview's own files, which a phone has in its bundle, still load. */
 export async function disconnectApi(page: Page): Promise<void> {
   await page.route(`${API_URL}/**`, (route) => route.abort());
+  // A response that is already in flight would mark the app as online again.
+  await page.waitForTimeout(IN_FLIGHT_DURATION_MS);
   await page.evaluate(() => window.dispatchEvent(new Event("offline")));
 }
 

@@ -43,7 +43,7 @@ export function ChatProvider({ children }: PropsWithChildren): ReactElement {
   }, [client]);
 
   useSignOutHandler({
-    countUnsyncedChanges: () => client.outbox.countPendingMessages(),
+    countUnsyncedChanges: () => client.outbox.entries$.peek().length,
     stopWrites: client.stop,
   });
 

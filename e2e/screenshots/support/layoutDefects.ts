@@ -77,9 +77,12 @@ function findClippedTexts(texts: HTMLElement[]): string[] {
     .map(({ textContent }) => textContent);
 }
 
+/** Skips texts with a web address, which may break anywhere. */
 function findSplitWords(texts: HTMLElement[]): string[] {
   const textNodes = texts.flatMap((text) =>
-    Array.from(text.childNodes).filter((node) => node instanceof Text),
+    text.textContent.includes("https://")
+      ? []
+      : Array.from(text.childNodes).filter((node) => node instanceof Text),
   );
   return textNodes.flatMap((node) =>
     Array.from(node.data.matchAll(/[\p{L}\d€][\p{L}\d,]*/gu))

@@ -100,5 +100,6 @@ export function DateRangeSheet({
 }
 
 const styles = StyleSheet.create({
-  calendar: { minHeight: CALENDAR_HEIGHT, marginHorizontal: -spacing.gap },
+  // The margin leaves room for seven touch targets on a screen of 320 points.
+  calendar: { minHeight: CALENDAR_HEIGHT, marginHorizontal: -14 },
 });

@@ -40,7 +40,8 @@ export const ListingCard = memo(function ListingCard({
     return (
       <PhotoCard
         {...cardProps}
-        title={amount + unit}
+        // A long price wraps before its currency code, not inside it.
+        title={(amount + unit).replace("\u00a0", " ")}
         aspectRatio={GRID_PHOTO_ASPECT_RATIO}
         photoSize="thumbnail"
       >

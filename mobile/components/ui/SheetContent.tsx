@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { useKeyboardInset } from "@/hooks/useKeyboardInset";
 
 import { IconButton } from "./IconButton";
@@ -43,13 +43,7 @@ export function SheetContent({
       style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}
     >
       <View style={styles.header}>
-        <Text
-          role="heading"
-          variant="section"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}
-        >
+        <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         <IconButton

@@ -41,6 +41,7 @@ export function FeedControls({ filters, onChange }: FeedControlsProps): ReactEle
         variant="ghost"
         size="small"
         onPress={chooseSort}
+        style={styles.sortButton}
       />
       <Chip
         label={t("feed.unanswered")}
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     marginTop: -spacing.sm,
     marginBottom: -spacing.xs,
-    marginLeft: -spacing.sm,
   },
+  sortButton: { marginLeft: -spacing.sm },
 });

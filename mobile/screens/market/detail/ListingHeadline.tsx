@@ -17,7 +17,9 @@ export function ListingHeadline({ listing }: { listing: Schemas["ListingSummary"
       </Text>
       <View style={styles.priceRow}>
         <ListingPrice listing={listing} variant="title" color="accent" />
-        <StatusTag status={listing.status} />
+        <View>
+          <StatusTag status={listing.status} />
+        </View>
       </View>
       <Text variant="label" color="textSecondary">
         {`${listing.city}, ${formatCountry(listing.country)} · ${formatRelativeTime(listing.createdAt)}`}

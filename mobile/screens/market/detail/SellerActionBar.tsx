@@ -34,12 +34,7 @@ export function SellerActionBar({ listing }: { listing: Schemas["ListingSummary"
 
   return (
     <ActionBar notice={error && <Notice tone="danger" message={getErrorText(error)} />}>
-      <Button
-        isExpanded={status === "hidden"}
-        variant="secondary"
-        label={t("detail.edit")}
-        onPress={openEditor}
-      />
+      <Button isExpanded variant="secondary" label={t("detail.edit")} onPress={openEditor} />
       {status !== "hidden" && (
         <Button
           isExpanded

@@ -143,5 +143,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.xs,
   },
   titles: { flex: 1 },
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.section },
+  list: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.section,
+    backgroundColor: colors.surface,
+  },
 }));

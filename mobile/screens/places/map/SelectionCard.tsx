@@ -59,6 +59,7 @@ export function SelectionCard({
       <View style={styles.actions}>
         <View style={styles.buttons}>
           <Button
+            isInBar
             size="small"
             icon="navigate"
             label={t("detail.navigate")}
@@ -66,6 +67,7 @@ export function SelectionCard({
           />
           {refId && (
             <Button
+              isInBar
               size="small"
               variant="secondary"
               label={t("map.details")}
