@@ -21,6 +21,14 @@ export async function createFileServices(): Promise<Pick<AppServices, "files" | 
     photoUriByPath.set(path, URL.createObjectURL(await readBlob(path)));
   }
 
+  async function writePhoto(path: string, content: BodyInit): Promise<void> {
+    await cache.put(
+      `/${path}`,
+      new Response(content, { headers: { "Content-Type": "image/jpeg" } }),
+    );
+    await registerPhoto(path);
+  }
+
   // `getPhotoUri` is synchronous, so the stored photos get their addresses before the app starts.
   await Promise.all((await listPaths()).filter((path) => path.endsWith(".jpg")).map(registerPhoto));
 
@@ -38,9 +46,9 @@ export async function createFileServices(): Promise<Pick<AppServices, "files" | 
       pickPhotos,
       compressPhoto: async (photo, path) => {
         const encodedPhoto = await fetch(await encodePhoto(photo.uri));
-        await cache.put(`/${path}`, new Response(await encodedPhoto.blob()));
-        await registerPhoto(path);
+        await writePhoto(path, await encodedPhoto.blob());
       },
+      writePhoto,
       getPhotoUri: (path) => photoUriByPath.get(path) ?? "",
       createUploadForm: async (path) => {
         const form = new FormData();

@@ -100,6 +100,7 @@ function createFakePhotos(files: FakeFiles): FakeServices["photos"] {
     pickPhotos: async () => photos.pickResult,
     // The file's content is the source URI, so a test can tell uploads apart.
     compressPhoto: (photo, path) => files.writeText(path, photo.uri),
+    writePhoto: (path, bytes) => files.writeText(path, Buffer.from(bytes).toString("latin1")),
     getPhotoUri: (path) => `file:///documents/${path}`,
     createUploadForm: async (path) => {
       const content = await files.readText(path);

@@ -23,7 +23,7 @@ export interface StubRequest<Body = unknown> {
   authorization: string | undefined;
 }
 
-/** Returns the JSON body of a 200, or `undefined` for a 204, or throws a `StubProblem`. */
+/** Returns a JSON body, a photo as a `Buffer` or `undefined` for a 204, or throws a `StubProblem`. */
 export type RouteHandler<Body> = (request: StubRequest<Body>) => unknown;
 
 /** An in-memory API on a loopback port. Each area adds its tables and routes with `addRoute`. */
@@ -82,6 +82,9 @@ export class StubServer {
     try {
       const body = await this.runHandler(await this.readRequest(message));
       if (body === undefined) return response.writeHead(204).end();
+      if (Buffer.isBuffer(body)) {
+        return response.writeHead(200, { "Content-Type": "image/jpeg" }).end(body);
+      }
       response.writeHead(200, { "Content-Type": "application/json" }).end(JSON.stringify(body));
     } catch (error) {
       const { body } =

@@ -7,17 +7,19 @@ export const files: FileService = {
     const file = getDocumentFile(path);
     return file.exists ? file.text() : null;
   },
-  writeText: async (path, text) => {
-    const file = getDocumentFile(path);
-    createParentDirectory(file);
-    file.write(text);
-  },
+  writeText: writeDocumentFile,
   removePath: async (path) => {
     const uri = Paths.join(Paths.document, path);
     const { exists, isDirectory } = Paths.info(uri);
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
   },
 };
+
+export async function writeDocumentFile(path: string, content: string | Uint8Array): Promise<void> {
+  const file = getDocumentFile(path);
+  createParentDirectory(file);
+  file.write(content);
+}
 
 export function getDocumentFile(path: string): File {
   return new File(Paths.document, path);

@@ -2,7 +2,7 @@ import { File } from "expo-file-system";
 
 import type { PhotoService } from "@/lib/services";
 
-import { createParentDirectory, getDocumentFile } from "./files";
+import { createParentDirectory, getDocumentFile, writeDocumentFile } from "./files";
 import { encodePhoto } from "./photoEncoder";
 import { pickPhotos } from "./photoPicker";
 
@@ -14,6 +14,7 @@ export const photos: PhotoService = {
     createParentDirectory(destination);
     await encodedFile.move(destination, { overwrite: true });
   },
+  writePhoto: writeDocumentFile,
   getPhotoUri: (path) => getDocumentFile(path).uri,
   createUploadForm: async (path) => {
     const form = new FormData();

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { Schemas } from "@/lib/api/types";
 import type { MapViewProps } from "@/lib/geo/mapView";
 import type { KeyValueStorage } from "@/lib/storage";
 
@@ -100,6 +101,8 @@ export interface PhotoService {
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<PhotoPickResult>;
   /** Writes `photo` to `path` as an upright JPEG of at most 2048 px and 5 MB. */
   compressPhoto: (photo: PickedPhoto, path: string) => Promise<void>;
+  /** Writes the downloaded JPEG `bytes` to `path`. */
+  writePhoto: (path: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   /** Persist the path, never this address: iOS moves the document directory on an app update. */
   getPhotoUri: (path: string) => string;
   /** Returns the body of `POST /media`. */
@@ -159,6 +162,6 @@ export interface LinkService {
 
 /** A method is absent where the device lacks the provider, and resolves to `null` on a cancel. */
 export interface IdentityService {
-  signInWithApple?: () => Promise<{ identityToken: string; nonce: string } | null>;
-  signInWithGoogle?: () => Promise<{ identityToken: string } | null>;
+  signInWithApple?: () => Promise<Schemas["AppleSignIn"] | null>;
+  signInWithGoogle?: () => Promise<Schemas["GoogleSignIn"] | null>;
 }

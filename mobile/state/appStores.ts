@@ -1,6 +1,7 @@
 import { observable, type Observable } from "@legendapp/state";
 import type { QueryClient } from "@tanstack/react-query";
 
+import { PhotoCache } from "@/lib/photos/photoCache";
 import { persistQueryCache } from "@/lib/query/persistence";
 import { createQueryClient } from "@/lib/query/queryClient";
 import type { AppServices } from "@/lib/services";
@@ -17,6 +18,8 @@ export interface AppStores {
   connectivity: ConnectivityMonitor;
   /** Holds the current account's cached responses. */
   queryClient: QueryClient;
+  /** Outlives a sign-in, so that a guest's photos are not downloaded again. */
+  photoCache: PhotoCache;
   /** Returns the same object until the session starts or ends. */
   getAccountScope: () => AccountScope;
   memberPrompt$: Observable<MemberPrompt>;
@@ -43,6 +46,7 @@ export function createAppStores(services: AppServices): AppStores {
   const session = createSessionStore(services.openStorage("session"), services.tokenStore);
   const connectivity = createConnectivityMonitor(services);
   const queryClient = createQueryClient();
+  const photoCache = new PhotoCache(services);
   const signOutHandlers = new Set<SignOutHandler>();
   let scope = createAccountScope(services, session, connectivity);
   let stopPersisting = persistQueryCache(queryClient, scope.cacheStorage);
@@ -64,7 +68,7 @@ export function createAppStores(services: AppServices): AppStores {
     storage.clearAll();
     cacheStorage.clearAll();
     services.sharing.removeSharedFiles();
-    await services.files.removePath(directory);
+    await Promise.all([services.files.removePath(directory), photoCache.removeAllPhotos()]);
   }
 
   session.state$.token.onChange(({ getPrevious }) => {
@@ -80,6 +84,7 @@ export function createAppStores(services: AppServices): AppStores {
     settings$: createSettingsStore(services.openStorage("settings")),
     connectivity,
     queryClient,
+    photoCache,
     getAccountScope,
     memberPrompt$: observable<MemberPrompt>({ openSheet: null, actionId: null }),
     signOutHandlers,

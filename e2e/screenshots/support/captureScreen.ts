@@ -45,13 +45,17 @@ export async function captureScreen(
 }
 
 async function waitUntilDrawn(page: Page): Promise<void> {
-  await page.waitForFunction(() =>
-    Array.from(document.images).every((image) => {
-      const { top, bottom, left, right } = image.getBoundingClientRect();
-      const isOnScreen = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
-      return image.complete || !isOnScreen;
-    }),
-  );
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  do {
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+  } while (await page.evaluate(hasRecentPhoto, 2 * TRANSITION_DURATION_MS));
   await expect(page.locator("[data-testid=map]:not([data-idle=true]):visible")).toHaveCount(0);
+}
+
+function hasRecentPhoto(maxAgeMs: number): boolean {
+  return performance
+    .getEntriesByType("resource")
+    .some(
+      ({ name, startTime, duration }) =>
+        name.includes("/media/") && startTime + duration > performance.now() - maxAgeMs,
+    );
 }

@@ -4,11 +4,10 @@ import { listBuilds } from "@/lib/api/builds";
 import { readData } from "@/lib/api/client";
 import { listEvents } from "@/lib/api/events";
 import { listListings } from "@/lib/api/listings";
-import { getMediaUrl } from "@/lib/api/media";
+import { downloadMedia } from "@/lib/api/media";
 import { listPlaces } from "@/lib/api/places";
 import { getBoundsAround } from "@/lib/geo/bounds";
 
-import { API_URL } from "../../support/addresses";
 import { signInTestLogin, uploadPhoto, type Member } from "../../support/members";
 
 // Each `find…Path` resolves to the deep link of a demo item that fills its screen well.
@@ -53,10 +52,9 @@ export async function findMemberPath(): Promise<string> {
 export async function downloadDemoPhotos(): Promise<Buffer[]> {
   const { api } = await signInTestLogin("member");
   const { items } = await listBuilds(api, { category: "solar", sort: "most_answered", limit: 2 });
-  const responses = await Promise.all(
-    items.map(({ coverKey }) => fetch(getMediaUrl(API_URL, coverKey))),
+  return Promise.all(
+    items.map(async ({ coverKey }) => Buffer.from(await downloadMedia(api, coverKey))),
   );
-  return Promise.all(responses.map(async (response) => Buffer.from(await response.arrayBuffer())));
 }
 
 export async function uploadDemoPhotos(member: Member): Promise<string[]> {

@@ -71,8 +71,8 @@ export class File extends Entry {
     return Buffer.from(await this.text(), "latin1");
   }
 
-  write(text: string) {
-    this.store(text);
+  write(content: string | Uint8Array) {
+    this.store(typeof content === "string" ? content : Buffer.from(content).toString("latin1"));
   }
 
   async move(destination: File) {

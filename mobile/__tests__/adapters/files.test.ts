@@ -49,3 +49,9 @@ test("a compressed photo moves from the cache to the document directory", async 
   expect(entries.get(photos.getPhotoUri("accounts/1/photos/a.jpg"))).toBe("jpeg");
   expect(entries.has("file:///cache/encoded.jpg")).toBe(false);
 });
+
+test("a downloaded photo is written at the address that getPhotoUri returns", async () => {
+  await photos.writePhoto("photo-cache/a.jpg", new Uint8Array([0xff, 0xd8]));
+
+  expect(entries.get(photos.getPhotoUri("photo-cache/a.jpg"))).toBe("\xff\xd8");
+});

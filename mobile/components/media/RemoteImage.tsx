@@ -4,10 +4,8 @@ import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { ANIMATION_DURATION_MS } from "@/constants/theme";
-import { useServices } from "@/contexts/ServicesContext";
-import { useAccountScope } from "@/hooks/useAccountScope";
-import { useIsOnline } from "@/hooks/useIsOnline";
-import { getMediaUrl } from "@/lib/api/media";
+import { useAppStores } from "@/contexts/AppStoresContext";
+import { useCachedPhoto } from "@/hooks/useCachedPhoto";
 import type { Schemas } from "@/lib/api/types";
 
 interface RemoteImageProps {
@@ -29,43 +27,31 @@ export function RemoteImage({
   contentFit = "cover",
   style,
 }: RemoteImageProps): ReactElement {
-  const { apiUrl } = useServices();
-  const { token } = useAccountScope();
-  const isOnline = useIsOnline();
-  const uri = getMediaUrl(apiUrl, mediaKey, size);
-  // A list recycles this component, so its state names the address that it applies to.
-  const [loadedUri, setLoadedUri] = useState<string>();
-  const [offlineFailureUri, setOfflineFailureUri] = useState<string>();
-  // The photos of hidden content are served only to their owner and to moderators.
-  const source = useMemo(
-    () => ({
-      uri,
-      cacheKey: uri,
-      headers: token ? { Authorization: `Bearer ${token}` } : undefined,
-    }),
-    [uri, token],
-  );
+  const { photoCache } = useAppStores();
+  const photo = { key: mediaKey, size };
+  const uri = useCachedPhoto(photo);
+  // A list recycles this component, so its state names the photo that it applies to.
+  const [loadedKey, setLoadedKey] = useState<string>();
   const placeholder = useMemo(() => (blurhash ? { blurhash } : undefined), [blurhash]);
-  const isRetry = isOnline && offlineFailureUri === uri;
 
   return (
     <View style={[styles.frame, style]}>
       <Image
-        key={isRetry ? "retry" : "first"}
-        source={source}
-        recyclingKey={uri}
+        source={uri}
+        recyclingKey={mediaKey}
         placeholder={placeholder}
         placeholderContentFit="cover"
         contentFit={contentFit}
-        cachePolicy="memory-disk"
+        cachePolicy="memory"
         transition={ANIMATION_DURATION_MS}
         accessible={label !== ""}
         accessibilityLabel={label}
-        onLoad={() => setLoadedUri(uri)}
-        onError={() => setOfflineFailureUri((current) => (isOnline ? current : uri))}
+        onLoad={() => setLoadedKey(mediaKey)}
+        // A missing or corrupt file is downloaded again when the photo next appears.
+        onError={() => void photoCache.removePhoto(photo)}
         style={StyleSheet.absoluteFill}
       />
-      {placeholder && loadedUri !== uri && (
+      {placeholder && loadedKey !== mediaKey && (
         <BlurView intensity={20} style={StyleSheet.absoluteFill} />
       )}
     </View>

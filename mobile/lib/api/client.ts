@@ -3,14 +3,14 @@ import createClient, { type Client } from "openapi-fetch";
 import type { Fetch } from "@/lib/services";
 
 import { ApiError, createNetworkError } from "./errors";
-import { readBody, validateResponse } from "./response";
+import { readResponse } from "./response";
 import type { paths } from "./schema.gen";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 /** Long enough for a 5 MB photo at 140 kbit/s. */
 const TRANSFER_TIMEOUT_MS = 300_000;
 
-const TRANSFER_URL_PATTERN = /\/(media|places\/details|me\/export)(\?|$)/;
+const TRANSFER_URL_PATTERN = /\/(media(\/[^/?]+)?|places\/details|me\/export)(\?|$)/;
 
 /** A call rejects with an `ApiError` unless the status is 2xx or 304. */
 export type ApiClient = Client<paths>;
@@ -63,7 +63,7 @@ async function fetchWithTimeout(fetch: Fetch, request: Request): Promise<Respons
   try {
     const response = await fetch(request, { signal: controller.signal });
     // The body is read here so that the timeout also covers a stalled download.
-    return validateResponse(response, await readBody(response, controller.signal));
+    return await readResponse(response, controller.signal);
   } catch (error) {
     if (error instanceof ApiError || request.signal.aborted) throw error;
     // Expo's fetch does not name its abort error "AbortError".

@@ -9,6 +9,19 @@ export function uploadMedia(api: ApiClient, form: FormData): Promise<Schemas["Me
 }
 
 /** Omit `size` for the full-size photo. */
+export async function downloadMedia(
+  api: ApiClient,
+  key: string,
+  size?: Schemas["MediaSize"],
+  signal?: AbortSignal,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const params = { path: { key }, query: { size } };
+  return new Uint8Array(
+    await readData(api.GET("/media/{key}", { params, signal, parseAs: "arrayBuffer" })),
+  );
+}
+
+/** Omit `size` for the full-size photo. */
 export function getMediaUrl(apiUrl: string, key: string, size?: Schemas["MediaSize"]): string {
   return `${apiUrl}${MEDIA_PATH}${key}${size ? `?size=${size}` : ""}`;
 }
