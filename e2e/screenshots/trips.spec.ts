@@ -110,7 +110,9 @@ test("an offline edit and its conflict", async ({ openApp }) => {
   await disconnectApi(page);
   await pressButton(page, "Stop 4");
   await pressButton(page, "Move down");
-  await captureScreen(page, "trip-route-unavailable", { text: "Route unavailable" });
+  await captureScreen(page, "trip-route-unavailable", {
+    scrollTarget: page.getByText("Route unavailable"),
+  });
 
   await pressButton(page, "Back");
   await captureScreen(page, "trips-pending-change", { text: "1 change waiting to sync" });

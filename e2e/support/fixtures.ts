@@ -7,11 +7,11 @@ import type { Schemas } from "@/lib/api/types";
 import { PREVIEW_URL } from "./addresses";
 import { collectConsoleMessages } from "./consoleMessages";
 import { signInTestLogin } from "./members";
+import { trackRequests } from "./requests";
+import { DEFAULT_INSETS, setSafeAreaInsets } from "./safeArea";
 
 /** Metro's status page has the app's origin, so a test can add stubs there and then start the app. */
 export const BLANK_PATH = "/status";
-
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 type AppUser = Schemas["Session"] | TestLoginName | "guest" | "fresh-install";
 
@@ -44,8 +44,8 @@ export const test = base.extend<Fixtures>({
       const page = await context.newPage();
       pages.push(page);
       collectConsoleMessages(page, consoleMessages);
-      const devTools = await context.newCDPSession(page);
-      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
+      trackRequests(page);
+      await setSafeAreaInsets(page, DEFAULT_INSETS);
       await page.goto(path);
       return page;
     });

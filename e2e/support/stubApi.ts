@@ -47,7 +47,10 @@ export async function disconnectApi(page: Page): Promise<void> {
   await page.route(`${API_URL}/**`, (route) => route.abort());
   // A response that is already in flight would mark the app as online again.
   await page.waitForTimeout(IN_FLIGHT_DURATION_MS);
-  await page.evaluate(() => window.dispatchEvent(new Event("offline")));
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, "onLine", { value: false });
+    window.dispatchEvent(new Event("offline"));
+  });
 }
 
 /** Lets a pending request outlast the app's timeout, from the next page load. */

@@ -3,7 +3,9 @@ import type { Page } from "@playwright/test";
 
 /** Checks the page against WCAG 2.1 AA. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // Injecting axe takes longer than running it, so each page receives it once.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .exclude("[aria-hidden=true]")
     .options({ resultTypes: ["violations"] })

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
+import { API_URL } from "../../support/addresses";
+import { waitForNetworkIdle } from "../../support/requests";
 import { findAccessibilityViolations } from "./accessibilityViolations";
 import { applyDisplayVariant, DISPLAY_VARIANTS } from "./displayVariants";
 import { findLayoutDefects } from "./layoutDefects";
@@ -30,7 +32,10 @@ export async function captureScreen(
     await applyDisplayVariant(page, variant);
     await waitUntilDrawn(page);
     if (scrollElement) {
-      await scrollElement.evaluate((element) => element.scrollIntoView());
+      await scrollElement.evaluate((element) => {
+        element.style.scrollMarginTop = "24px";
+        element.scrollIntoView();
+      });
       await waitUntilDrawn(page);
     }
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}` });
@@ -45,17 +50,6 @@ export async function captureScreen(
 }
 
 async function waitUntilDrawn(page: Page): Promise<void> {
-  do {
-    await page.waitForTimeout(TRANSITION_DURATION_MS);
-  } while (await page.evaluate(hasRecentPhoto, 2 * TRANSITION_DURATION_MS));
+  await waitForNetworkIdle(page, `${API_URL}/media/`, TRANSITION_DURATION_MS);
   await expect(page.locator("[data-testid=map]:not([data-idle=true]):visible")).toHaveCount(0);
-}
-
-function hasRecentPhoto(maxAgeMs: number): boolean {
-  return performance
-    .getEntriesByType("resource")
-    .some(
-      ({ name, startTime, duration }) =>
-        name.includes("/media/") && startTime + duration > performance.now() - maxAgeMs,
-    );
 }

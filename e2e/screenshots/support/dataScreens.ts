@@ -19,6 +19,8 @@ export interface DataScreen {
   path: string | (() => Promise<string>);
   buttonNames?: string[];
   login?: TestLoginName;
+  /** Scrolled to the top, if the content starts below the visible area. */
+  scrollText?: string;
   /** The title of a list's empty state. A screen without one shows a single item. */
   emptyTitle?: string;
 }
@@ -73,7 +75,13 @@ export const DATA_SCREENS: DataScreen[] = [
     buttonNames: ["Notifications"],
     emptyTitle: "No notifications yet",
   },
-  { name: "profile", requestPattern: /^\/builds/, path: "/profile", emptyTitle: "No posts yet" },
+  {
+    name: "profile",
+    requestPattern: /^\/builds/,
+    path: "/profile",
+    scrollText: "Settings",
+    emptyTitle: "No posts yet",
+  },
   { name: "member", requestPattern: /^\/users/, path: findMemberPath },
   {
     name: "blocked-members",

@@ -77,10 +77,10 @@ function findClippedTexts(texts: HTMLElement[]): string[] {
     .map(({ textContent }) => textContent);
 }
 
-/** Skips texts with a web address, which may break anywhere. */
+/** Skips texts with a web or email address, which may break anywhere. */
 function findSplitWords(texts: HTMLElement[]): string[] {
   const textNodes = texts.flatMap((text) =>
-    text.textContent.includes("https://")
+    /https:|@/.test(text.textContent)
       ? []
       : Array.from(text.childNodes).filter((node) => node instanceof Text),
   );

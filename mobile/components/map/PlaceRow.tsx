@@ -50,7 +50,7 @@ export function PlaceRow({
         </View>
         <View style={styles.texts}>
           <View style={!isLargeText && styles.heading}>
-            <ClampedText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            <ClampedText variant="bodyStrong" numberOfLines={1} style={!isLargeText && styles.name}>
               {name}
             </ClampedText>
             {distanceM !== undefined && (
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   photo: { position: "absolute", inset: 0 },
   texts: { flex: 1, gap: 2 },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1 },
   facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   fact: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

@@ -54,9 +54,9 @@ export const ConversationRow = memo(function ConversationRow({
       style={styles.card}
     >
       <ConversationThumbnail conversation={conversation} />
-      <View style={styles.texts}>
+      <View style={styles.fill}>
         <View style={!isLargeText && styles.line}>
-          <ClampedText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+          <ClampedText variant="bodyStrong" numberOfLines={1} style={!isLargeText && styles.fill}>
             {name}
           </ClampedText>
           <Text variant="metadata" color={unreadLabel ? "accent" : "textSecondary"}>
@@ -107,8 +107,7 @@ function ConversationThumbnail({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.card, padding: spacing.gap },
-  texts: { flex: 1 },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  fill: { flex: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.card },
   avatarRing: {

@@ -60,14 +60,15 @@ export function SelectionCard({
         <View style={styles.buttons}>
           <Button
             isInBar
+            isExpanded
             size="small"
-            icon="navigate"
             label={t("detail.navigate")}
             onPress={() => navigateTo(location)}
           />
           {refId && (
             <Button
               isInBar
+              isExpanded
               size="small"
               variant="secondary"
               label={t("map.details")}
