@@ -96,7 +96,7 @@ test("a place added by pasted coordinates is pending, and only its submitter see
   await expect(page.getByText("“Old quarry” is 60 m from here.")).toBeVisible();
   await page.getByRole("textbox", { name: "Name" }).fill("Quarry meadow");
   await page.getByRole("button", { name: "Sleep", exact: true }).click();
-  await page.getByRole("button", { name: "Submit for review" }).click();
+  await page.getByRole("button", { name: "Send for review" }).click();
   await expect(page.getByRole("heading", { name: "Quarry meadow" })).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
 

@@ -11,7 +11,9 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { RowSkeleton } from "@/components/ui/Skeletons";
 import { MissingDataState } from "@/components/ui/QueryStates";
 import { StatusNotice } from "@/components/ui/StatusNotice";
+import { SubmissionBar } from "@/components/ui/SubmissionBar";
 import { Text } from "@/components/ui/Text";
+import { isUnderReview } from "@/lib/account/permissions";
 import { hasErrorCode } from "@/lib/api/errors";
 import { eventKeys } from "@/lib/api/events";
 import type { Schemas } from "@/lib/api/types";
@@ -26,9 +28,8 @@ import { DescriptionSection } from "./DescriptionSection";
 import { EventActions } from "./EventActions";
 import { EventFacts } from "./EventFacts";
 import { EventHeaderActions } from "./EventHeaderActions";
-import { SubmissionBar } from "./SubmissionBar";
 
-export function EventDetailScreen({ route }: ScreenProps<"EventDetail">): ReactElement {
+export function EventDetailScreen({ navigation, route }: ScreenProps<"EventDetail">): ReactElement {
   const { t } = useTranslation("events");
   const queryClient = useQueryClient();
   const query = useEvent(route.params.id);
@@ -72,7 +73,13 @@ export function EventDetailScreen({ route }: ScreenProps<"EventDetail">): ReactE
               </DetailBody>
             </DetailScrollView>
             <AttendanceBar event={event} />
-            {detail && <SubmissionBar event={detail} />}
+            {isUnderReview(event) && (
+              <SubmissionBar
+                status={event.status}
+                editLabel={t("editor.editTitle")}
+                onEdit={() => navigation.navigate("EventEditor", { id: event.id })}
+              />
+            )}
           </>
         )}
       </DetailView>

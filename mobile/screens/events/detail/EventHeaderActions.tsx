@@ -11,10 +11,10 @@ import { useEditActions } from "@/hooks/useEditActions";
 import { useToast } from "@/hooks/useOverlays";
 import { useReportActions } from "@/hooks/useReportActions";
 import { useShareLink } from "@/hooks/useShareLink";
+import { canChangeSubmission, isSubmitter } from "@/lib/account/permissions";
 import { deleteEvent, eventKeys } from "@/lib/api/events";
 import type { Schemas } from "@/lib/api/types";
 import { reloadEventLists } from "@/lib/events/eventCache";
-import { canChangeEvent } from "@/lib/events/permissions";
 
 export function EventHeaderActions({ event }: { event: Schemas["Event"] }): ReactElement {
   const { t } = useTranslation(["events", "common"]);
@@ -47,10 +47,9 @@ export function EventHeaderActions({ event }: { event: Schemas["Event"] }): Reac
       showToast({ message: t("detail.delete.done") });
     },
   });
-  const isSubmitter = account !== null && event.submitterId === account.id;
   const actions = [
-    ...(canChangeEvent(event, account) ? editActions : []),
-    ...(isSubmitter ? [] : reportActions),
+    ...(canChangeSubmission(event, account) ? editActions : []),
+    ...(isSubmitter(event, account) ? [] : reportActions),
   ];
 
   return (

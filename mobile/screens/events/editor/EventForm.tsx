@@ -30,7 +30,7 @@ export function EventForm({ event }: { event?: Schemas["Event"] }): ReactElement
   return (
     <FormScreen
       title={event ? t("editor.editTitle") : t("submit")}
-      submitLabel={isModeratorEdit ? t("common:actions.save") : t("editor.submit")}
+      submitLabel={t(isModeratorEdit ? "common:actions.save" : "common:actions.sendForReview")}
       {...submission}
     >
       {session.isRestored && <DraftNotice onDiscard={session.discardDraft} />}

@@ -7,8 +7,10 @@ import { DetailScrollView } from "@/components/ui/DetailScrollView";
 import { DetailView } from "@/components/ui/DetailView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { SubmissionBar } from "@/components/ui/SubmissionBar";
 import { useAddToTrip } from "@/hooks/useAddToTrip";
 import { useNavigateTo } from "@/hooks/useNavigateTo";
+import { isUnderReview } from "@/lib/account/permissions";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { PlaceSummary } from "@/lib/places/types";
 import type { ScreenProps } from "@/navigation/types";
@@ -17,7 +19,7 @@ import { usePlace } from "../usePlace";
 import { PlaceContent } from "./PlaceContent";
 import { PlaceHeaderActions } from "./PlaceHeaderActions";
 
-export function PlaceDetailScreen({ route }: ScreenProps<"PlaceDetail">): ReactElement {
+export function PlaceDetailScreen({ navigation, route }: ScreenProps<"PlaceDetail">): ReactElement {
   const { t } = useTranslation("places");
   const { id, position } = route.params;
   const { query, place } = usePlace(id, position);
@@ -35,7 +37,15 @@ export function PlaceDetailScreen({ route }: ScreenProps<"PlaceDetail">): ReactE
             <DetailScrollView onRefresh={query.refetch}>
               <PlaceContent place={data} query={query} />
             </DetailScrollView>
-            <PlaceActionBar place={data} />
+            {isUnderReview(data) ? (
+              <SubmissionBar
+                status={data.status}
+                editLabel={t("editor.editTitle")}
+                onEdit={() => navigation.navigate("PlaceEditor", { id })}
+              />
+            ) : (
+              <PlaceActionBar place={data} />
+            )}
           </>
         )}
       </DetailView>

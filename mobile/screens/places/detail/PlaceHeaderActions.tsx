@@ -10,8 +10,9 @@ import { useEditActions } from "@/hooks/useEditActions";
 import { useToast } from "@/hooks/useOverlays";
 import { useReportActions } from "@/hooks/useReportActions";
 import { useShareLink } from "@/hooks/useShareLink";
+import { canChangeSubmission, isSubmitter } from "@/lib/account/permissions";
 import { deletePlace } from "@/lib/api/places";
-import { hasDetails, type PlaceSummary } from "@/lib/places/types";
+import type { PlaceSummary } from "@/lib/places/types";
 
 import { FavouriteButton } from "../FavouriteButton";
 import { usePlaceChange } from "../usePlaceChange";
@@ -43,9 +44,10 @@ export function PlaceHeaderActions({ place }: { place: PlaceSummary }): ReactEle
     },
   });
 
-  const isSubmitter = account !== null && hasDetails(place) && place.submitterId === account.id;
-  const isEditable = account?.role === "moderator" || (isSubmitter && !isPublic);
-  const actions = [...(isEditable ? editActions : []), ...(isSubmitter ? [] : reportActions)];
+  const actions = [
+    ...(canChangeSubmission(place, account) ? editActions : []),
+    ...(isSubmitter(place, account) ? [] : reportActions),
+  ];
   return (
     <>
       <FavouriteButton place={place} />

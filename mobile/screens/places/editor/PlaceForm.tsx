@@ -13,6 +13,7 @@ import { placeTypeIcons } from "@/components/map/placeIcons";
 import { PositionField } from "@/components/map/PositionField";
 import { PhotosField } from "@/components/media/PhotosField";
 import { Text } from "@/components/ui/Text";
+import { useAccount } from "@/hooks/useAccount";
 import type { Position } from "@/lib/geo/position";
 import { type Place, PLACE_TYPES } from "@/lib/places/types";
 import { limits } from "@/lib/validation/limits.gen";
@@ -38,11 +39,12 @@ export function PlaceForm({
 }): ReactElement {
   const { t } = useTranslation(["places", "common"]);
   const { control, uploader, submission, session } = usePlaceForm(place);
+  const isModeratorEdit = useAccount()?.role === "moderator" && place !== undefined;
   const position = useWatch({ control, name: "position" });
   return (
     <FormScreen
       title={t(place ? "editor.editTitle" : "editor.addTitle")}
-      submitLabel={t(place ? "common:actions.save" : "editor.submit")}
+      submitLabel={t(isModeratorEdit ? "common:actions.save" : "common:actions.sendForReview")}
       {...submission}
     >
       {session.isRestored && <DraftNotice onDiscard={session.discardDraft} />}
