@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { RemoteImage } from "@/components/media/RemoteImage";
 import { ClampedText } from "@/components/ui/ClampedText";
 import { Icon } from "@/components/ui/Icon";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { LinesSkeleton } from "@/components/ui/Skeletons";
 import { StatusTag } from "@/components/ui/StatusTag";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -16,6 +18,7 @@ import { type PlaceSummary, RATING_FORMAT } from "@/lib/places/types";
 import { amenityIcons, placeTypeIcons } from "./placeIcons";
 
 const THUMBNAIL_SIZE = 64;
+const SKELETON_ROW_COUNT = 3;
 /** 20% opacity, appended to a hexadecimal colour. */
 const TINT_ALPHA = "33";
 
@@ -104,9 +107,24 @@ export function PlaceRow({
   );
 }
 
+export function PlaceRowsSkeleton(): ReactElement {
+  const { t } = useTranslation("common");
+  return (
+    <View accessible role="progressbar" aria-label={t("states.loading")}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <View key={index} style={[styles.row, styles.skeletonRow]}>
+          <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.card} />
+          <LinesSkeleton />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   target: { flex: 1, gap: spacing.gap, paddingVertical: spacing.sm },
+  skeletonRow: { gap: spacing.gap, paddingVertical: spacing.sm },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

@@ -95,9 +95,13 @@ export function PagedList<Item>({
           <View style={isHeaderFullBleed ? styles.fullBleed : styles.cell}>{header}</View>
         ) : null
       }
-      ListEmptyComponent={<View>{renderState()}</View>}
+      ListEmptyComponent={<View style={styles.state}>{renderState()}</View>}
       ListFooterComponent={<PagedListFooter query={query} />}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[
+        styles.content,
+        query.items.length === 0 && styles.state,
+        { paddingBottom },
+      ]}
       {...listProps}
     />
   );
@@ -112,6 +116,7 @@ const styles = StyleSheet.create({
     marginHorizontal: CELL_PADDING - spacing.gutter,
     marginTop: CELL_PADDING - spacing.card,
   },
+  state: { flexGrow: 1 },
   cell: { padding: CELL_PADDING },
   grid: { flexDirection: "row", flexWrap: "wrap" },
 });

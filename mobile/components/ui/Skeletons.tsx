@@ -7,7 +7,7 @@ import { Card } from "./Card";
 import { DetailBody } from "./DetailScrollView";
 import { Skeleton } from "./Skeleton";
 
-function LinesSkeleton(): ReactElement {
+export function LinesSkeleton(): ReactElement {
   return (
     <View style={styles.lines}>
       <Skeleton width="75%" />

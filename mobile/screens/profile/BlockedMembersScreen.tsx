@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,6 +17,7 @@ import { listBlockedUsers } from "@/lib/api/users";
 
 export function BlockedMembersScreen(): ReactElement {
   const { t } = useTranslation(["settings", "profile"]);
+  const navigation = useNavigation();
   const api = useApi();
   const { unblockUser } = useBlocking();
   const query = usePagedQuery({
@@ -34,6 +36,7 @@ export function BlockedMembersScreen(): ReactElement {
             icon="ban-outline"
             title={t("blocked.emptyTitle")}
             message={t("blocked.emptyMessage")}
+            action={{ label: t("blocked.emptyAction"), onPress: navigation.goBack }}
           />
         }
         renderItem={({ item }) => (

@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Notice } from "@/components/ui/Notice";
 import { PagedList } from "@/components/ui/PagedList";
 import { Section } from "@/components/ui/Section";
 import { RowSkeleton } from "@/components/ui/Skeletons";
 import { spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import type { Schemas } from "@/lib/api/types";
 import { getListMonth } from "@/lib/events/selection";
 
@@ -34,6 +36,10 @@ export function EventList({
   const { query, searchText, setDay, clearSelection } = calendar;
   const month = searchText ? undefined : calendar.month;
   const day = searchText ? undefined : calendar.day;
+  const isOnline = useIsOnline();
+  const isLoading = isOnline && query.isFetching && !query.firstPage;
+  // A grid without bars would push the empty, error or offline state out of view.
+  const hasGrid = month !== undefined && (query.items.length > 0 || day !== undefined || isLoading);
   const allDaysAction = { label: t("calendar.allDays"), onPress: () => setDay(undefined) };
 
   function renderEvent(event: Schemas["EventSummary"], index: number): ReactElement {
@@ -58,7 +64,7 @@ export function EventList({
   }
 
   const empty = day ? (
-    <EmptyState icon="calendar-clear-outline" title={t("empty.day")} action={allDaysAction} />
+    <Notice icon="calendar-clear-outline" title={t("empty.day")} action={allDaysAction} />
   ) : (
     <EmptyState
       icon="calendar-clear-outline"
@@ -76,7 +82,7 @@ export function EventList({
       renderItem={({ item, index }) => renderEvent(item, index)}
       isHeaderFullBleed
       header={
-        month && (
+        hasGrid && (
           <View style={styles.header}>
             <EventMonthGrid calendar={calendar} />
           </View>

@@ -14,7 +14,10 @@ import type { ScreenProps } from "@/navigation/types";
 
 import { AttendeeRow } from "./AttendeeRow";
 
-export function AttendeesScreen({ route }: ScreenProps<"EventAttendees">): ReactElement {
+export function AttendeesScreen({
+  navigation,
+  route,
+}: ScreenProps<"EventAttendees">): ReactElement {
   const { t } = useTranslation("events");
   const api = useApi();
   const query = usePagedQuery({
@@ -37,6 +40,7 @@ export function AttendeesScreen({ route }: ScreenProps<"EventAttendees">): React
             icon="people-outline"
             title={t("attendance.empty")}
             message={t("attendance.privacy")}
+            action={{ label: t("attendance.emptyAction"), onPress: navigation.goBack }}
           />
         }
       />

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PlaceRowsSkeleton } from "@/components/map/PlaceRow";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { Notice } from "@/components/ui/Notice";
-import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
-import { radii, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { countSheetFilters } from "@/lib/places/filters";
@@ -54,22 +54,7 @@ export function NearbyFooter({
     return extendRadius && t("nearby.end", { distance });
   }
 
-  if (isLoading) {
-    return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t("common:states.loading")}
-        style={styles.skeleton}
-      >
-        <Skeleton width={64} height={64} radius={radii.card} />
-        <View style={styles.skeletonLines}>
-          <Skeleton width="70%" height={16} />
-          <Skeleton width="40%" height={14} />
-        </View>
-      </View>
-    );
-  }
+  if (isLoading) return <PlaceRowsSkeleton />;
   const message = getMessage();
   if (!message || (isIncomplete && isOnline)) return null;
   return (
@@ -90,12 +75,5 @@ export function NearbyFooter({
 }
 
 const styles = StyleSheet.create({
-  skeleton: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.gap,
-    paddingVertical: spacing.sm,
-  },
-  skeletonLines: { flex: 1, gap: spacing.sm },
   footer: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

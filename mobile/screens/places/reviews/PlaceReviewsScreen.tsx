@@ -34,7 +34,11 @@ export function PlaceReviewsScreen({ route }: ScreenProps<"PlaceReviews">): Reac
         renderItem={({ item }) => <ReviewCard review={item} />}
         skeleton={<RowSkeleton />}
         empty={
-          <EmptyState icon="star-outline" title={t("reviews.title")} message={t("reviews.empty")} />
+          <EmptyState
+            icon="star-outline"
+            title={t("reviews.emptyTitle")}
+            message={t("reviews.emptyMessage")}
+          />
         }
       />
       {place && (

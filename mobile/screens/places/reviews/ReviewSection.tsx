@@ -27,13 +27,13 @@ export function ReviewSection({ place }: { place: Place }): ReactElement | null 
   };
   return (
     <Section
-      title={t("reviews.title")}
+      title={t(reviews.length > 0 ? "reviews.title" : "reviews.emptyTitle")}
       action={reviewCount > latestReviews.length ? showAllAction : undefined}
     >
       <Text color="textSecondary">
         {latestVisitMonth
           ? t("reviews.latestVisit", { month: formatMonth(latestVisitMonth) })
-          : t("reviews.empty")}
+          : t("reviews.emptyMessage")}
       </Text>
       {reviews.map((review) => (
         <ReviewCard key={review.id} review={review} />

@@ -3,8 +3,8 @@ import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PlaceRowsSkeleton } from "@/components/map/PlaceRow";
 import { Notice } from "@/components/ui/Notice";
-import { RowSkeleton } from "@/components/ui/Skeletons";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -45,8 +45,8 @@ export function CorridorList({
       {isIncomplete && (
         <Notice
           tone="warning"
-          icon="cloud-offline-outline"
-          message={t("corridor.incomplete")}
+          icon={isOnline ? "warning-outline" : "cloud-offline-outline"}
+          message={t(isOnline ? "corridor.failed" : "corridor.incomplete")}
           action={isOnline ? { label: t("common:actions.retry"), onPress: retry } : undefined}
         />
       )}
@@ -77,7 +77,7 @@ export function CorridorList({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={isLoading || isIncomplete ? null : empty}
-      ListFooterComponent={isLoading ? <RowSkeleton /> : null}
+      ListFooterComponent={isLoading ? <PlaceRowsSkeleton /> : null}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );

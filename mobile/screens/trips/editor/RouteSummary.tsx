@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +14,8 @@ import { useRouteText } from "../useRouteText";
 import type { TripRoute } from "./useTripRoute";
 
 export function RouteSummary({ route, status, retry }: TripRoute): ReactElement {
-  const { t } = useTranslation(["trips", "common"]);
+  const { t } = useTranslation(["trips", "common", "profile"]);
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const vehicleDimensions = useAccount()?.vehicleDimensions ?? {};
   const getRouteText = useRouteText();
@@ -24,6 +26,7 @@ export function RouteSummary({ route, status, retry }: TripRoute): ReactElement 
         tone="danger"
         title={t("route.noRouteForVehicle")}
         message={t("route.noRouteForVehicleHint")}
+        action={{ label: t("profile:edit"), onPress: () => navigation.navigate("ProfileEditor") }}
       />
     );
   }

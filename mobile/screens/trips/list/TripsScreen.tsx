@@ -56,9 +56,7 @@ export function TripsScreen({ navigation }: ScreenProps<"Trips">): ReactElement 
           />
         }
       />
-      {query.items.length > 0 && (
-        <FloatingButton icon="add" label={t("newTrip")} onPress={openNewTrip} />
-      )}
+      <FloatingButton icon="add" label={t("newTrip")} onPress={openNewTrip} />
     </Screen>
   );
 }
