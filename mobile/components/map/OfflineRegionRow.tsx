@@ -15,7 +15,6 @@ import { useConfirm, useErrorToast } from "@/hooks/useOverlays";
 import type { OfflineRegion } from "@/state/offlineRegions";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-const MIN_SHOWN_MEGABYTES = 0.1;
 
 interface OfflineRegionRowProps {
   title: string;
@@ -39,7 +38,8 @@ export function OfflineRegionRow({
   const showErrorToast = useErrorToast();
   const downloadRegion = useRegionDownload();
   const { definition, downloadedAt, placeCount, byteCount, progress } = region;
-  const megabytes = Math.max(MIN_SHOWN_MEGABYTES, byteCount / BYTES_PER_MEGABYTE);
+  // Rounded up to one decimal, so that only an empty region shows zero.
+  const megabytes = Math.ceil((10 * byteCount) / BYTES_PER_MEGABYTE) / 10;
   const size = t("size", {
     count: placeCount,
     places: formatNumber(placeCount),
@@ -68,11 +68,13 @@ export function OfflineRegionRow({
           title={title}
           subtitle={`${size}\n${status}`}
           trailing={
-            <IconButton
-              icon="stop-circle-outline"
-              label={t("stop", { title })}
-              onPress={() => offlineRegions.stopDownload(definition.id)}
-            />
+            <View style={styles.actions}>
+              <IconButton
+                icon="stop-circle-outline"
+                label={t("stop", { title })}
+                onPress={() => offlineRegions.stopDownload(definition.id)}
+              />
+            </View>
           }
         />
         <ProgressBar progress={progress} label={title} />

@@ -78,6 +78,7 @@ export function PlaceFilterSheet({
           <View>
             <SwitchRow
               label={t("filters.free")}
+              description={t("filters.freeHint")}
               value={draft.isFreeOnly}
               onChange={(isFreeOnly) => updateDraft({ isFreeOnly })}
             />

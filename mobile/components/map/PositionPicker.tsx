@@ -109,6 +109,7 @@ function PickerContent({
   const mapContent = (
     <>
       <Button
+        isInBar
         variant="secondary"
         icon="locate"
         label={t("picker.useDevice")}

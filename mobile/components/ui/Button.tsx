@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -44,6 +45,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const color = contentColors[variant];
+  // Large text needs the whole width, and a wrapped label would leave the icon at the edge.
+  const visibleIcon = useIsLargeText() && !isInBar ? undefined : icon;
   return (
     <Touchable
       aria-label={label}
@@ -52,7 +55,11 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[size], styles[variant], isExpanded && styles.expanded, style]}
     >
-      {isLoading ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
+      {isLoading ? (
+        <Spinner color={color} />
+      ) : (
+        visibleIcon && <Icon name={visibleIcon} color={color} />
+      )}
       <Text
         variant={size === "small" ? "labelStrong" : "bodyStrong"}
         color={color}

@@ -45,7 +45,7 @@ export function SwitchRow({
       style={styles.row}
     >
       <View style={styles.texts}>
-        <Text>{label}</Text>
+        <Text variant={description ? "bodyStrong" : "body"}>{label}</Text>
         {description ? (
           <Text variant="label" color="textSecondary">
             {description}

@@ -8,7 +8,7 @@ import { useAccount } from "@/hooks/useAccount";
 
 const MEMBER_ROWS = [
   { route: "Favourites", icon: "heart-outline" },
-  { route: "Trips", icon: "trail-sign-outline" },
+  { route: "Trips", icon: "mci:map-marker-path" },
   { route: "OfflineRegions", icon: "cloud-download-outline" },
   { route: "Submissions", icon: "paper-plane-outline" },
 ] as const;

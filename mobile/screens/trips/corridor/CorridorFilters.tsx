@@ -63,12 +63,14 @@ export function CorridorFilters({ search, onChange }: CorridorSearchProps): Reac
       <View style={styles.chips}>
         <ChipRow>
           <Chip
+            isInBar
             icon="chevron-down"
             label={t("corridor.radius", { radiusKm: search.radiusKm })}
             onPress={chooseRadius}
           />
           {CHIP_TYPES.map((type) => (
             <Chip
+              isInBar
               key={type}
               label={t(`places:types.${type}`)}
               icon={placeTypeIcons[type]}
