@@ -28,8 +28,7 @@ export function RemoteImage({
   style,
 }: RemoteImageProps): ReactElement {
   const { photoCache } = useAppStores();
-  const photo = { key: mediaKey, size };
-  const uri = useCachedPhoto(photo);
+  const uri = useCachedPhoto({ key: mediaKey, size });
   // A list recycles this component, so its state names the photo that it applies to.
   const [loadedKey, setLoadedKey] = useState<string>();
   const placeholder = useMemo(() => (blurhash ? { blurhash } : undefined), [blurhash]);
@@ -48,7 +47,7 @@ export function RemoteImage({
         accessibilityLabel={label}
         onLoad={() => setLoadedKey(mediaKey)}
         // A missing or corrupt file is downloaded again when the photo next appears.
-        onError={() => void photoCache.removePhoto(photo)}
+        onError={() => void photoCache.removePhoto(mediaKey)}
         style={StyleSheet.absoluteFill}
       />
       {placeholder && loadedKey !== mediaKey && (

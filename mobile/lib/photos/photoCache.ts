@@ -7,6 +7,7 @@ import { readJson, writeJson, type KeyValueStorage } from "@/lib/storage";
 import { createConcurrencyLimiter } from "./concurrencyLimiter";
 
 const DIRECTORY = "photo-cache";
+const SIZES_DESCENDING = [undefined, "card", "thumbnail"] as const;
 const MAX_BYTE_COUNT = 100_000_000;
 /** Eviction reads the whole index, so it makes room for many photos at once. */
 const FILL_RATIO_AFTER_EVICTION = 0.9;
@@ -42,9 +43,12 @@ export class PhotoCache {
     this.index = services.openStorage("photo-cache-v1");
   }
 
-  findPhotoUri(photo: RemotePhoto): string | undefined {
-    const path = getPhotoPath(photo);
-    return this.readEntry(path) && this.services.photos.getPhotoUri(path);
+  /** Returns the address of `photo` if it is cached, else that of another cached size. */
+  findPhotoUri({ key, size }: RemotePhoto): string | undefined {
+    const path = [getPhotoPath({ key, size }), ...listPhotoPaths(key)].find((candidate) =>
+      this.readEntry(candidate),
+    );
+    return path && this.services.photos.getPhotoUri(path);
   }
 
   /** Downloads `photo` unless it is cached, marks it as used and resolves to its address. */
@@ -73,8 +77,8 @@ export class PhotoCache {
     return photos.getPhotoUri(path);
   }
 
-  removePhoto(photo: RemotePhoto): Promise<void> {
-    return this.removeFile(getPhotoPath(photo));
+  async removePhoto(key: string): Promise<void> {
+    await Promise.all(listPhotoPaths(key).map((path) => this.removeFile(path)));
   }
 
   removeAllPhotos(): Promise<void> {
@@ -110,6 +114,10 @@ export class PhotoCache {
   private writeEntry(path: string, byteCount: number): void {
     writeJson(this.index, path, { byteCount, usedAt: Date.now() } satisfies IndexEntry);
   }
+}
+
+function listPhotoPaths(key: string): string[] {
+  return SIZES_DESCENDING.map((size) => getPhotoPath({ key, size }));
 }
 
 function getPhotoPath({ key, size }: RemotePhoto): string {
