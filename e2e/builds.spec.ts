@@ -8,9 +8,11 @@ import { getBuild, listBuilds, setAcceptedAnswer } from "@/lib/api/builds";
 import { getMediaUrl } from "@/lib/api/media";
 
 import { API_URL } from "./support/addresses";
-import { addPhotos, postQuestion } from "./support/builds";
+import { postQuestion } from "./support/builds";
 import { expect, test } from "./support/fixtures";
-import { createMember, createPhoto } from "./support/members";
+import { enterText, pressButton } from "./support/interactions";
+import { createMember } from "./support/members";
+import { addPhotos, createPhoto } from "./support/photos";
 import { completeProfileSetup, signInByMail } from "./support/signIn";
 
 /** A 12-megapixel JPEG above the 5 MB upload limit, stored sideways as a phone stores a portrait. */
@@ -59,20 +61,20 @@ test("acceptance 2: a Solar build with two photos tops the feed and the Solar ch
 test("acceptance 3: the author accepts an answer, and another member cannot change it", async ({
   openApp,
 }) => {
-  const [author, helper] = [await createMember(), await createMember({ displayName: "Sam" })];
+  const [author, answerer] = [await createMember(), await createMember({ displayName: "Sam" })];
   const { id } = await postQuestion(author, "Which fuse for the fridge?");
-  await createAnswer(helper.api, { postId: id, body: "15 A, close to the battery." });
+  await createAnswer(answerer.api, { postId: id, body: "15 A, close to the battery." });
 
   const authorPage = await openApp(author, { path: `/builds/${id}` });
   await authorPage.getByRole("button", { name: "Accept answer" }).click();
   await expect(authorPage.getByText("Accepted", { exact: true })).toBeVisible();
 
-  const helperPage = await openApp(helper, { path: `/builds/${id}` });
-  await expect(helperPage.getByText("Accepted", { exact: true })).toBeVisible();
-  await helperPage.getByRole("button", { name: "Answer by Sam" }).click();
-  await expect(helperPage.getByRole("button", { name: "Edit" })).toBeVisible();
-  await expect(helperPage.getByRole("button", { name: /accept/i })).toHaveCount(0);
-  await expect(setAcceptedAnswer(helper.api, id, null)).rejects.toMatchObject({ status: 403 });
+  const answererPage = await openApp(answerer, { path: `/builds/${id}` });
+  await expect(answererPage.getByText("Accepted", { exact: true })).toBeVisible();
+  await answererPage.getByRole("button", { name: "Answer by Sam" }).click();
+  await expect(answererPage.getByRole("button", { name: "Edit" })).toBeVisible();
+  await expect(answererPage.getByRole("button", { name: /accept/i })).toHaveCount(0);
+  await expect(setAcceptedAnswer(answerer.api, id, null)).rejects.toMatchObject({ status: 403 });
 });
 
 test("a new member posts camera photos, gets an answer and accepts it", async ({ openApp }) => {
@@ -86,40 +88,50 @@ test("a new member posts camera photos, gets an answer and accepts it", async ({
 
   await postSolarQuestion(page, title, [photo, photo]);
 
-  const helper = await createMember({ displayName: "Sam" });
-  const helperPage = await openApp(helper);
-  await helperPage.getByRole("button", { name: title }).first().click();
-  await helperPage
+  const answerer = await createMember({ displayName: "Sam" });
+  const answererPage = await openApp(answerer);
+  await answererPage.getByRole("button", { name: title }).first().click();
+  await answererPage
     .getByRole("textbox", { name: "Your answer" })
     .fill("Series starts charging earlier.");
-  await helperPage.getByRole("button", { name: "Send answer" }).click();
-  await expect(helperPage.getByRole("heading", { name: "1 answer" })).toBeVisible();
+  await answererPage.getByRole("button", { name: "Send answer" }).click();
+  await expect(answererPage.getByRole("heading", { name: "1 answer" })).toBeVisible();
 
-  const [{ id }] = (await listBuilds(helper.api, { q: title })).items;
+  const [{ id }] = (await listBuilds(answerer.api, { q: title })).items;
   await page.goto(`/builds/${id}`);
   await page.getByRole("button", { name: "Accept answer" }).click();
   await expect(page.getByText("Accepted", { exact: true })).toBeVisible();
-  const { photoKeys } = await getBuild(helper.api, id);
+  const { photoKeys } = await getBuild(answerer.api, id);
   expect(await Promise.all(photoKeys.map(getPhotoSize))).toEqual(["1536x2048", "1536x2048"]);
 });
 
-test("a member edits and then deletes an answer", async ({ openApp }) => {
+async function postOwnAnswer() {
   const member = await createMember({ displayName: "Sam" });
   const { id } = await postQuestion(member, "Where does the shunt go?");
   await createAnswer(member.api, { postId: id, body: "On the positive side." });
-  const page = await openApp(member, { path: `/builds/${id}` });
+  return { member, path: `/builds/${id}` };
+}
 
-  await page.getByRole("button", { name: "Answer by Sam" }).click();
-  await page.getByRole("button", { name: "Edit" }).click();
-  await page.getByRole("textbox", { name: "Your answer" }).fill("On the negative side.");
-  await page.getByRole("button", { name: "Save" }).click();
-  await page.getByRole("button", { name: "Answer by Sam" }).click();
+test("a member edits an answer", async ({ openApp }) => {
+  const { member, path } = await postOwnAnswer();
+  const page = await openApp(member, { path });
+
+  await pressButton(page, "Answer by Sam");
+  await pressButton(page, "Edit");
+  await enterText(page, "Your answer", "On the negative side.");
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("heading", { name: "1 answer" })).toBeVisible();
   await expect(page.getByText("On the negative side.")).toBeVisible();
+});
 
-  await page.getByRole("button", { name: "Delete" }).click();
-  await page
-    .getByRole("dialog", { name: "Delete your answer?" })
-    .getByRole("button", { name: "Delete" })
-    .click();
+test("a member deletes an answer", async ({ openApp }) => {
+  const { member, path } = await postOwnAnswer();
+  const page = await openApp(member, { path });
+
+  await pressButton(page, "Answer by Sam");
+  await pressButton(page, "Delete");
+  await page.getByLabel("Delete your answer?").getByRole("button", { name: "Delete" }).click();
+
   await expect(page.getByText("No answers yet")).toBeVisible();
 });

@@ -1,19 +1,16 @@
 import type { Page } from "@playwright/test";
 
-import { getListing } from "@/lib/api/listings";
+import { updateListing } from "@/lib/api/listings";
 
 import { expect, test } from "./support/fixtures";
+import { enterText, pressButton } from "./support/interactions";
 import { postListing } from "./support/market";
-import { createMember, createPhoto } from "./support/members";
+import { createMember } from "./support/members";
+import { addPhotos, createPhoto } from "./support/photos";
 
 async function fillNewListing(page: Page, title: string, price: string) {
   await page.getByRole("button", { name: "Create a listing" }).click();
-  await page.getByRole("button", { name: "Add photos" }).click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose from library" }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "van.jpg", mimeType: "image/jpeg", buffer: await createPhoto() });
+  await addPhotos(page, [await createPhoto()]);
   await page.getByRole("textbox", { name: "Title" }).fill(title);
   await page.getByRole("textbox", { name: "Price" }).fill(price);
   await page.getByRole("button", { name: "Town or city" }).click();
@@ -59,32 +56,50 @@ test("a new account sees its price cap and cannot exceed it", async ({ openApp }
   await expect(page.getByText("On your first day, the highest price is 20,000")).toBeVisible();
 });
 
-test("a seller edits a listing, marks it sold and makes it active again", async ({ openApp }) => {
+test("a seller edits a listing's price", async ({ openApp }) => {
   const seller = await createMember();
   const page = await openApp(seller, { path: `/listings/${(await postListing(seller)).id}` });
 
-  await page.getByRole("button", { name: "Edit" }).click();
-  await page.getByRole("textbox", { name: "Price" }).fill("99,50");
-  await page.getByRole("button", { name: "Save changes" }).click();
-  await page.getByRole("button", { name: "Mark as sold" }).click();
-  await expect(page.getByText("Sold", { exact: true })).toBeVisible();
-  await page.getByRole("button", { name: "Make active again" }).click();
+  await pressButton(page, "Edit");
+  await enterText(page, "Price", "99,50");
+  await pressButton(page, "Save changes");
 
-  await expect(page.getByText("Sold", { exact: true })).toBeHidden();
+  await expect(page.getByRole("button", { name: "Mark as sold" })).toBeVisible();
   await expect(page.getByText("€99.50")).toBeVisible();
 });
 
-test("a seller deletes a listing after a confirmation", async ({ openApp }) => {
+test("a seller marks a listing as sold", async ({ openApp }) => {
+  const seller = await createMember();
+  const page = await openApp(seller, { path: `/listings/${(await postListing(seller)).id}` });
+
+  await pressButton(page, "Mark as sold");
+
+  await expect(page.getByText("Sold", { exact: true })).toBeVisible();
+});
+
+test("a seller makes a sold listing active again", async ({ openApp }) => {
   const seller = await createMember();
   const { id } = await postListing(seller);
+  await updateListing(seller.api, id, { status: "sold" });
   const page = await openApp(seller, { path: `/listings/${id}` });
 
-  await page.getByRole("button", { name: "More options" }).click();
-  await page.getByRole("button", { name: "Delete" }).click();
+  await pressButton(page, "Make active again");
+
+  await expect(page.getByRole("button", { name: "Mark as sold" })).toBeVisible();
+});
+
+test("a deleted listing leaves the market grid", async ({ openApp }) => {
+  const seller = await createMember();
+  await postListing(seller, { kind: "van", title: "Ex-ambulance" });
+  const page = await openApp(seller, { path: "/market" });
+  await pressButton(page, "Ex-ambulance");
+
+  await pressButton(page, "More options");
+  await pressButton(page, "Delete");
   await page.getByLabel("Delete this listing?").getByRole("button", { name: "Delete" }).click();
 
   await expect(page.getByRole("tab", { name: "Market" })).toBeVisible();
-  await expect(getListing(seller.api, id)).rejects.toMatchObject({ code: "not_found" });
+  await expect(page.getByRole("button", { name: "Ex-ambulance" })).toBeHidden();
 });
 
 test("a search with a price range lists only matches in that currency", async ({ openApp }) => {

@@ -1,6 +1,6 @@
-import { addPhotos } from "./support/builds";
 import { expect, test } from "./support/fixtures";
-import { createMember, createPhoto } from "./support/members";
+import { createMember } from "./support/members";
+import { addPhotos, createPhoto } from "./support/photos";
 import { createApprovedPlace, getNearbyRows, moveNorth, waitForMap } from "./support/places";
 
 // Each test has its own part of the Icelandic highlands, far from the demo places.

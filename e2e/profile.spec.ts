@@ -1,28 +1,33 @@
-import { readData } from "@/lib/api/client";
+import { getAccount } from "@/lib/api/account";
 
 import { expect, test } from "./support/fixtures";
-import { createMember, createPhoto } from "./support/members";
+import { enterText, pressButton } from "./support/interactions";
+import { createMember } from "./support/members";
+import { addPhotos, createPhoto } from "./support/photos";
 
-test("a member saves an avatar and the van's height", async ({ openApp }) => {
+test("a member saves an avatar", async ({ openApp }) => {
   const member = await createMember();
   const page = await openApp(member, { path: "/profile" });
-  await page.getByRole("button", { name: "Edit profile" }).click();
 
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Add photo" }).click();
-  await page.getByRole("button", { name: /library/i }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "me.jpg", mimeType: "image/jpeg", buffer: await createPhoto(2400, 1800) });
-  await page.getByRole("textbox", { name: "Height (m)" }).fill("2,85");
+  await pressButton(page, "Edit profile");
+  await addPhotos(page, [await createPhoto(2400, 1800)]);
   await page.getByRole("button", { name: "Remove" }).waitFor();
-  await page.getByRole("button", { name: "Save" }).click();
+  await pressButton(page, "Save");
 
   await expect(page.getByText("Profile saved")).toBeVisible();
-  expect(await readData(member.api.GET("/me"))).toMatchObject({
-    avatarUrl: expect.stringMatching(/^\/media\//),
-    vehicleDimensions: { heightM: 2.85 },
-  });
+  expect((await getAccount(member.api)).avatarUrl).toMatch(/^\/media\//);
+});
+
+test("a member saves the van's height with a decimal comma", async ({ openApp }) => {
+  const member = await createMember();
+  const page = await openApp(member, { path: "/profile" });
+
+  await pressButton(page, "Edit profile");
+  await enterText(page, "Height (m)", "2,85");
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("Profile saved")).toBeVisible();
+  expect((await getAccount(member.api)).vehicleDimensions.heightM).toBe(2.85);
 });
 
 test("deleting the account ends its session and returns to Welcome", async ({ openApp }) => {

@@ -1,11 +1,11 @@
 import { createBuild } from "@/lib/api/builds";
 
 import { API_URL } from "../support/addresses";
-import { addPhotos } from "../support/builds";
 import { expect, test } from "../support/fixtures";
 import { enterText, pressButton } from "../support/interactions";
 import { createMember } from "../support/members";
 import { moderateItem } from "../support/moderation";
+import { addPhotos } from "../support/photos";
 import { disconnectApi } from "../support/stubApi";
 import { captureScreen } from "./support/captureScreen";
 import { downloadDemoPhotos, findBuildPath, uploadDemoPhotos } from "./support/demoData";

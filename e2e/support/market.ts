@@ -8,7 +8,8 @@ import { createListing } from "@/lib/api/listings";
 import type { Schemas } from "@/lib/api/types";
 
 import { API_URL } from "./addresses";
-import { uploadPhoto, type Member } from "./members";
+import { type Member } from "./members";
+import { uploadPhoto } from "./photos";
 
 export async function postListing(
   seller: Member,

@@ -8,7 +8,8 @@ import { downloadMedia } from "@/lib/api/media";
 import { listPlaces } from "@/lib/api/places";
 import { getBoundsAround } from "@/lib/geo/bounds";
 
-import { signInTestLogin, uploadPhoto, type Member } from "../../support/members";
+import { signInTestLogin, type Member } from "../../support/members";
+import { uploadPhoto } from "../../support/photos";
 
 // Each `find…Path` resolves to the deep link of a demo item that fills its screen well.
 

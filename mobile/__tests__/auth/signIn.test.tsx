@@ -2,8 +2,7 @@ import { createFakeServices } from "@dev/fakes/createFakeServices";
 import { act, screen } from "@testing-library/react-native";
 
 import { createDevice } from "../support/createDevice";
-import { enterText } from "../support/enterText";
-import { pressButton, pressTab } from "../support/interactions";
+import { enterText, pressButton, pressTab } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 import { startStubServer } from "../support/stubServer";
 

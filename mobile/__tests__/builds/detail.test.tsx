@@ -1,8 +1,7 @@
 import { addStubAnswer } from "@dev/stubServer/buildRoutes";
 import { screen } from "@testing-library/react-native";
 
-import { enterText } from "../support/enterText";
-import { pressButton } from "../support/interactions";
+import { enterText, pressButton } from "../support/interactions";
 import { prepareDisconnect } from "../support/prepareDisconnect";
 import { renderApp } from "../support/renderApp";
 import { setUpOwnBuild } from "./setUpOwnBuild";

@@ -2,8 +2,7 @@ import { addBuildRoutes, createStubBuild } from "@dev/stubServer/buildRoutes";
 import { screen } from "@testing-library/react-native";
 
 import { createDevice } from "../support/createDevice";
-import { enterText } from "../support/enterText";
-import { pressButton } from "../support/interactions";
+import { enterText, pressButton } from "../support/interactions";
 import { prepareDisconnect } from "../support/prepareDisconnect";
 import { renderApp } from "../support/renderApp";
 import { startStubServer } from "../support/stubServer";

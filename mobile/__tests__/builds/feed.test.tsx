@@ -1,8 +1,7 @@
 import { addBuildRoutes, createStubBuild } from "@dev/stubServer/buildRoutes";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { enterText } from "../support/enterText";
-import { pressButton } from "../support/interactions";
+import { enterText, pressButton } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 import { setUpOwnBuild } from "./setUpOwnBuild";
 

@@ -4,8 +4,7 @@ import { screen } from "@testing-library/react-native";
 import type { Schemas } from "@/lib/api/types";
 
 import { createDevice } from "../support/createDevice";
-import { enterText } from "../support/enterText";
-import { pressButton } from "../support/interactions";
+import { enterText, pressButton } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 import { startStubServer } from "../support/stubServer";
 
@@ -82,4 +81,10 @@ describe("after the server refuses an edit's end date", () => {
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lakeside Weekend");
   });
+});
+
+test("a submitter has no menu on their approved event", async () => {
+  await openOwnEvent({ status: "approved" });
+
+  expect(screen.queryByRole("button", { name: "More options" })).toBeNull();
 });

@@ -8,7 +8,7 @@ import {
 } from "@/lib/market/listingForm";
 import { PriceFields } from "@/screens/market/editor/PriceFields";
 
-import { enterText } from "../support/enterText";
+import { enterText } from "../support/interactions";
 import { renderAsGuest } from "../ui/renderAsGuest";
 
 function PriceForm() {

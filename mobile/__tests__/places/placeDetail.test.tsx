@@ -90,3 +90,11 @@ test("removes a deleted place from the map", async () => {
 
   expect(await screen.findByText(/No places within/)).toBeOnTheScreen();
 });
+
+test("the main action of a rejected place opens its editor", async () => {
+  await openPlace({ status: "rejected", submitterId: MEMBER_ID });
+
+  await pressButton("Edit place");
+
+  expect(await screen.findByRole("button", { name: "Send for review" })).toBeOnTheScreen();
+});

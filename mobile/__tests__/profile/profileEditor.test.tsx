@@ -4,8 +4,7 @@ import type { Schemas } from "@/lib/api/types";
 import { ProfileEditorScreen } from "@/screens/profile/ProfileEditorScreen";
 
 import { createDevice } from "../support/createDevice";
-import { enterText } from "../support/enterText";
-import { pressButton } from "../support/interactions";
+import { enterText, pressButton } from "../support/interactions";
 import { renderScreen } from "../support/renderScreen";
 import { startStubServer } from "../support/stubServer";
 

@@ -7,3 +7,7 @@ export async function pressButton(name: string | RegExp) {
 export async function pressTab(name: string) {
   await fireEventAsync.press(await screen.findByRole("tab", { name }));
 }
+
+export async function enterText(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,7 +1,6 @@
 import { CountryPicker } from "@/components/forms/CountryPicker";
 
-import { enterText } from "../support/enterText";
-import { pressButton } from "../support/interactions";
+import { enterText, pressButton } from "../support/interactions";
 import { renderAsGuest } from "./renderAsGuest";
 
 test("finds a country without its accents", async () => {

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 
 import { TextField } from "@/components/forms/TextField";
 
-import { enterText } from "../support/enterText";
+import { enterText } from "../support/interactions";
 import { renderAsGuest } from "./renderAsGuest";
 
 function FormExample({ onOtherRender = () => {} }) {

@@ -3,9 +3,13 @@ import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
+import { setFontScale } from "../setFontScale";
+
 declare const nodeFetch: typeof fetch;
 
 globalThis.fetch = nodeFetch;
+// React Native's preset reports a font scale of 2.
+beforeEach(() => setFontScale(1));
 setUpTests();
 configure({ asyncUtilTimeout: 60_000 });
 
