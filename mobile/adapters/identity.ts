@@ -26,12 +26,12 @@ export function createIdentityService(googleClientIds: GoogleClientIds): Identit
 async function signInWithApple(): Promise<Schemas["AppleSignIn"] | null> {
   const nonce = createId();
   try {
-    const { identityToken } = await AppleAuthentication.signInAsync({
+    const { identityToken, authorizationCode } = await AppleAuthentication.signInAsync({
       requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     });
     if (!identityToken) throw new Error("Apple's credential has no identityToken");
-    return { identityToken, nonce };
+    return { identityToken, nonce, authorizationCode: authorizationCode ?? undefined };
   } catch (error) {
     if ((error as { code?: string }).code === "ERR_REQUEST_CANCELED") return null;
     throw error;

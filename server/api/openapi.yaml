@@ -1547,6 +1547,10 @@ components:
             maxLength: 200,
             description: "The token's nonce claim is its hex SHA-256.",
           }
+        authorizationCode:
+          type: string
+          maxLength: 1024
+          description: Lets the server revoke the authorization when the account is deleted.
     GoogleSignIn:
       type: object
       required: [identityToken]

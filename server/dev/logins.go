@@ -81,5 +81,9 @@ func (h devHandler) createIdentityToken(c *gin.Context) (gin.H, error) {
 	}
 	email := cmp.Or(request.Email, string(request.Provider)+"-member@example.com")
 	claims := identitytest.Claims{"sub": "fake:" + email, "email": email, "email_verified": true, "nonce": request.Nonce}
-	return gin.H{"identityToken": h.fakes.issuer.SignToken(claims)}, nil
+	credential := gin.H{"identityToken": h.fakes.issuer.SignToken(claims)}
+	if request.Provider == api.SignInProviderApple {
+		credential["authorizationCode"] = h.fakes.issuer.IssueCode()
+	}
+	return credential, nil
 }

@@ -13,6 +13,7 @@ import (
 
 	"vanfolk/server/internal/app"
 	"vanfolk/server/internal/config"
+	"vanfolk/server/internal/identity/identitytest"
 )
 
 func buildOptions(baseURL string, database devDatabase, fakes fakeServices) app.Options {
@@ -29,6 +30,7 @@ func buildOptions(baseURL string, database devDatabase, fakes fakeServices) app.
 		SessionSecret:   strings.Repeat("development-", 3),
 		MediaStorageURL: mediaURL.String(),
 		AppleClientIDs:  provider.ClientIDs,
+		AppleKey:        new(identitytest.GetAppleKey()),
 		GoogleClientIDs: provider.ClientIDs,
 		ValhallaURL:     strings.TrimRight(os.Getenv("VALHALLA_URL"), "/"),
 		StreetTilesPath: os.Getenv("STREET_TILES_PATH"),

@@ -33,6 +33,20 @@ test("Apple gets the nonce's hash, and the API the nonce", async () => {
   expect(signInAsync).toHaveBeenCalledWith(expect.objectContaining({ nonce: "SHA-256(nonce)" }));
 });
 
+test.each([
+  { authorizationCode: "code", expected: "code" },
+  { authorizationCode: null, expected: undefined },
+])(
+  "Apple's authorizationCode $authorizationCode is sent as $expected",
+  async ({ authorizationCode, expected }) => {
+    jest
+      .mocked(signInAsync)
+      .mockResolvedValue({ identityToken: "token", authorizationCode } as never);
+
+    expect(await signInWithApple?.()).toHaveProperty("authorizationCode", expected);
+  },
+);
+
 test("Apple's cancel error resolves to null", async () => {
   jest.mocked(signInAsync).mockRejectedValue({ code: "ERR_REQUEST_CANCELED" });
 

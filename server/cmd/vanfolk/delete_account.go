@@ -1,9 +1,12 @@
 package main
 
 import (
-	"github.com/spf13/cobra"
-	"gorm.io/gorm"
+	"errors"
+	"log/slog"
 
+	"github.com/spf13/cobra"
+
+	"vanfolk/server/internal/app"
 	"vanfolk/server/internal/config"
 	"vanfolk/server/internal/services/account"
 )
@@ -17,17 +20,23 @@ func init() {
 	})
 }
 
-func deleteAccount(command *cobra.Command, arguments []string) error {
-	// Retaining a suspension needs the server's SESSION_SECRET.
+// deleteAccount needs the server's configuration: SESSION_SECRET to retain a suspension,
+// and Redis to close the member's sockets on the running servers.
+func deleteAccount(command *cobra.Command, arguments []string) (err error) {
 	serverConfig, err := config.Load()
 	if err != nil {
 		return err
 	}
-	return runWithDatabase(command.Context(), func(db *gorm.DB) error {
-		if err := account.DeleteByEmail(db, serverConfig.SessionSecret, arguments[0]); err != nil {
-			return err
-		}
-		command.Printf("The account of %s is deleted.\n", arguments[0])
-		return nil
-	})
+	logger := slog.New(slog.NewTextHandler(command.ErrOrStderr(), nil))
+	server, err := app.New(command.Context(), app.NewOptions(serverConfig, logger))
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, server.Close()) }()
+
+	if err := account.NewService(server.Dependencies).DeleteByEmail(command.Context(), arguments[0]); err != nil {
+		return err
+	}
+	command.Printf("The account of %s is deleted.\n", arguments[0])
+	return nil
 }

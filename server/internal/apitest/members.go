@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"crypto/rand"
+	"net/http"
 	"time"
 
 	"github.com/samber/lo"
@@ -47,4 +48,9 @@ func (server *Server) SuspendMember(member *Client, reason string) {
 // BlockMember makes the client's member block other.
 func (client *Client) BlockMember(other *Client) {
 	require.NoError(client.Server.T, client.Server.DB.Create(&models.Block{BlockerID: client.ID, BlockedID: other.ID}).Error)
+}
+
+// DeleteAccount deletes the client's account.
+func (client *Client) DeleteAccount() {
+	client.Delete("/me").RequireStatus(http.StatusNoContent)
 }

@@ -3,10 +3,8 @@ package apitest
 import (
 	"net/http"
 	"regexp"
-	"time"
 
 	"github.com/samber/lo"
-	"github.com/stretchr/testify/require"
 
 	"vanfolk/server/api"
 )
@@ -17,8 +15,7 @@ var signInLinkPattern = regexp.MustCompile(`/sign-in\?code=(\w+)`)
 func (server *Server) RequestSignInCode(email string, language api.Language) string {
 	mailIndex := len(server.Mail.ListMessagesTo(email))
 	server.Guest.Post("/auth/email", JSON{"email": email, "language": language}).RequireStatus(http.StatusAccepted)
-	isMailReceived := func() bool { return len(server.Mail.ListMessagesTo(email)) > mailIndex }
-	require.Eventually(server.T, isMailReceived, time.Minute, 10*time.Millisecond)
+	server.WaitUntil(func() bool { return len(server.Mail.ListMessagesTo(email)) > mailIndex })
 	return signInLinkPattern.FindStringSubmatch(server.Mail.ListMessagesTo(email)[mailIndex].Text)[1]
 }
 

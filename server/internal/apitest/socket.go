@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"vanfolk/server/api"
+	"vanfolk/server/internal/realtime"
 )
 
 const socketReadTimeout = 30 * time.Second
@@ -90,6 +91,14 @@ func (socket *Socket) RequireProblem(expected api.ProblemCode) (actual api.Frame
 	socket.requireFrame("error", &actual)
 	require.Equal(socket.t, expected, actual.Problem.Code, actual.Problem.Detail)
 	return actual
+}
+
+// RequireSessionEnded fails the test unless the server closes the socket because its session ended.
+func (socket *Socket) RequireSessionEnded() {
+	socket.t.Helper()
+	require.NoError(socket.t, socket.SetReadDeadline(time.Now().Add(socketReadTimeout)))
+	_, _, err := socket.ReadMessage()
+	require.True(socket.t, websocket.IsCloseError(err, realtime.CloseSessionEnded), "read returned %v", err)
 }
 
 func (socket *Socket) requireFrame(expectedType string, target any) {

@@ -83,6 +83,9 @@ func New(ctx context.Context, options Options) (*App, error) {
 		MediaBucket:      mediaBucket,
 		IdentityVerifier: identity.NewVerifier(options.AppleProvider, options.GoogleProvider, options.GetTime),
 	}
+	if config.AppleKey != nil {
+		dependencies.AppleClient = identity.NewAppleClient(options.AppleProvider, *config.AppleKey)
+	}
 	router, err := routes.NewRouter(dependencies, options.Middleware...)
 	if err != nil {
 		return nil, err
@@ -90,7 +93,8 @@ func New(ctx context.Context, options Options) (*App, error) {
 	return &App{Dependencies: dependencies, Router: router, redisClient: redisClient}, nil
 }
 
-// Close releases the connections. Call it after Serve has returned.
+// Close publishes the hub's queued events and releases the connections. Serve must not be running.
 func (app *App) Close() error {
+	app.Hub.FlushEvents(context.Background())
 	return errors.Join(database.Close(app.DB), app.redisClient.Close(), app.MediaBucket.Close())
 }

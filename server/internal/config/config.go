@@ -11,12 +11,14 @@ import (
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+
+	"vanfolk/server/internal/identity"
 )
 
 const minSessionSecretBytes = 32
 
-// Database is the configuration of the commands that need only PostgreSQL.
-type Database struct {
+// databaseConfig is the configuration of the commands that need only PostgreSQL.
+type databaseConfig struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 }
 
@@ -36,11 +38,13 @@ type Config struct {
 	GoogleClientIDs []string `env:"GOOGLE_CLIENT_IDS"`
 	ValhallaURL     string   `env:"VALHALLA_URL"`
 	StreetTilesPath string   `env:"STREET_TILES_PATH"`
+	// AppleKey is nil if its variables are not set.
+	AppleKey *identity.AppleKey `env:"-"`
 }
 
 // LoadDatabaseURL reads DATABASE_URL alone.
 func LoadDatabaseURL() (string, error) {
-	config, err := env.ParseAs[Database]()
+	config, err := env.ParseAs[databaseConfig]()
 	return config.DatabaseURL, err
 }
 
@@ -49,7 +53,9 @@ func Load() (Config, error) {
 	var config Config
 	parseErr := env.Parse(&config)
 	config.normalize()
-	return config, errors.Join(parseErr, config.validate())
+	var appleKeyErr error
+	config.AppleKey, appleKeyErr = loadAppleKey()
+	return config, errors.Join(parseErr, config.validate(), appleKeyErr)
 }
 
 func (config *Config) normalize() {

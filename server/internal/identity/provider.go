@@ -1,5 +1,10 @@
-// Package identity verifies the identity tokens of Apple and Google.
+// Package identity verifies the identity tokens of Apple and Google, and calls Apple's token API.
 package identity
+
+import "time"
+
+// requestTimeout bounds each request to a provider.
+const requestTimeout = 10 * time.Second
 
 // Provider locates an OpenID Connect issuer. The URLs are fixed instead of discovered, so that the
 // server starts while the provider is unreachable.

@@ -14,8 +14,6 @@ import (
 	"github.com/samber/lo"
 )
 
-const keyFetchTimeout = 10 * time.Second
-
 var (
 	// ErrProviderDisabled reports a provider without client ids.
 	ErrProviderDisabled = errors.New("identity provider has no client id")
@@ -26,6 +24,8 @@ var (
 // Identity is the verified content of a token.
 type Identity struct {
 	Subject string
+	// ClientID is the configured audience that the token was issued to.
+	ClientID string
 	// Email is empty unless the provider has verified it.
 	Email string
 	// IsEmailAuthoritative is true if the provider hosts the mailbox. Any other address was verified
@@ -77,7 +77,7 @@ type tokenVerifier struct {
 }
 
 func newTokenVerifier(provider Provider, getTime func() time.Time) tokenVerifier {
-	ctx := oidc.ClientContext(context.Background(), &http.Client{Timeout: keyFetchTimeout})
+	ctx := oidc.ClientContext(context.Background(), &http.Client{Timeout: requestTimeout, Transport: keyTransport{}})
 	// go-oidc accepts a single client id, so verifyToken checks the audience.
 	config := &oidc.Config{SkipClientIDCheck: true, Now: getTime}
 	keySet := oidc.NewRemoteKeySet(ctx, provider.JWKSURL)
@@ -95,11 +95,12 @@ func (v tokenVerifier) verifyToken(ctx context.Context, rawToken string) (tokenC
 	token, err := v.verifier.Verify(ctx, rawToken)
 	if err == nil {
 		err = token.Claims(&claims)
+		claims.clientID = lo.FirstOrEmpty(lo.Intersect(v.provider.ClientIDs, token.Audience))
 	}
 	switch {
 	case err != nil:
 		return claims, fmt.Errorf("%w: %w", ErrInvalidToken, err)
-	case !lo.Some(v.provider.ClientIDs, token.Audience):
+	case claims.clientID == "":
 		return claims, fmt.Errorf("%w: audience %q is not a configured client id", ErrInvalidToken, token.Audience)
 	case claims.Subject == "":
 		return claims, fmt.Errorf("%w: sub is empty", ErrInvalidToken)
@@ -123,6 +124,7 @@ type tokenClaims struct {
 	// Apple sends email_verified as a boolean or as a string.
 	EmailVerified any    `json:"email_verified"`
 	HostedDomain  string `json:"hd"`
+	clientID      string
 }
 
 func (c tokenClaims) hasEmailDomain(domains ...string) bool {
@@ -133,8 +135,9 @@ func (c tokenClaims) hasEmailDomain(domains ...string) bool {
 
 func (c tokenClaims) toIdentity(isHostedByProvider bool) Identity {
 	isVerified := c.EmailVerified == true || c.EmailVerified == "true"
-	if !isVerified || c.Email == "" {
-		return Identity{Subject: c.Subject}
+	identity := Identity{Subject: c.Subject, ClientID: c.clientID}
+	if isVerified && c.Email != "" {
+		identity.Email, identity.IsEmailAuthoritative = strings.ToLower(c.Email), isHostedByProvider
 	}
-	return Identity{Subject: c.Subject, Email: strings.ToLower(c.Email), IsEmailAuthoritative: isHostedByProvider}
+	return identity
 }

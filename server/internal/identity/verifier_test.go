@@ -40,7 +40,7 @@ func TestVerifyAppleTokenParsesEveryFormOfEmailVerified(t *testing.T) {
 		actual, err := verifier.VerifyAppleToken(t.Context(), signToken(claims{"email_verified": value}), nonce)
 
 		require.NoError(t, err)
-		expected := identity.Identity{Subject: "subject-1", Email: expectedEmail, IsEmailAuthoritative: expectedEmail != ""}
+		expected := identity.Identity{Subject: "subject-1", ClientID: identitytest.ClientID, Email: expectedEmail, IsEmailAuthoritative: expectedEmail != ""}
 		assert.Equal(t, expected, actual, "email_verified=%#v", value)
 	}
 }

@@ -14,11 +14,10 @@ type schedule struct {
 }
 
 // RegisterPeriodic runs handle once per interval across all processes, starting when Run does.
-// The next interval replaces a retry. Enqueue the returned job for an additional run.
-func RegisterPeriodic(queue *Queue, name string, interval time.Duration, handle func(context.Context) error) *Job[struct{}] {
+// The next interval replaces a retry.
+func RegisterPeriodic(queue *Queue, name string, interval time.Duration, handle func(context.Context) error) {
 	job := Register(queue, name, func(ctx context.Context, _ struct{}) error { return handle(ctx) })
 	queue.schedules = append(queue.schedules, schedule{job: job, interval: interval})
-	return job
 }
 
 // runSchedule derives the task id from the interval's start, so that Redis accepts only one

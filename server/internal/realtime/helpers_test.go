@@ -31,6 +31,7 @@ func TestMain(m *testing.M) {
 func startHub(t *testing.T, redisAddress string) (*Hub, func()) {
 	t.Helper()
 	client := redis.NewClient(&redis.Options{Addr: redisAddress, MaxRetries: -1})
+	t.Cleanup(func() { _ = client.Close() })
 	hub := NewHub(client, slog.New(slog.DiscardHandler))
 	ctx, cancel := context.WithCancel(context.Background())
 	var runGroup sync.WaitGroup
@@ -38,7 +39,6 @@ func startHub(t *testing.T, redisAddress string) (*Hub, func()) {
 	stopHub := func() {
 		cancel()
 		runGroup.Wait()
-		_ = client.Close()
 	}
 	t.Cleanup(stopHub)
 	return hub, stopHub

@@ -59,6 +59,12 @@ func (h *Hub) Run(ctx context.Context) {
 	h.openSockets.Wait()
 }
 
+// FlushEvents sends the events that Run has not relayed to the other processes.
+// A process calls it before it exits, while Run is not running.
+func (h *Hub) FlushEvents(ctx context.Context) {
+	h.relay.flushEvents(ctx)
+}
+
 // Publish sends a frame to every socket of the users. It waits for neither a socket nor Redis.
 // Call it after the commit of the data that the frame announces.
 func (h *Hub) Publish(ctx context.Context, frameType string, data any, userIDs ...uuid.UUID) {

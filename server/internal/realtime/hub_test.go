@@ -159,3 +159,16 @@ func TestRegisterFailsAfterShutdown(t *testing.T) {
 
 	assert.ErrorIs(t, err, ErrStopped)
 }
+
+func TestFlushSendsTheEventsOfAStoppedHub(t *testing.T) {
+	redisAddress, userID := miniredis.RunT(t).Addr(), uuid.New()
+	remote, _ := startHub(t, redisAddress)
+	socket := connectSocket(t, remote, userID, uuid.New())
+	local, stopLocalHub := startHub(t, redisAddress)
+	stopLocalHub()
+	local.Publish(t.Context(), "test", "queued", userID)
+
+	local.FlushEvents(t.Context())
+
+	assert.Equal(t, "queued", readFrame(t, socket).Data)
+}

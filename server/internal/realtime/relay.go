@@ -114,25 +114,34 @@ func (r *relay) decodeRemoteEvents(ctx context.Context, payload string) []event 
 	return batch.Events
 }
 
-// publishEvents also announces lost events: a subscriber cannot detect a failed publish.
 func (r *relay) publishEvents(ctx context.Context) {
 	ticker := time.NewTicker(gapRetryInterval)
 	defer ticker.Stop()
+	// A shutdown must not interrupt a batch that has left the queue.
+	publishCtx := context.WithoutCancel(ctx)
 	for {
 		select {
 		case <-ctx.Done():
 			return
 		case first := <-r.outgoing:
-			events := []event{first}
-			for range len(r.outgoing) {
-				events = append(events, <-r.outgoing)
-			}
-			r.publishBatch(ctx, events)
+			r.flushEvents(publishCtx, first)
 		case <-ticker.C:
-			if r.hasLostEvents.Swap(false) {
-				r.publishBatch(ctx, []event{{Kind: eventGap}})
-			}
+			r.flushEvents(publishCtx)
 		}
+	}
+}
+
+// flushEvents publishes events, followed by the queued ones. It also announces lost events, because
+// a subscriber cannot detect a failed publish.
+func (r *relay) flushEvents(ctx context.Context, events ...event) {
+	for range len(r.outgoing) {
+		events = append(events, <-r.outgoing)
+	}
+	if r.hasLostEvents.Swap(false) {
+		events = append(events, event{Kind: eventGap})
+	}
+	if len(events) > 0 {
+		r.publishBatch(ctx, events)
 	}
 }
 
@@ -141,7 +150,7 @@ func (r *relay) publishBatch(ctx context.Context, events []event) {
 	if err == nil {
 		err = r.client.Publish(ctx, r.channel, payload).Err()
 	}
-	if err != nil && ctx.Err() == nil {
+	if err != nil {
 		r.hasLostEvents.Store(true)
 		r.logger.WarnContext(ctx, "publish realtime events", "eventCount", len(events), "error", err)
 	}

@@ -22,7 +22,7 @@ func (h *Handler) UpdateAccount(ctx context.Context, request api.UpdateAccountRe
 
 // DeleteAccount handles DELETE /me.
 func (h *Handler) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
-	return api.DeleteAccount204Response{}, h.account.DeleteAccount(ctx, access.GetViewer(ctx))
+	return api.DeleteAccount204Response{}, h.account.DeleteAccount(ctx, access.GetViewer(ctx).ID)
 }
 
 // ExportAccount handles GET /me/export.

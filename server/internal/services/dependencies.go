@@ -27,4 +27,6 @@ type Dependencies struct {
 	MailSender       *mail.Sender
 	MediaBucket      *blob.Bucket
 	IdentityVerifier *identity.Verifier
+	// AppleClient is nil without Config.AppleKey.
+	AppleClient *identity.AppleClient
 }

@@ -5,6 +5,7 @@ import (
 	"crypto/rand"
 	"crypto/rsa"
 	"encoding/json"
+	"net/http"
 	"net/http/httptest"
 	"sync"
 	"time"
@@ -29,16 +30,44 @@ var getPrivateKey = sync.OnceValue(func() *rsa.PrivateKey {
 // Claims are the claims of a token by name.
 type Claims = map[string]any
 
-// FakeIssuer signs identity tokens and serves the key that verifies them.
+// FakeIssuer signs identity tokens. It serves the key that verifies them, and Apple's token API.
 type FakeIssuer struct {
 	server *httptest.Server
+
+	mutex          sync.Mutex
+	authorizations []*authorization
+	// failingPaths holds the paths whose next request fails.
+	failingPaths map[string]bool
 }
 
 // StartFakeIssuer listens on a free loopback port.
 func StartFakeIssuer() *FakeIssuer {
+	f := &FakeIssuer{failingPaths: map[string]bool{}}
 	key := oidctest.PublicKey{PublicKey: getPrivateKey().Public(), KeyID: keyID, Algorithm: oidc.RS256}
-	// Without SetIssuer the discovery document fails, so verification cannot come to depend on it.
-	return &FakeIssuer{server: httptest.NewServer(&oidctest.Server{PublicKeys: []oidctest.PublicKey{key}})}
+	// There is no discovery document, so verification cannot come to depend on it.
+	mux := http.NewServeMux()
+	mux.Handle("GET /keys", &oidctest.Server{PublicKeys: []oidctest.PublicKey{key}})
+	mux.HandleFunc("POST /auth/token", requireClientSecret(f.exchangeCode))
+	mux.HandleFunc("POST /auth/revoke", requireClientSecret(f.revokeToken))
+
+	f.server = httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		f.mutex.Lock()
+		defer f.mutex.Unlock()
+		if f.failingPaths[request.URL.Path] {
+			delete(f.failingPaths, request.URL.Path)
+			writer.WriteHeader(http.StatusServiceUnavailable)
+			return
+		}
+		mux.ServeHTTP(writer, request)
+	}))
+	return f
+}
+
+// FailNextRequest makes the next request for path fail with status 503.
+func (f *FakeIssuer) FailNextRequest(path string) {
+	f.mutex.Lock()
+	defer f.mutex.Unlock()
+	f.failingPaths[path] = true
 }
 
 // Provider returns the configuration that accepts this issuer's tokens.

@@ -1,6 +1,7 @@
 package account
 
 import (
+	"context"
 	"errors"
 	"fmt"
 
@@ -21,12 +22,12 @@ func SetRole(db *gorm.DB, email string, role api.Role) error {
 }
 
 // DeleteByEmail deletes the account with the email address, as DeleteAccount does for its owner.
-func DeleteByEmail(db *gorm.DB, sessionSecret, email string) error {
-	user, err := findUserByEmail(db, email)
+func (s *Service) DeleteByEmail(ctx context.Context, email string) error {
+	user, err := findUserByEmail(s.DB.WithContext(ctx), email)
 	if err != nil {
 		return err
 	}
-	return deleteUser(db, sessionSecret, user.ID)
+	return s.DeleteAccount(ctx, user.ID)
 }
 
 func findUserByEmail(db *gorm.DB, email string) (models.User, error) {

@@ -26,12 +26,3 @@ func TestSetRoleNamesAnUnknownAddress(t *testing.T) {
 
 	require.ErrorContains(t, err, "no account has the address nobody@example.org")
 }
-
-func TestDeleteByEmailEndsTheSession(t *testing.T) {
-	server := apitest.StartServer(t)
-	member := server.CreateMember()
-
-	require.NoError(t, account.DeleteByEmail(server.DB, server.Config.SessionSecret, member.Email))
-
-	member.Get("/me").RequireProblem(api.ProblemCodeUnauthenticated)
-}

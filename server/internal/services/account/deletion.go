@@ -9,13 +9,12 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"vanfolk/server/internal/access"
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/services/auth"
 )
 
 // deletionStatements do what the foreign keys to users cannot express, then delete the row.
-// Triggers correct the counts, and the media clean-up job removes the files.
+// Triggers correct the counts. Periodic jobs remove the files and revoke the Apple tokens.
 var deletionStatements = []string{
 	"DELETE FROM events WHERE submitter_id = @user AND status <> 'approved'",
 	"DELETE FROM places WHERE submitter_id = @user AND status <> 'approved'",
@@ -31,12 +30,12 @@ var deletionStatements = []string{
 	"DELETE FROM users WHERE id = @user",
 }
 
-// DeleteAccount deletes the viewer's account and closes its sockets.
-func (s *Service) DeleteAccount(ctx context.Context, viewer access.Viewer) error {
-	if err := deleteUser(s.DB.WithContext(ctx), s.Config.SessionSecret, viewer.ID); err != nil {
-		return fmt.Errorf("delete user %s: %w", viewer.ID, err)
+// DeleteAccount deletes the account with userID and closes its sockets.
+func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
+	if err := deleteUser(s.DB.WithContext(ctx), s.Config.SessionSecret, userID); err != nil {
+		return fmt.Errorf("delete user %s: %w", userID, err)
 	}
-	s.Hub.CloseUser(viewer.ID)
+	s.Hub.CloseUser(userID)
 	return nil
 }
 

@@ -1,7 +1,6 @@
 package account_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -11,10 +10,6 @@ import (
 	"vanfolk/server/internal/apitest"
 	"vanfolk/server/internal/models"
 )
-
-func deleteAccount(member *apitest.Client) {
-	member.Delete("/me").RequireStatus(http.StatusNoContent)
-}
 
 func listTargetTypes(server *apitest.Server) []string {
 	var targetTypes []string
@@ -32,9 +27,18 @@ func findOnlyRow[Row any](server *apitest.Server) Row {
 func TestDeletionEndsTheSession(t *testing.T) {
 	member := apitest.StartServer(t).CreateMember()
 
-	deleteAccount(member)
+	member.DeleteAccount()
 
 	member.Get("/me").RequireProblem(api.ProblemCodeUnauthenticated)
+}
+
+func TestDeletionClosesTheSockets(t *testing.T) {
+	member := apitest.StartServer(t).CreateMember()
+	socket := member.OpenSocket()
+
+	member.DeleteAccount()
+
+	socket.RequireSessionEnded()
 }
 
 func TestOnlyApprovedEventsAndPlacesOutliveTheAccount(t *testing.T) {
@@ -45,7 +49,7 @@ func TestOnlyApprovedEventsAndPlacesOutliveTheAccount(t *testing.T) {
 	server.UpdateRow("events", unapproved["event"], apitest.JSON{"status": "pending"})
 	server.UpdateRow("places", unapproved["place"], apitest.JSON{"status": "rejected"})
 
-	deleteAccount(member)
+	member.DeleteAccount()
 
 	assert.ElementsMatch(t, []string{"event", "place"}, listTargetTypes(server))
 }
@@ -57,7 +61,7 @@ func TestApprovedPlaceKeepsOnlyOtherMembersPhotos(t *testing.T) {
 	photoKeys := "{" + member.CreatePhotoKey() + "," + otherKey + "}"
 	server.UpdateRow("places", member.InsertContent("Lakeside")["place"], apitest.JSON{"photo_keys": photoKeys})
 
-	deleteAccount(member)
+	member.DeleteAccount()
 
 	expected := models.Photos{PhotoKeys: []string{otherKey}, CoverBlurhash: "blurhash-" + otherKey}
 	assert.Equal(t, expected, findOnlyRow[models.Place](server).Photos)
@@ -72,7 +76,7 @@ func TestDeletionCorrectsTheCountsOnOtherMembersContent(t *testing.T) {
 		&models.Review{ID: models.NewID(), PlaceID: ids["place"], AuthorID: member.ID, Rating: 1, VisitMonth: "2024-06"},
 	)
 
-	deleteAccount(member)
+	member.DeleteAccount()
 
 	assert.Equal(t, 1, findOnlyRow[models.BuildPost](server).AnswerCount)
 	assert.Zero(t, findOnlyRow[models.Event](server).AttendeeCount)
@@ -84,7 +88,7 @@ func TestDeletionClearsTheMembersNameInTheModerationLog(t *testing.T) {
 	member := server.CreateMember()
 	server.CreateModerator().ApplyAction("suspend", "user", member.ID)
 
-	deleteAccount(member)
+	member.DeleteAccount()
 
 	assert.Empty(t, findOnlyRow[models.ModerationAction](server).Title)
 }
@@ -95,7 +99,7 @@ func TestSuspensionAppliesToANewAccountWithTheSameAddress(t *testing.T) {
 	server.SuspendMember(member, "Fake listings")
 
 	for range 2 {
-		deleteAccount(member)
+		member.DeleteAccount()
 		member = server.SignInByMail(member.Email)
 	}
 
@@ -107,11 +111,11 @@ func TestRevokedSuspensionDoesNotApplyToANewAccount(t *testing.T) {
 	server := apitest.StartServer(t)
 	first := server.CreateMember()
 	server.SuspendMember(first, "Fake listings")
-	deleteAccount(first)
+	first.DeleteAccount()
 	second := server.SignInByMail(first.Email)
 
 	server.CreateModerator().ApplyAction("unsuspend", "user", second.ID)
-	deleteAccount(second)
+	second.DeleteAccount()
 
 	assert.Equal(t, api.UserStatusActive, server.SignInByMail(first.Email).GetAccount().Status)
 }

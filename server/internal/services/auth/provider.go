@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"vanfolk/server/api"
@@ -19,7 +20,12 @@ func (s *Service) SignInWithApple(ctx context.Context, request api.AppleSignIn) 
 	if err != nil {
 		return api.Session{}, s.convertVerificationError(ctx, err)
 	}
-	return s.signInWithIdentity(ctx, api.SignInProviderApple, verified)
+	session, err := s.signInWithIdentity(ctx, api.SignInProviderApple, verified)
+	if err != nil {
+		return api.Session{}, err
+	}
+	s.appleTokens.EnqueueExchange(ctx, verified, lo.FromPtr(request.AuthorizationCode))
+	return session, nil
 }
 
 // SignInWithGoogle exchanges a Google identity token for a session.

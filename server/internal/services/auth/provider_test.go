@@ -1,7 +1,6 @@
 package auth_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
@@ -100,7 +99,7 @@ func TestSuspensionOfAProviderAccountSurvivesDeletion(t *testing.T) {
 	member := fixture.signInWithGoogle("subject", "")
 	fixture.SuspendMember(member, "Fake listings")
 
-	member.Delete("/me").RequireStatus(http.StatusNoContent)
+	member.DeleteAccount()
 
 	assert.Equal(t, api.UserStatusSuspended, fixture.signInWithGoogle("subject", "").GetAccount().Status)
 }
@@ -109,6 +108,13 @@ func TestSignInReturns503WhileTheKeyServerIsUnreachable(t *testing.T) {
 	fixture := startProviderFixture(t)
 
 	fixture.issuer.Close()
+
+	fixture.postAppleToken("subject", "nonce").RequireProblem(api.ProblemCodeServiceUnavailable)
+}
+
+func TestSignInReturns503WhileTheKeyServerFails(t *testing.T) {
+	fixture := startProviderFixture(t)
+	fixture.issuer.FailNextRequest("/keys")
 
 	fixture.postAppleToken("subject", "nonce").RequireProblem(api.ProblemCodeServiceUnavailable)
 }

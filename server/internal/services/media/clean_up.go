@@ -11,7 +11,6 @@ import (
 
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/photo"
-	"vanfolk/server/internal/services"
 )
 
 const (
@@ -19,10 +18,10 @@ const (
 	unattachedLifetime = 24 * time.Hour
 )
 
-// DeleteUnusedPhotos removes the photos of deleted content and accounts, and uploads that no item
+// deleteUnusedPhotos removes the photos of deleted content and accounts, and uploads that no item
 // used within unattachedLifetime.
-func DeleteUnusedPhotos(ctx context.Context, dependencies services.Dependencies) error {
-	db := dependencies.DB.WithContext(ctx)
+func (s *Service) deleteUnusedPhotos(ctx context.Context) error {
+	db := s.DB.WithContext(ctx)
 	var keys []string
 	if err := db.Model(&models.Media{}).Scopes(filterUnused).Pluck("key", &keys).Error; err != nil {
 		return fmt.Errorf("find unused photos: %w", err)
@@ -34,7 +33,7 @@ func DeleteUnusedPhotos(ctx context.Context, dependencies services.Dependencies)
 			if result.Error != nil || result.RowsAffected == 0 {
 				return result.Error
 			}
-			return deleteFiles(ctx, dependencies.MediaBucket, key)
+			return deleteFiles(ctx, s.MediaBucket, key)
 		})
 		if err != nil {
 			return fmt.Errorf("delete unused photo: %w", err)

@@ -10,13 +10,11 @@ import (
 	"gocloud.dev/blob"
 
 	"vanfolk/server/internal/apitest"
-	"vanfolk/server/internal/services/media"
 )
 
 func countFilesAfterCleanUp(server *apitest.Server) int {
-	ctx := server.T.Context()
-	require.NoError(server.T, media.DeleteUnusedPhotos(ctx, server.Dependencies))
-	files, _, err := server.MediaBucket.ListPage(ctx, blob.FirstPageToken, 100, nil)
+	server.RunPeriodicJob("media:delete-unused")
+	files, _, err := server.MediaBucket.ListPage(server.T.Context(), blob.FirstPageToken, 100, nil)
 	require.NoError(server.T, err)
 	return len(files)
 }
@@ -60,7 +58,7 @@ func TestAllFilesOfADeletedAccountAreRemoved(t *testing.T) {
 	createBuildWithPhoto(owner)
 	owner.UploadPhoto(2)
 
-	owner.Delete("/me").RequireStatus(http.StatusNoContent)
+	owner.DeleteAccount()
 
 	assert.Zero(t, countFilesAfterCleanUp(server))
 }

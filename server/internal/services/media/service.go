@@ -2,8 +2,6 @@
 package media
 
 import (
-	"context"
-
 	"vanfolk/server/internal/jobs"
 	"vanfolk/server/internal/photo"
 	"vanfolk/server/internal/services"
@@ -17,8 +15,7 @@ type Service struct {
 
 // NewService returns a Service and registers the clean-up job.
 func NewService(dependencies services.Dependencies) *Service {
-	jobs.RegisterPeriodic(dependencies.Jobs, "media:delete-unused", cleanUpInterval, func(ctx context.Context) error {
-		return DeleteUnusedPhotos(ctx, dependencies)
-	})
-	return &Service{Dependencies: dependencies, processor: photo.NewProcessor()}
+	s := &Service{Dependencies: dependencies, processor: photo.NewProcessor()}
+	jobs.RegisterPeriodic(s.Jobs, "media:delete-unused", cleanUpInterval, s.deleteUnusedPhotos)
+	return s
 }

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"github.com/stretchr/testify/require"
 
 	"vanfolk/server/api"
 	"vanfolk/server/internal/apitest"
@@ -46,10 +45,6 @@ func (f fixture) markRead(member *apitest.Client, sequence int) {
 func listConversationIDs(member *apitest.Client, query string) []uuid.UUID {
 	page := apitest.DecodeBody[api.ConversationPage](member.Get("/conversations?" + query))
 	return lo.Map(page.Items, func(conversation api.Conversation, _ int) uuid.UUID { return conversation.ID })
-}
-
-func deleteMember(member *apitest.Client) {
-	require.NoError(member.Server.T, member.Server.DB.Delete(&models.User{ID: member.ID}).Error)
 }
 
 func getBodies(messages []api.Message) []string {

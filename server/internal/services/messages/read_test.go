@@ -118,7 +118,7 @@ func TestConversationWithADeletedSenderIsAnonymised(t *testing.T) {
 	f.seller.SendMessages(f.id, "Goodbye")
 	f.buyer.BlockMember(f.server.CreateMember())
 
-	deleteMember(f.seller)
+	f.seller.DeleteAccount()
 
 	assert.Equal(t, []string{"Goodbye"}, getBodies(f.listMessages(f.buyer, "").Items))
 	assert.Nil(t, f.getConversation(f.buyer).OtherMember)
@@ -131,7 +131,7 @@ func TestMessagesOfADeletedSenderCanBeMarkedRead(t *testing.T) {
 	f.seller.SendMessages(f.id, "Goodbye")
 	f.buyer.BlockMember(f.server.CreateMember())
 
-	deleteMember(f.seller)
+	f.seller.DeleteAccount()
 	f.markRead(f.buyer, 1)
 
 	assert.Zero(t, countUnreadMessages(t, f.buyer))
@@ -143,8 +143,8 @@ func TestMessagesAreErasedWithTheSecondAccount(t *testing.T) {
 	f.buyer.SendMessages(f.id, "Hello")
 	f.seller.SendMessages(f.id, "Hello")
 
-	deleteMember(f.buyer)
-	deleteMember(f.seller)
+	f.buyer.DeleteAccount()
+	f.seller.DeleteAccount()
 
 	var remaining []models.Message
 	require.NoError(t, f.server.DB.Find(&remaining).Error)

@@ -26,9 +26,9 @@ type reminder struct {
 	UserID         uuid.UUID `json:"userId"`
 }
 
-// EnqueueDueReminders enqueues one mail for each conversation that has been unread for reminderDelay,
+// enqueueDueReminders enqueues one mail for each conversation that has been unread for reminderDelay,
 // and no other until it is read. PostgreSQL records what is due, so a send does not depend on Redis.
-func (s *Service) EnqueueDueReminders(ctx context.Context) error {
+func (s *Service) enqueueDueReminders(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
 	var members []models.ConversationMember
 	err := db.Order("mail_pending_since").Limit(reminderBatchSize).

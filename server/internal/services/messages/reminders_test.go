@@ -7,35 +7,17 @@ import (
 	"testing"
 	"time"
 
-	"github.com/hibiken/asynq"
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"vanfolk/server/internal/apitest"
-	"vanfolk/server/internal/jobs"
 	"vanfolk/server/internal/mail/mailtest"
 	"vanfolk/server/internal/services/messages"
 )
 
-// runReminders advances the clock, runs the periodic job, waits for the server's worker,
-// and returns all mails sent so far.
+// runReminders advances the clock, runs the periodic job and returns all mails sent so far.
 func (f fixture) runReminders(elapsed time.Duration) []mailtest.Message {
-	t := f.server.T
-	redisClient := redis.NewClient(&redis.Options{Addr: f.server.Redis.Addr()})
-	defer func() { _ = redisClient.Close() }()
-	dependencies := f.server.Dependencies
-	dependencies.Jobs = jobs.NewQueue(redisClient, dependencies.Logger)
-
 	f.server.AdvanceClock(elapsed)
-	require.NoError(t, messages.NewService(dependencies).EnqueueDueReminders(t.Context()))
-
-	inspector := asynq.NewInspectorFromRedisClient(redisClient)
-	require.Eventually(t, func() bool {
-		pending, pendingErr := inspector.ListPendingTasks("default")
-		active, activeErr := inspector.ListActiveTasks("default")
-		return pendingErr == nil && activeErr == nil && len(pending)+len(active) == 0
-	}, 30*time.Second, 20*time.Millisecond)
+	f.server.RunPeriodicJob("messages:enqueue-reminders")
 	return f.server.Mail.Messages()
 }
 
@@ -98,7 +80,7 @@ func TestNoMailIsSent(t *testing.T) {
 		"after reading":          func(f fixture) { f.markRead(f.seller, 1) },
 		"after a block":          func(f fixture) { f.seller.BlockMember(f.buyer) },
 		"for a suspended sender": func(f fixture) { f.server.SuspendMember(f.buyer, "Spam") },
-		"for a deleted sender":   func(f fixture) { deleteMember(f.buyer) },
+		"for a deleted sender":   func(f fixture) { f.buyer.DeleteAccount() },
 		"with the setting off": func(f fixture) {
 			f.server.UpdateRow("users", f.seller.ID, apitest.JSON{"is_message_mail_enabled": false})
 		},

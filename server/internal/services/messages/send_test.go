@@ -155,7 +155,7 @@ func TestMessageToADeletedMemberIsRefused(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 
-	deleteMember(f.seller)
+	f.seller.DeleteAccount()
 
 	f.buyer.OpenSocket().SendMessage(f.id, "c1", "Hello").RequireProblem(api.ProblemCodeMemberDeleted)
 }

@@ -16,6 +16,6 @@ type Service struct {
 func NewService(dependencies services.Dependencies) *Service {
 	service := &Service{Dependencies: dependencies}
 	service.reminderJob = jobs.Register(dependencies.Jobs, "messages:send-reminder", service.sendReminder)
-	jobs.RegisterPeriodic(dependencies.Jobs, "messages:enqueue-reminders", reminderInterval, service.EnqueueDueReminders)
+	jobs.RegisterPeriodic(dependencies.Jobs, "messages:enqueue-reminders", reminderInterval, service.enqueueDueReminders)
 	return service
 }

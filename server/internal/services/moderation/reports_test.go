@@ -45,7 +45,7 @@ func TestReportsOfDeletedAccountsDoNotHide(t *testing.T) {
 	for range 3 {
 		reporter := f.CreateMember()
 		reporter.PostReport("post", f.ids["post"]).RequireStatus(http.StatusCreated)
-		reporter.Delete("/me").RequireStatus(http.StatusNoContent)
+		reporter.DeleteAccount()
 	}
 
 	assert.False(t, f.findTarget("post").IsHidden())
