@@ -91,7 +91,7 @@ func (server *Server) GetTime() time.Time {
 	return time.Now().Add(time.Duration(server.clockOffset.Load()))
 }
 
-// FreezeRedisClock fixes Redis at the server's current time, so that rate limits restore no requests.
+// FreezeRedisClock fixes Redis at the server's current time, so that no counted request leaves its period.
 func (server *Server) FreezeRedisClock() {
 	server.Redis.SetTime(server.GetTime())
 }

@@ -3,18 +3,18 @@ package ratelimit
 
 import (
 	"context"
+	_ "embed"
 	"fmt"
 	"log/slog"
 	"time"
 
-	"github.com/go-redis/redis_rate/v10"
 	"github.com/redis/go-redis/v9"
 
 	"vanfolk/server/api"
 	"vanfolk/server/internal/problem"
 )
 
-// Rule allows Count requests at once and restores them evenly over Period.
+// Rule allows at most Count requests in any interval of length Period.
 type Rule struct {
 	Name   string
 	Count  int
@@ -40,21 +40,27 @@ var (
 	Routes                = Rule{"route requests", 60, time.Minute, false}
 )
 
+//go:embed sliding_window.lua
+var slidingWindowSource string
+
+var slidingWindowScript = redis.NewScript(slidingWindowSource)
+
 // Limiter counts requests.
 type Limiter struct {
-	limiter *redis_rate.Limiter
-	logger  *slog.Logger
+	redisClient *redis.Client
+	logger      *slog.Logger
 }
 
 // NewLimiter returns a Limiter on redisClient.
 func NewLimiter(redisClient *redis.Client, logger *slog.Logger) *Limiter {
-	return &Limiter{limiter: redis_rate.NewLimiter(redisClient), logger: logger}
+	return &Limiter{redisClient: redisClient, logger: logger}
 }
 
 // CountRequest counts one request of subject and returns rate_limited if it exceeds rule.
+// A refused request is not counted.
 func (limiter *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) error {
-	limit := redis_rate.Limit{Rate: rule.Count, Burst: rule.Count, Period: rule.Period}
-	result, err := limiter.limiter.Allow(ctx, rule.Name+":"+subject, limit)
+	keys := []string{"ratelimit:" + rule.Name + ":" + subject}
+	retryAfterMs, err := slidingWindowScript.Run(ctx, limiter.redisClient, keys, rule.Count, rule.Period.Milliseconds()).Int64()
 	switch {
 	case err != nil && rule.failsClosed:
 		unavailable := problem.New(api.ProblemCodeServiceUnavailable, "The rate limiter is unavailable")
@@ -62,9 +68,9 @@ func (limiter *Limiter) CountRequest(ctx context.Context, rule Rule, subject str
 	case err != nil:
 		limiter.logger.WarnContext(ctx, "rate limit not checked", "rule", rule.Name, "error", err)
 		return nil
-	case result.Allowed == 0:
+	case retryAfterMs > 0:
 		return problem.New(api.ProblemCodeRateLimited, "The limit is %d %s in %.0f min", rule.Count, rule.Name, rule.Period.Minutes()).
-			WithRetryAfter(result.RetryAfter)
+			WithRetryAfter(time.Duration(retryAfterMs) * time.Millisecond)
 	default:
 		return nil
 	}

@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,12 +14,6 @@ import (
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/problem"
 	"vanfolk/server/internal/visibility"
-)
-
-const (
-	dailyLimitPeriod       = 24 * time.Hour
-	dailyConversationLimit = 30
-	newAccountDailyLimit   = 10
 )
 
 var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
@@ -105,31 +98,4 @@ func createConversation(tx *gorm.DB, viewer access.Viewer, conversation models.C
 		{ConversationID: conversation.ID, UserID: viewer.ID, OtherUserID: conversation.SellerID, LastMessageAt: &conversation.CreatedAt},
 		{ConversationID: conversation.ID, UserID: *conversation.SellerID, OtherUserID: &viewer.ID},
 	}).Error
-}
-
-func checkDailyLimit(tx *gorm.DB, viewer access.Viewer) error {
-	now := tx.NowFunc()
-	limit := dailyConversationLimit
-	if now.Before(viewer.GetNewAccountEnd()) {
-		limit = newAccountDailyLimit
-	}
-	var creationTimes []time.Time
-	err := tx.Model(&models.Conversation{}).Where("buyer_id = ? AND created_at > ?", viewer.ID, now.Add(-dailyLimitPeriod)).
-		Order("created_at").Pluck("created_at", &creationTimes).Error
-	if err != nil || len(creationTimes) < limit {
-		return err
-	}
-	return problem.New(api.ProblemCodeConversationLimit, "The limit is %d new conversations in 24 hours", limit).
-		WithRetryAfter(creationTimes[0].Add(dailyLimitPeriod).Sub(now))
-}
-
-// checkNotBlocked refuses contact if either member blocked the other.
-func checkNotBlocked(tx *gorm.DB, firstID, secondID uuid.UUID) error {
-	var blockCount int64
-	err := tx.Model(&models.Block{}).
-		Where("(blocker_id, blocked_id) IN ((?, ?), (?, ?))", firstID, secondID, secondID, firstID).Count(&blockCount).Error
-	if blockCount > 0 {
-		return problem.New(api.ProblemCodeMemberBlocked, "A block prevents messages between these members")
-	}
-	return err
 }
