@@ -2425,6 +2425,10 @@ components:
           required: [type]
           properties: { type: { type: string, enum: [ping] } }
     ServerFrame:
+      description: >-
+        message:new and notification:new also mean that the unread counts may have changed. When a
+        member reads, their other sessions receive the conversation's last message again, or a
+        notification:new without a kind.
       x-go-type: json.RawMessage
       oneOf:
         - type: object
@@ -2481,7 +2485,7 @@ components:
         ]
     NotificationSignal:
       type: object
-      required: [kind]
+      description: kind is absent if the inbox changed without a new notification.
       properties:
         kind: { $ref: "#/components/schemas/NotificationKind" }
     Notification:

@@ -35,6 +35,11 @@ func (server *Server) SignInUser(user models.User) *Client {
 	return &Client{Server: server, ID: user.ID, Email: lo.FromPtr(user.Email), Token: token}
 }
 
+// CreateOtherSession returns the same member on another device.
+func (client *Client) CreateOtherSession() *Client {
+	return client.Server.SignInUser(models.User{ID: client.ID, Email: &client.Email})
+}
+
 // CreateModerator returns a signed-in moderator.
 func (server *Server) CreateModerator() *Client {
 	return server.CreateMember(func(user *models.User) { user.Role = api.RoleModerator })

@@ -93,6 +93,14 @@ func (socket *Socket) RequireProblem(expected api.ProblemCode) (actual api.Frame
 	return actual
 }
 
+// RequireNoFrame fails the test if a frame precedes the reply to a ping.
+func (socket *Socket) RequireNoFrame() {
+	socket.t.Helper()
+	require.NoError(socket.t, socket.WriteJSON(JSON{"type": "ping"}))
+	frameType, data := socket.ReadFrame()
+	require.Equal(socket.t, "pong", frameType, "data: %s", data)
+}
+
 // RequireSessionEnded fails the test unless the server closes the socket because its session ended.
 func (socket *Socket) RequireSessionEnded() {
 	socket.t.Helper()

@@ -68,12 +68,12 @@ func (h *Hub) FlushEvents(ctx context.Context) {
 // Publish sends a frame to every socket of the users. It waits for neither a socket nor Redis.
 // Call it after the commit of the data that the frame announces.
 func (h *Hub) Publish(ctx context.Context, frameType string, data any, userIDs ...uuid.UUID) {
-	frame, err := json.Marshal(Frame{Type: frameType, Data: data})
-	if err != nil {
-		h.logger.ErrorContext(ctx, "encode frame", "type", frameType, "error", err)
-		return
-	}
-	h.dispatchEvent(event{Kind: eventFrame, UserIDs: slices.Clone(userIDs), Frame: frame})
+	h.dispatchFrame(ctx, Frame{Type: frameType, Data: data}, slices.Clone(userIDs), uuid.Nil)
+}
+
+// PublishToOtherSessions is Publish for one user, without the sockets of sessionID.
+func (h *Hub) PublishToOtherSessions(ctx context.Context, frameType string, data any, userID, sessionID uuid.UUID) {
+	h.dispatchFrame(ctx, Frame{Type: frameType, Data: data}, []uuid.UUID{userID}, sessionID)
 }
 
 // CloseSession closes the sockets of one session on every process.
@@ -124,6 +124,15 @@ func (h *Hub) Unregister(socket *Socket) {
 	h.openSockets.Done()
 }
 
+func (h *Hub) dispatchFrame(ctx context.Context, frame Frame, userIDs []uuid.UUID, excludedSessionID uuid.UUID) {
+	encoded, err := json.Marshal(frame)
+	if err != nil {
+		h.logger.ErrorContext(ctx, "encode frame", "type", frame.Type, "error", err)
+		return
+	}
+	h.dispatchEvent(event{Kind: eventFrame, UserIDs: userIDs, SessionID: excludedSessionID, Frame: encoded})
+}
+
 // dispatchEvent applies the event locally first, so local delivery does not depend on Redis.
 func (h *Hub) dispatchEvent(e event) {
 	h.applyEvent(e)
@@ -137,7 +146,7 @@ func (h *Hub) applyEvent(e event) {
 	}
 	for _, socket := range h.getSockets(e.UserIDs) {
 		switch {
-		case e.Kind == eventFrame:
+		case e.Kind == eventFrame && e.SessionID != socket.sessionID:
 			socket.enqueueFrame(e.Frame)
 		case e.Kind == eventCloseUser, e.Kind == eventCloseSession && e.SessionID == socket.sessionID:
 			socket.disconnect(reasonSessionEnded)

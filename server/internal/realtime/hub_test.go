@@ -39,6 +39,19 @@ func TestPublishSkipsOtherUsers(t *testing.T) {
 	assert.Equal(t, "for this user", readFrame(t, socket).Data)
 }
 
+func TestPublishToOtherSessionsSkipsTheGivenSession(t *testing.T) {
+	local, remote, _ := startTwoHubs(t)
+	userID, sessionID := uuid.New(), uuid.New()
+	skippedSocket := connectSocket(t, remote, userID, sessionID)
+	otherSocket := connectSocket(t, remote, userID, uuid.New())
+
+	local.PublishToOtherSessions(t.Context(), "test", "for other sessions", userID, sessionID)
+	local.Publish(t.Context(), "test", "for all sessions", userID)
+
+	assert.Equal(t, "for other sessions", readFrame(t, otherSocket).Data)
+	assert.Equal(t, "for all sessions", readFrame(t, skippedSocket).Data)
+}
+
 func TestPublishReachesLocalSocketsWithoutRedis(t *testing.T) {
 	redisServer := miniredis.RunT(t)
 	address := redisServer.Addr()

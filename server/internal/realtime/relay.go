@@ -30,8 +30,9 @@ const (
 )
 
 type event struct {
-	Kind      eventKind       `json:"kind"`
-	UserIDs   []uuid.UUID     `json:"userIds,omitempty"`
+	Kind    eventKind   `json:"kind"`
+	UserIDs []uuid.UUID `json:"userIds,omitempty"`
+	// SessionID is the session that eventCloseSession closes, or the one that eventFrame skips.
 	SessionID uuid.UUID       `json:"sessionId,omitzero"`
 	Frame     json.RawMessage `json:"frame,omitempty"`
 }

@@ -12,6 +12,9 @@ import (
 	"vanfolk/server/internal/realtime"
 )
 
+// signalFrame makes an app refetch its inbox and its unread counts.
+const signalFrame = "notification:new"
+
 // StoreNotification adds notification to its member's inbox. Call PublishSignal after tx commits.
 func StoreNotification(tx *gorm.DB, notification models.Notification) error {
 	notification.ID = models.NewID()
@@ -23,5 +26,5 @@ func StoreNotification(tx *gorm.DB, notification models.Notification) error {
 
 // PublishSignal tells the open apps of userID that their inbox has a new notification.
 func PublishSignal(ctx context.Context, hub *realtime.Hub, userID uuid.UUID, kind api.NotificationKind) {
-	hub.Publish(ctx, "notification:new", api.NotificationSignal{Kind: kind}, userID)
+	hub.Publish(ctx, signalFrame, api.NotificationSignal{Kind: &kind}, userID)
 }

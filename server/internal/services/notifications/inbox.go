@@ -43,10 +43,14 @@ func (s *Service) GetUnreadCounts(ctx context.Context, viewer access.Viewer) (ap
 }
 
 // MarkRead marks the notifications created at or before until, so that one that the app has not
-// shown yet stays unread.
+// shown yet stays unread. It signals a change to the viewer's other devices.
 func (s *Service) MarkRead(ctx context.Context, viewer access.Viewer, until time.Time) error {
-	if err := s.queryInbox(ctx, viewer).Where("NOT is_read AND created_at <= ?", until).Update("is_read", true).Error; err != nil {
-		return fmt.Errorf("mark notifications of user %s as read: %w", viewer.ID, err)
+	result := s.queryInbox(ctx, viewer).Where("NOT is_read AND created_at <= ?", until).Update("is_read", true)
+	if result.Error != nil {
+		return fmt.Errorf("mark notifications of user %s as read: %w", viewer.ID, result.Error)
+	}
+	if result.RowsAffected > 0 {
+		s.Hub.PublishToOtherSessions(ctx, signalFrame, api.NotificationSignal{}, viewer.ID, viewer.SessionID)
 	}
 	return nil
 }

@@ -3,6 +3,7 @@ package notifications_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -11,8 +12,14 @@ import (
 	"vanfolk/server/internal/apitest"
 )
 
-func countUnreadNotifications(member *apitest.Client) int {
-	return apitest.DecodeBody[api.UnreadCounts](member.Get("/me/unread-counts")).NotificationCount
+func markRead(member *apitest.Client, until time.Time) {
+	member.Put("/notifications/read", apitest.JSON{"until": until}).RequireStatus(http.StatusNoContent)
+}
+
+func createNotifiedMember(server *apitest.Server) *apitest.Client {
+	member := server.CreateMember()
+	server.CreateMember().CreateAnswer(member.CreateBuild(nil).ID, "Use a fuse.")
+	return member
 }
 
 func TestInboxNamesTheAnswerItsPostAndItsAuthor(t *testing.T) {
@@ -37,9 +44,9 @@ func TestMarkReadLeavesALaterNotificationUnread(t *testing.T) {
 	shown := answerer.CreateAnswer(build.ID, "First")
 	answerer.CreateAnswer(build.ID, "Second")
 
-	author.Put("/notifications/read", apitest.JSON{"until": shown.CreatedAt}).RequireStatus(http.StatusNoContent)
+	markRead(author, shown.CreatedAt)
 
-	assert.Equal(t, 1, countUnreadNotifications(author))
+	assert.Equal(t, 1, author.GetUnreadCounts().NotificationCount)
 	assert.False(t, author.ListNotifications()[0].IsRead)
 }
 
@@ -51,7 +58,7 @@ func TestInboxOmitsABlockedMember(t *testing.T) {
 	author.BlockMember(answerer)
 
 	assert.Empty(t, author.ListNotifications())
-	assert.Zero(t, countUnreadNotifications(author))
+	assert.Zero(t, author.GetUnreadCounts().NotificationCount)
 }
 
 func TestUnreadCountsIncludeMessages(t *testing.T) {
@@ -73,4 +80,27 @@ func TestModerationActionIsSignalledOnAnOpenSocket(t *testing.T) {
 	frameType, data := socket.ReadFrame()
 	assert.Equal(t, "notification:new", frameType)
 	assert.JSONEq(t, `{"kind": "suspended"}`, string(data))
+}
+
+func TestMarkReadIsSignalledOnlyToOtherDevices(t *testing.T) {
+	server := apitest.StartServer(t)
+	member := createNotifiedMember(server)
+	phoneSocket, tabletSocket := member.OpenSocket(), member.CreateOtherSession().OpenSocket()
+
+	markRead(member, server.GetTime())
+
+	frameType, _ := tabletSocket.ReadFrame()
+	assert.Equal(t, "notification:new", frameType)
+	phoneSocket.RequireNoFrame()
+}
+
+func TestRepeatedMarkReadIsNotSignalled(t *testing.T) {
+	server := apitest.StartServer(t)
+	member := createNotifiedMember(server)
+	markRead(member, server.GetTime())
+	tabletSocket := member.CreateOtherSession().OpenSocket()
+
+	markRead(member, server.GetTime())
+
+	tabletSocket.RequireNoFrame()
 }

@@ -49,39 +49,3 @@ func (s *Service) ListMessages(ctx context.Context, viewer access.Viewer, id uui
 	items, nextCursor, err := pagination.FindPage(query, order, page, models.Message.ToAPI)
 	return api.MessagePage{Items: items, NextCursor: nextCursor}, err
 }
-
-// MarkRead marks the messages up to sequence as read. It never makes a message unread again.
-func (s *Service) MarkRead(ctx context.Context, viewer access.Viewer, id uuid.UUID, sequence int) error {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// With this lock, a concurrent send is either in the count or increments it afterwards.
-		var member models.ConversationMember
-		if err := queryInbox(tx, viewer.ID).Clauses(rowLock).Take(&member, "conversation_id = ?", id).Error; err != nil {
-			return err
-		}
-		var unreadCount int64
-		err := tx.Model(&models.Message{}).
-			Where("conversation_id = ? AND sequence > ? AND sender_id IS DISTINCT FROM ?", id, sequence, viewer.ID).
-			Count(&unreadCount).Error
-		if err != nil || int(unreadCount) >= member.UnreadCount {
-			return err
-		}
-		member.UnreadCount = int(unreadCount)
-		if unreadCount == 0 {
-			member.MailPendingSince = nil
-		}
-		return tx.Select("UnreadCount", "MailPendingSince").Updates(&member).Error
-	})
-	if err != nil {
-		return fmt.Errorf("mark conversation %s read up to sequence %d: %w", id, sequence, err)
-	}
-	return nil
-}
-
-// CountUnreadMessages returns the number of unread messages in the viewer's conversations.
-func CountUnreadMessages(ctx context.Context, db *gorm.DB, viewer access.Viewer) (int, error) {
-	var count int
-	if err := queryInbox(db.WithContext(ctx), viewer.ID).Select("coalesce(sum(unread_count), 0)").Row().Scan(&count); err != nil {
-		return 0, fmt.Errorf("count unread messages: %w", err)
-	}
-	return count, nil
-}
