@@ -2557,6 +2557,19 @@ components:
         createdAt: { $ref: "#/components/schemas/Timestamp" }
         messages: { type: array, items: { $ref: "#/components/schemas/ReportedMessage" } }
         photoMatch: { $ref: "#/components/schemas/PhotoMatch" }
+        deletedItem: { $ref: "#/components/schemas/DeletedItem" }
+    DeletedItem:
+      type: object
+      description: >-
+        The item that a report was filed on, if it was deleted while the report was open.
+        The report's target is then the item's author. Only moderators receive it.
+      required: [targetType, title, body]
+      properties:
+        targetType: { $ref: "#/components/schemas/TargetType" }
+        title:
+          type: string
+          description: The title of the item or of its parent. Empty if the parent was deleted.
+        body: { type: string }
     ReportedMessage:
       type: object
       required: [isFromReporter, body, createdAt]
@@ -2645,6 +2658,7 @@ components:
         action: { $ref: "#/components/schemas/RecordedActionKind" }
         targetType: { $ref: "#/components/schemas/TargetType" }
         targetId: { $ref: "#/components/schemas/Id" }
+        parentId: { $ref: "#/components/schemas/ParentId" }
         title: { type: string }
         reason: { type: string }
         moderator: { $ref: "#/components/schemas/UserSummary" }

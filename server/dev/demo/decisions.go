@@ -30,6 +30,7 @@ func (d *dataset) addDecision(notification models.Notification) {
 		Action:      actionsByNotificationKind[notification.Kind],
 		TargetType:  notification.TargetType,
 		TargetID:    notification.TargetID,
+		ParentID:    notification.ParentID,
 		Title:       notification.Title,
 		OwnerID:     &notification.UserID,
 		ModeratorID: lo.Ternary(notification.IsAutomatic, nil, new(deriveID("user", moderatorHandle))),

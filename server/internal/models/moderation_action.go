@@ -14,6 +14,8 @@ type ModerationAction struct {
 	Action     api.RecordedActionKind
 	TargetType api.TargetType
 	TargetID   uuid.UUID
+	// ParentID is the post of an answer or the place of a review.
+	ParentID *uuid.UUID
 	// Title is empty once the target's owner has deleted the account.
 	Title       string
 	OwnerID     *uuid.UUID

@@ -21,7 +21,9 @@ type Report struct {
 	// Messages is a copy, so that moderators need no access to conversations.
 	Messages   *[]api.ReportedMessage `gorm:"serializer:json"`
 	PhotoMatch *api.PhotoMatch        `gorm:"serializer:json"`
-	CreatedAt  time.Time
+	// DeletedItem is set by a trigger, which also makes the item's author the target.
+	DeletedItem *api.DeletedItem `gorm:"serializer:json"`
+	CreatedAt   time.Time
 }
 
 // NewReport returns an open report without a reporter.
@@ -29,7 +31,7 @@ func NewReport(targetType api.TargetType, targetID uuid.UUID, reason api.ReportR
 	return Report{ID: NewID(), TargetType: targetType, TargetID: targetID, Reason: reason, Status: api.ReportStatusOpen}
 }
 
-// ToAPI returns the API representation.
+// ToAPI returns the report as its reporter receives it.
 func (report Report) ToAPI() api.Report {
 	return api.Report{
 		ID:         report.ID,

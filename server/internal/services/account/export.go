@@ -29,7 +29,8 @@ var exportQueries = map[string]string{
 	"photos":        "SELECT key, created_at FROM media WHERE owner_id = ?",
 	"blocks":        "SELECT * FROM blocks WHERE blocker_id = ?",
 	"notifications": "SELECT * FROM notifications WHERE user_id = ?",
-	"reports":       "SELECT * FROM reports WHERE reporter_id = ?",
+	"reports": `SELECT id, target_type, target_id, reason, note, status, messages, created_at
+		FROM reports WHERE reporter_id = ?`,
 	"favourites": `SELECT favourites.*, name, lat, lon FROM favourites
 		LEFT JOIN places ON id = place_id AND status = 'approved' AND hidden_at IS NULL WHERE user_id = ?`,
 	"conversations": `SELECT conversations.* FROM conversations

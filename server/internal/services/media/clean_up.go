@@ -19,7 +19,7 @@ const (
 )
 
 // deleteUnusedPhotos removes the photos of deleted content and accounts, and uploads that no item
-// used within unattachedLifetime.
+// used within unattachedLifetime. A photo that is reported as a copy stays while that report is open.
 func (s *Service) deleteUnusedPhotos(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
 	var keys []string
@@ -44,6 +44,7 @@ func (s *Service) deleteUnusedPhotos(ctx context.Context) error {
 
 func filterUnused(db *gorm.DB) *gorm.DB {
 	return db.Where("NOT EXISTS (SELECT FROM media_attachments WHERE media_key = media.key)").
+		Where("NOT EXISTS (SELECT FROM reports WHERE status = 'open' AND photo_match ->> 'photoKey' = media.key)").
 		Where("owner_id IS NULL OR detached_at IS NOT NULL OR created_at <= ?", db.NowFunc().Add(-unattachedLifetime))
 }
 

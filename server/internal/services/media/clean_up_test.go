@@ -62,3 +62,16 @@ func TestAllFilesOfADeletedAccountAreRemoved(t *testing.T) {
 
 	assert.Zero(t, countFilesAfterCleanUp(server))
 }
+
+func TestCopiedPhotoOfADeletedListingStaysWhileItsReportIsOpen(t *testing.T) {
+	server := apitest.StartServer(t)
+	createBuildWithPhoto(server.CreateMember())
+	seller := server.CreateMember()
+	listing := seller.CreateListing(apitest.JSON{"photoKeys": []string{seller.UploadPhoto(1)}})
+
+	seller.Delete("/listings/" + listing.ID.String()).RequireStatus(http.StatusNoContent)
+	assert.Equal(t, 6, countFilesAfterCleanUp(server))
+
+	server.CreateModerator().ApplyAction("dismiss", "user", seller.ID)
+	assert.Equal(t, 3, countFilesAfterCleanUp(server))
+}

@@ -59,19 +59,6 @@ func (s *Service) CreateAction(ctx context.Context, viewer access.Viewer, input 
 	return findLogEntry(db, action.ID)
 }
 
-// RecordChange logs a moderator's edit or deletion. Call it after an edit and before a deletion.
-// It does nothing for a viewer who is not a moderator.
-func RecordChange(tx *gorm.DB, viewer access.Viewer, kind api.RecordedActionKind, targetType api.TargetType, id uuid.UUID) error {
-	if !viewer.IsModerator() {
-		return nil
-	}
-	target, err := lockTarget(tx, viewer, targetType, id)
-	if err != nil {
-		return err
-	}
-	return tx.Create(new(newAction(kind, target, &viewer.ID))).Error
-}
-
 func validateAction(viewer access.Viewer, input api.ModerationActionInput) error {
 	targetTypes, isRestricted := targetTypesByAction[input.Action]
 	switch {
@@ -90,20 +77,6 @@ func isResolvedReport(target lockedTarget, reportID *uuid.UUID) bool {
 	return reportID != nil && lo.NoneBy(target.openReports, func(report models.Report) bool { return report.ID == *reportID })
 }
 
-// newAction returns an automatic action if moderatorID is nil.
-func newAction(kind api.RecordedActionKind, target lockedTarget, moderatorID *uuid.UUID) models.ModerationAction {
-	return models.ModerationAction{
-		ID:          models.NewID(),
-		Action:      kind,
-		TargetType:  target.TargetType,
-		TargetID:    target.TargetID,
-		Title:       target.Title,
-		OwnerID:     target.OwnerID,
-		ModeratorID: moderatorID,
-		IsAutomatic: moderatorID == nil,
-	}
-}
-
 func applyTransition(tx *gorm.DB, target lockedTarget, change transition, action models.ModerationAction) error {
 	if change.columns != nil {
 		table := tablesByTargetType[target.TargetType]
@@ -112,7 +85,8 @@ func applyTransition(tx *gorm.DB, target lockedTarget, change transition, action
 		}
 	}
 	if change.resolvesReports && len(target.openReports) > 0 {
-		if err := tx.Model(&target.openReports).Update("status", api.ReportStatusResolved).Error; err != nil {
+		resolved := columnValues{"status": api.ReportStatusResolved, "deleted_item": nil}
+		if err := tx.Model(&target.openReports).Updates(resolved).Error; err != nil {
 			return err
 		}
 	}

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"vanfolk/server/api"
+	"vanfolk/server/internal/access"
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/pagination"
 )
@@ -45,6 +46,34 @@ func (s *Service) ListActions(ctx context.Context, request pagination.Request) (
 	return api.ModerationActionPage{Items: items, NextCursor: nextCursor}, err
 }
 
+// RecordChange logs a moderator's edit or deletion. Call it after an edit and before a deletion.
+// It does nothing for a viewer who is not a moderator.
+func RecordChange(tx *gorm.DB, viewer access.Viewer, kind api.RecordedActionKind, targetType api.TargetType, id uuid.UUID) error {
+	if !viewer.IsModerator() {
+		return nil
+	}
+	target, err := lockTarget(tx, viewer, targetType, id)
+	if err != nil {
+		return err
+	}
+	return tx.Create(new(newAction(kind, target, &viewer.ID))).Error
+}
+
+// newAction returns an automatic action if moderatorID is nil.
+func newAction(kind api.RecordedActionKind, target lockedTarget, moderatorID *uuid.UUID) models.ModerationAction {
+	return models.ModerationAction{
+		ID:          models.NewID(),
+		Action:      kind,
+		TargetType:  target.TargetType,
+		TargetID:    target.TargetID,
+		ParentID:    target.ParentID,
+		Title:       target.Title,
+		OwnerID:     target.OwnerID,
+		ModeratorID: moderatorID,
+		IsAutomatic: moderatorID == nil,
+	}
+}
+
 func findLogEntry(db *gorm.DB, id uuid.UUID) (api.ModerationAction, error) {
 	var row logRow
 	if err := queryLog(db).Take(&row, "moderation_actions.id = ?", id).Error; err != nil {
@@ -63,6 +92,7 @@ func convertLogRow(row logRow) api.ModerationAction {
 		Action:       row.Action,
 		TargetType:   row.TargetType,
 		TargetID:     row.TargetID,
+		ParentID:     row.ParentID,
 		Title:        row.Title,
 		Reason:       row.Reason,
 		IsAutomatic:  row.IsAutomatic,

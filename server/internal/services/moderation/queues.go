@@ -36,7 +36,8 @@ const queueColumns = `moderation_targets.*, queued_at,
 	(
 		SELECT coalesce(json_agg(json_build_object(
 			'id', id, 'reporterId', reporter_id, 'targetType', target_type, 'targetId', target_id, 'reason', reason,
-			'note', note, 'status', status, 'messages', messages, 'photoMatch', photo_match, 'createdAt', created_at
+			'note', note, 'status', status, 'messages', messages, 'photoMatch', photo_match,
+			'deletedItem', deleted_item, 'createdAt', created_at
 		) ORDER BY created_at), '[]')
 		FROM reports
 		WHERE status = 'open' AND (target_id, target_type) = (moderation_targets.target_id, moderation_targets.target_type)

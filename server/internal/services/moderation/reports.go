@@ -61,7 +61,7 @@ func saveReport(tx *gorm.DB, viewer access.Viewer, target lockedTarget, newID uu
 	if lo.FromPtr(target.OwnerID) == viewer.ID {
 		return uuid.Nil, problem.NewFieldError("targetId", api.FieldErrorCodeInvalid, "targetId belongs to the caller")
 	}
-	report, isAmendment := lo.Find(target.openReports, func(report models.Report) bool {
+	report, isAmendment := lo.Find(target.listDirectReports(), func(report models.Report) bool {
 		return lo.FromPtr(report.ReporterID) == viewer.ID
 	})
 	if !isAmendment {
@@ -99,7 +99,7 @@ func findLatestMessages(tx *gorm.DB, viewer access.Viewer, target lockedTarget, 
 
 // reachesAutoHideThreshold counts neither the server's reports nor those of deleted accounts.
 func reachesAutoHideThreshold(target lockedTarget, reporter access.Viewer) bool {
-	otherReporterCount := lo.CountBy(target.openReports, func(report models.Report) bool {
+	otherReporterCount := lo.CountBy(target.listDirectReports(), func(report models.Report) bool {
 		return report.ReporterID != nil && *report.ReporterID != reporter.ID
 	})
 	return !target.IsHidden() && otherReporterCount+1 >= autoHideReporterCount

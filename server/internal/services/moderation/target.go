@@ -4,6 +4,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"vanfolk/server/api"
@@ -47,6 +48,11 @@ func lockTarget(tx *gorm.DB, viewer access.Viewer, targetType api.TargetType, id
 		return target, fmt.Errorf("find reports on %s %s: %w", targetType, id, err)
 	}
 	return target, nil
+}
+
+// listDirectReports omits the open reports that were filed on a member's deleted items.
+func (t lockedTarget) listDirectReports() []models.Report {
+	return lo.Filter(t.openReports, func(report models.Report, _ int) bool { return report.DeletedItem == nil })
 }
 
 func (t lockedTarget) isHiddenByModerator() bool {
