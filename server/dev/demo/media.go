@@ -2,8 +2,6 @@ package demo
 
 import (
 	"bytes"
-	"context"
-	"fmt"
 	"image/jpeg"
 	"io/fs"
 	"strings"
@@ -12,16 +10,12 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/samber/lo/parallel"
-	"gocloud.dev/blob"
-	"golang.org/x/sync/errgroup"
 
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/photo"
 )
 
-const maxConcurrentWrites = 8
-
-// demoImage is rendered in both sizes in advance, because resizing would dominate the seeding time.
+// demoImage holds the two embedded sizes of an image.
 type demoImage struct {
 	name      string
 	full      []byte
@@ -86,27 +80,4 @@ func (l *mediaLibrary) listRows(now time.Time) []models.Media {
 			CreatedAt:      now,
 		}
 	})
-}
-
-func (l *mediaLibrary) storeMissingFiles(ctx context.Context, bucket *blob.Bucket) error {
-	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(maxConcurrentWrites)
-	for key, upload := range l.uploadsByKey {
-		for _, size := range photo.Sizes {
-			content := lo.Ternary(size == photo.SizeThumbnail, upload.image.thumbnail, upload.image.full)
-			group.Go(func() error { return storeIfMissing(ctx, bucket, photo.GetBlobKey(key, size), content) })
-		}
-	}
-	return group.Wait()
-}
-
-func storeIfMissing(ctx context.Context, bucket *blob.Bucket, blobKey string, content []byte) error {
-	exists, err := bucket.Exists(ctx, blobKey)
-	if err == nil && !exists {
-		err = bucket.WriteAll(ctx, blobKey, content, nil)
-	}
-	if err != nil {
-		return fmt.Errorf("store demo image %q: %w", blobKey, err)
-	}
-	return nil
 }

@@ -10,8 +10,6 @@ import (
 	"gocloud.dev/blob"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"vanfolk/server/internal/models"
 )
 
 const insertBatchSize = 1000
@@ -32,25 +30,26 @@ var TestLogins = []TestLogin{
 }
 
 // Seed inserts the demo content, dated relative to now, unless db already has a user.
-// It always stores the photos that bucket lacks, because a database can outlive a media directory.
+// It checks bucket separately, because a database can outlive a media directory.
 func Seed(ctx context.Context, db *gorm.DB, bucket *blob.Bucket, now time.Time) error {
+	db = db.WithContext(ctx)
+	var hasUsers bool
+	if err := db.Raw("SELECT EXISTS (SELECT FROM users)").Scan(&hasUsers).Error; err != nil {
+		return fmt.Errorf("find users: %w", err)
+	}
+	hasFiles, err := bucket.Exists(ctx, completionMarkerKey)
+	if err != nil || (hasUsers && hasFiles) {
+		return err
+	}
+
 	data, err := buildDataset(ctx, now)
 	if err != nil {
 		return err
 	}
-	if err := data.media.storeMissingFiles(ctx, bucket); err != nil {
+	if err := data.media.storeFiles(ctx, bucket); err != nil || hasUsers {
 		return err
 	}
-	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var userCount int64
-		if err := tx.Model(&models.User{}).Count(&userCount).Error; err != nil {
-			return fmt.Errorf("count users: %w", err)
-		}
-		if userCount > 0 {
-			return nil
-		}
-		return data.insertRows(tx)
-	})
+	return db.Transaction(data.insertRows)
 }
 
 // insertRows leaves answer, attendee, review and map cell counts to the database's triggers.

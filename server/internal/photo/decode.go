@@ -41,13 +41,13 @@ func readPixelCount(source io.ReadSeeker) (int64, error) {
 	return pixelCount, nil
 }
 
-// decodeFullSize returns source upright, opaque and at most fullSidePx on its longer side.
+// decodeFullSize returns source upright, opaque and at most FullSidePx on its longer side.
 func decodeFullSize(source io.Reader) (image.Image, error) {
 	decoded, err := imaging.Decode(source, imaging.AutoOrientation(true))
 	if err != nil {
 		return nil, ErrUnsupported
 	}
-	full := shrinkImage(decoded, fullSidePx)
+	full := shrinkImage(decoded, FullSidePx)
 	if typed, ok := full.(interface{ Opaque() bool }); ok && typed.Opaque() {
 		return full, nil
 	}

@@ -13,13 +13,17 @@ import (
 	"golang.org/x/sync/semaphore"
 )
 
+// The longer side of each size.
 const (
-	fullSidePx      = 2048
-	cardSidePx      = 840
-	thumbnailSidePx = 400
+	FullSidePx      = 2048
+	CardSidePx      = 840
+	ThumbnailSidePx = 400
+)
 
-	fullQuality    = 82
-	previewQuality = 70
+// The JPEG quality of the full size, and of the two smaller ones.
+const (
+	FullQuality    = 82
+	PreviewQuality = 70
 )
 
 // Photo is the result of processing an upload.
@@ -62,11 +66,11 @@ func (p *Processor) Process(ctx context.Context, source io.ReadSeeker) (Photo, e
 func encodeSizes(full image.Image) (Photo, error) {
 	var photo Photo
 	var group errgroup.Group
-	group.Go(func() error { return encodeJPEG(&photo.Full, full, fullQuality) })
-	card := shrinkImage(full, cardSidePx)
-	group.Go(func() error { return encodeJPEG(&photo.Card, card, previewQuality) })
-	thumbnail := shrinkImage(card, thumbnailSidePx)
-	group.Go(func() error { return encodeJPEG(&photo.Thumbnail, thumbnail, previewQuality) })
+	group.Go(func() error { return encodeJPEG(&photo.Full, full, FullQuality) })
+	card := shrinkImage(full, CardSidePx)
+	group.Go(func() error { return encodeJPEG(&photo.Card, card, PreviewQuality) })
+	thumbnail := shrinkImage(card, ThumbnailSidePx)
+	group.Go(func() error { return encodeJPEG(&photo.Thumbnail, thumbnail, PreviewQuality) })
 	group.Go(func() (err error) {
 		photo.Hashes, err = ComputeHashes(thumbnail)
 		return err
