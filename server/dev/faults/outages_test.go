@@ -9,6 +9,7 @@ import (
 	"sync/atomic"
 	"syscall"
 	"testing"
+	"time"
 
 	"github.com/samber/lo"
 	"github.com/samber/lo/parallel"
@@ -62,9 +63,12 @@ func TestDeliveryAcrossServersRecoversWhenRedisReturns(t *testing.T) {
 
 	// A server closes its sockets when it subscribes again, so the recipient reconnects as the app does.
 	waitUntil(t, func() bool {
-		socket, body := dialSocket(t, recipient), rand.Text()
-		var frame serverFrame
-		return writeMessage(dialSocket(t, sender), conversationID, body) == nil && socket.ReadJSON(&frame) == nil && frame.Data.Body == body
+		socket, body := recipient.OpenSocket(), rand.Text()
+		require.NoError(t, socket.SetReadDeadline(time.Now().Add(recoveryTimeout/4)))
+		message := api.MessageInput{ConversationID: conversationID, ClientID: body, Body: body}
+		isSent := sender.OpenSocket().WriteJSON(apitest.JSON{"type": "message:send", "data": message}) == nil
+		var frame struct{ Data api.Message }
+		return isSent && socket.ReadJSON(&frame) == nil && frame.Data.Body == body
 	})
 }
 

@@ -8,14 +8,11 @@ import (
 	"net/http"
 	"slices"
 	"strconv"
-	"strings"
 	"sync/atomic"
 	"syscall"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/gorilla/websocket"
 	"github.com/samber/lo"
 	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
@@ -27,22 +24,6 @@ import (
 
 // writesPerMember leaves room for one replay of each write within the rate limits.
 const writesPerMember = 30
-
-type serverFrame struct {
-	Type string
-	Data api.Message
-}
-
-// dialSocket returns a bare connection, on which an error does not fail the test.
-func dialSocket(t *testing.T, member *apitest.Client) *websocket.Conn {
-	header := http.Header{"Authorization": {"Bearer " + member.Token}}
-	socket, response, err := websocket.DefaultDialer.Dial("ws"+strings.TrimPrefix(member.Server.URL, "http")+"/ws", header)
-	require.NoError(t, err)
-	require.NoError(t, response.Body.Close())
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(recoveryTimeout/4)))
-	t.Cleanup(func() { _ = socket.Close() })
-	return socket
-}
 
 func listAllItems[Item any](member *apitest.Client, path string) (items []Item) {
 	for cursor := new(""); cursor != nil; {
@@ -92,24 +73,15 @@ func TestKillDuringWritesLosesAndDuplicatesNoAnswer(t *testing.T) {
 	assert.Equal(t, len(expectedIDs), apitest.DecodeBody[api.Build](members[0].Get("/builds/"+postID.String())).AnswerCount)
 }
 
-// writeMessage uses body as the clientId, so that sending a body again is a replay.
-func writeMessage(socket *websocket.Conn, conversationID uuid.UUID, body string) error {
-	message := api.MessageInput{ConversationID: conversationID, ClientID: body, Body: body}
-	return socket.WriteJSON(apitest.JSON{"type": "message:send", "data": message})
-}
-
 // sendMessages sends every body without waiting and returns after ackCount acknowledgements.
-func sendMessages(t *testing.T, sender *apitest.Client, conversationID uuid.UUID, bodies []string, ackCount int) {
-	socket := dialSocket(t, sender)
+// A body is also its clientId, so that sending it again is a replay.
+func sendMessages(sender *apitest.Client, conversationID uuid.UUID, bodies []string, ackCount int) {
+	socket := sender.OpenSocket()
 	for _, body := range bodies {
-		require.NoError(t, writeMessage(socket, conversationID, body))
+		socket.SendMessage(conversationID, body, body)
 	}
-	for ackCount > 0 {
-		var frame serverFrame
-		require.NoError(t, socket.ReadJSON(&frame))
-		if frame.Type == "ack" {
-			ackCount--
-		}
+	for range ackCount {
+		socket.RequireAck()
 	}
 }
 
@@ -119,9 +91,9 @@ func TestKillDuringChatLosesAndDuplicatesNoMessage(t *testing.T) {
 	sender, recipient := cluster.first.CreateMember(), cluster.second.CreateMember()
 	conversationID, bodies := sender.OpenConversation(recipient), lo.Times(writesPerMember, strconv.Itoa)
 
-	sendMessages(t, sender, conversationID, bodies, acknowledgedCount)
+	sendMessages(sender, conversationID, bodies, acknowledgedCount)
 	cluster.first.process.Stop(syscall.SIGKILL)
-	sendMessages(t, sender.WithServer(cluster.second.Server), conversationID, bodies[acknowledgedCount:], len(bodies)-acknowledgedCount)
+	sendMessages(sender.WithServer(cluster.second.Server), conversationID, bodies[acknowledgedCount:], len(bodies)-acknowledgedCount)
 
 	messages := listAllItems[api.Message](recipient, "/conversations/"+conversationID.String()+"/messages")
 	slices.Reverse(messages)
