@@ -51,7 +51,7 @@ func (d *dataset) addMessages(conversation models.Conversation, record conversat
 			ConversationID: conversation.ID,
 			SenderID:       new(d.users.mustGetRow(message.Sender).ID),
 			ClientID:       id.String(),
-			Sequence:       index + 1,
+			Sequence:       int32(index + 1),
 			Body:           message.Body,
 			CreatedAt:      conversation.CreatedAt.Add(time.Duration(index) * messageInterval),
 		})

@@ -49,7 +49,7 @@ func (client *Client) InsertConversation(other *Client, bodies ...string) uuid.U
 	for index, body := range bodies {
 		message = models.Message{
 			ID: models.NewID(), ConversationID: id, SenderID: &memberIDs[index%2],
-			Sequence: index + 1, ClientID: strconv.Itoa(index), Body: body,
+			Sequence: int32(index + 1), ClientID: strconv.Itoa(index), Body: body,
 		}
 		client.Server.InsertRows(&message)
 	}

@@ -8,6 +8,8 @@ import (
 	"sort"
 
 	"github.com/agnivade/levenshtein"
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geo"
 )
 
 // Relevance is measured in orders of magnitude of population: a bonus of 1 equals a town ten
@@ -63,13 +65,20 @@ func FindTownsByName(name string) []TownMatch {
 	return collectMatches(entries[:sort.Search(len(entries), func(index int) bool { return entries[index].key != key })], key)
 }
 
-// FindTown returns the most relevant town of country that is called name in any language.
-func FindTown(name, country string) (Town, bool) {
+// FindTown returns the town of country that is called name in any language.
+// Of several, it returns the one nearest to bias, or the most relevant one if bias is nil.
+func FindTown(name, country string, bias *orb.Point) (Town, bool) {
 	matches := slices.DeleteFunc(FindTownsByName(name), func(match TownMatch) bool { return match.Town.Country != country })
-	if len(matches) == 0 {
+	switch {
+	case len(matches) == 0:
 		return Town{}, false
+	case bias == nil:
+		return *slices.MaxFunc(matches, compareMatches).Town, true
+	default:
+		return *slices.MinFunc(matches, func(a, b TownMatch) int {
+			return cmp.Compare(geo.Distance(*bias, a.Town.Point), geo.Distance(*bias, b.Town.Point))
+		}).Town, true
 	}
-	return *slices.MaxFunc(matches, compareMatches).Town, true
 }
 
 // collectMatches keeps the best entry of each town.

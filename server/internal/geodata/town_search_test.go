@@ -53,14 +53,14 @@ func TestSearchSimilarTownsToleratesTypingErrors(t *testing.T) {
 }
 
 func TestFindTownSelectsByCountry(t *testing.T) {
-	town, found := geodata.FindTown("bergen", "NL")
+	town, found := geodata.FindTown("bergen", "NL", nil)
 
 	require.True(t, found)
 	assert.Equal(t, "NL", town.Country)
 }
 
 func TestFindTownRequiresTheWholeName(t *testing.T) {
-	_, found := geodata.FindTown("Amsterd", "NL")
+	_, found := geodata.FindTown("Amsterd", "NL", nil)
 
 	assert.False(t, found)
 }

@@ -17,7 +17,8 @@ type Message struct {
 	// ClientID is the sender's idempotency key.
 	ClientID string
 	// Sequence counts from 1 in each conversation, in commit order and without gaps.
-	Sequence  int
+	// It has the size of its column, so that a cursor with a larger value fails to decode.
+	Sequence  int32
 	Body      string
 	CreatedAt time.Time
 }
@@ -29,7 +30,7 @@ func (message Message) ToAPI() api.Message {
 		ConversationID: message.ConversationID,
 		SenderID:       message.SenderID,
 		ClientID:       message.ClientID,
-		Sequence:       message.Sequence,
+		Sequence:       int(message.Sequence),
 		Body:           message.Body,
 		CreatedAt:      message.CreatedAt,
 	}

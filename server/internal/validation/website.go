@@ -4,10 +4,14 @@ import (
 	"net/url"
 	"regexp"
 	"strings"
+	"unicode/utf8"
 
 	"vanfolk/server/api"
 	"vanfolk/server/internal/problem"
 )
+
+// maxWebsiteLength is the limit of url in the contract.
+const maxWebsiteLength = 500
 
 var schemePattern = regexp.MustCompile(`^[A-Za-z][A-Za-z0-9+.-]*://`)
 
@@ -27,5 +31,10 @@ func NormalizeWebsite(address *string) (*string, error) {
 	if !isWebsite {
 		return nil, problem.NewFieldError("url", api.FieldErrorCodeInvalid, "url is not an http or https address")
 	}
-	return new(parsed.String()), nil
+	// A longer address could be stored but not submitted again with an edit.
+	normalized := parsed.String()
+	if utf8.RuneCountInString(normalized) > maxWebsiteLength {
+		return nil, problem.NewFieldError("url", api.FieldErrorCodeTooLong, "url has more than %d characters once encoded", maxWebsiteLength)
+	}
+	return &normalized, nil
 }

@@ -1,6 +1,7 @@
 package validation_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -32,4 +33,10 @@ func TestNormalizeWebsiteRefusesOtherText(t *testing.T) {
 
 		assert.Error(t, err, address)
 	}
+}
+
+func TestNormalizeWebsiteRefusesAnAddressThatEncodingMakesTooLong(t *testing.T) {
+	_, err := validation.NormalizeWebsite(new("example.org/" + strings.Repeat("é", 100)))
+
+	assert.ErrorContains(t, err, "500")
 }

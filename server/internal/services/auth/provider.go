@@ -52,8 +52,8 @@ func (s *Service) signInWithIdentity(ctx context.Context, provider api.SignInPro
 	link := models.Identity{Provider: provider, Subject: verified.Subject}
 	newUser := models.NewUser()
 	// Storing any other address would let its current owner sign in to this account by mail.
-	if verified.IsEmailAuthoritative {
-		newUser.Email = &verified.Email
+	if email, err := NormalizeEmail(verified.Email); err == nil && verified.IsEmailAuthoritative {
+		newUser.Email = &email
 	}
 	return s.signIn(ctx, func(tx *gorm.DB) (models.User, error) {
 		user, err := findLinkedUser(tx, link)

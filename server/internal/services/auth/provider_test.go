@@ -118,3 +118,13 @@ func TestSignInReturns503WhileTheKeyServerFails(t *testing.T) {
 
 	fixture.postAppleToken("subject", "nonce").RequireProblem(api.ProblemCodeServiceUnavailable)
 }
+
+func TestProviderJoinsAnAccountWithAnInternationalDomain(t *testing.T) {
+	fixture := startProviderFixture(t)
+	member := fixture.CreateMember(func(user *models.User) { user.Email = new("ida@xn--mller-kva.example") })
+	token := fixture.issuer.SignToken(identitytest.Claims{
+		"sub": "subject", "email": "ida@müller.example", "email_verified": true, "hd": "müller.example",
+	})
+
+	assert.Equal(t, member.ID, fixture.NewSessionClient(fixture.Guest.Post("/auth/google", apitest.JSON{"identityToken": token})).ID)
+}

@@ -118,7 +118,7 @@ func parseIsOvernightAllowed(tags osm.Tags, placeType api.PlaceType) *bool {
 func parseWebsite(tags osm.Tags) *string {
 	firstAddress, _, _ := strings.Cut(tags.GetFirst("website", "contact:website", "url"), ";")
 	website, err := validation.NormalizeWebsite(&firstAddress)
-	if err != nil || website == nil || len(*website) > maxURLLength {
+	if err != nil {
 		return nil
 	}
 	return website

@@ -12,7 +12,6 @@ import (
 const (
 	maxNameLength        = 100
 	maxDescriptionLength = 5000
-	maxURLLength         = 500
 )
 
 // Places imports sites as approved places. It updates the places of an earlier import in place,

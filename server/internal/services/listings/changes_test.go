@@ -49,6 +49,24 @@ func TestPositionIsTheTownCentre(t *testing.T) {
 	assert.Equal(t, [2]float64{*byName.Lat, *byName.Lon}, [2]float64{*byPosition.Lat, *byPosition.Lon})
 }
 
+func TestPositionElsewhereDoesNotMoveTheListingOutOfItsTown(t *testing.T) {
+	seller := apitest.StartServer(t).CreateMember()
+
+	listing := seller.CreateListing(apitest.JSON{"city": "Konstanz", "lat": 47.77, "lon": 9.0})
+
+	assert.InDelta(t, 47.66, *listing.Lat, 0.02)
+}
+
+func TestPositionChoosesBetweenTownsOfOneName(t *testing.T) {
+	seller := apitest.StartServer(t).CreateMember()
+
+	for _, position := range []api.Position{{Lat: 52.81, Lon: 9.96}, {Lat: 47.81, Lon: 12.59}} {
+		listing := seller.CreateListing(apitest.JSON{"city": "Bergen", "lat": position.Lat, "lon": position.Lon})
+
+		assert.InDelta(t, position.Lat, *listing.Lat, 0.05)
+	}
+}
+
 func TestChangingToAnUnknownTownClearsThePosition(t *testing.T) {
 	seller := apitest.StartServer(t).CreateMember()
 

@@ -53,21 +53,18 @@ func applyAvailability(listing *models.Listing, input api.ListingInput) error {
 	return nil
 }
 
-// applyTown stores the centre of the town, so that a submitted position is never published.
+// applyTown stores the centre of the named town, so that a submitted position is never published.
 func applyTown(listing *models.Listing, input api.ListingInput) {
-	var town geodata.Town
-	var isKnown bool
-	switch {
-	case input.Lat != nil && input.Lon != nil:
-		town, isKnown = geodata.FindNearestTown(orb.Point{*input.Lon, *input.Lat})
-	case input.City == listing.City && input.Country == listing.Country:
+	var bias *orb.Point
+	if input.Lat != nil && input.Lon != nil {
+		bias = &orb.Point{*input.Lon, *input.Lat}
+	} else if input.City == listing.City && input.Country == listing.Country {
 		return
-	default:
-		town, isKnown = geodata.FindTown(input.City, input.Country)
 	}
+
 	listing.City, listing.Country = input.City, input.Country
 	listing.Lat, listing.Lon = nil, nil
-	if isKnown {
+	if town, isKnown := geodata.FindTown(input.City, input.Country, bias); isKnown {
 		listing.Lat, listing.Lon = new(town.Point.Lat()), new(town.Point.Lon())
 	}
 }

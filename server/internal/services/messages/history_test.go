@@ -1,6 +1,7 @@
 package messages_test
 
 import (
+	"encoding/base64"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -33,4 +34,12 @@ func TestListMessagesRefusesABoundFromAnotherConversation(t *testing.T) {
 	for _, parameter := range []string{"after", "before"} {
 		f.buyer.Get(f.path+"/messages?"+parameter+"="+foreignID.String()).RequireFieldError(parameter, api.FieldErrorCodeInvalid)
 	}
+}
+
+func TestListMessagesRefusesACursorBeyondTheSequenceRange(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	cursor := base64.RawURLEncoding.EncodeToString([]byte("[2147483648]"))
+
+	f.buyer.Get(f.path+"/messages?cursor="+cursor).RequireFieldError("cursor", api.FieldErrorCodeInvalid)
 }

@@ -3,8 +3,10 @@ package moderation
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"vanfolk/server/api"
@@ -104,9 +106,11 @@ func convertQueueRow(row queueRow) api.ModerationItem {
 	}
 	if row.TargetType == api.TargetTypeEvent {
 		item.Event = new(row.Event.ToSummary())
+		item.Body = joinLines(strings.Join(row.Event.Keywords, ", "), row.Body)
 	}
 	if row.TargetType == api.TargetTypePlace {
 		item.Place = new(row.Place.ToSummary())
+		item.Body = joinLines(lo.FromPtr(row.Place.PriceText), row.Body)
 	}
 	if owner := row.Owner; owner != nil {
 		row.History.User = api.UserSummary{ID: owner.ID, DisplayName: owner.DisplayName, AvatarURL: models.BuildAvatarURL(owner.AvatarKey)}
@@ -114,4 +118,8 @@ func convertQueueRow(row queueRow) api.ModerationItem {
 		item.Author = &row.History
 	}
 	return item
+}
+
+func joinLines(lines ...string) string {
+	return strings.Join(lo.Compact(lines), "\n")
 }

@@ -70,3 +70,12 @@ func TestPlaceWithoutASubmitterIsQueuedWithoutAnAuthor(t *testing.T) {
 
 	assert.Nil(t, f.moderator.GetModerationQueue("reports").Items[0].Author)
 }
+
+func TestQueueShowsAllFreeTextOfASubmission(t *testing.T) {
+	f := startFixture(t)
+	f.owner.SubmitEvent(apitest.JSON{"keywords": []string{"cheap pills"}})
+	f.owner.SubmitPlace(apitest.JSON{"priceText": "Pay at shop.example"})
+
+	assert.Contains(t, f.moderator.GetModerationQueue("events").Items[0].Body, "cheap pills")
+	assert.Contains(t, f.moderator.GetModerationQueue("places").Items[0].Body, "Pay at shop.example")
+}
