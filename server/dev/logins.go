@@ -1,7 +1,6 @@
 package main
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -11,7 +10,6 @@ import (
 
 	"vanfolk/server/api"
 	"vanfolk/server/dev/demo"
-	"vanfolk/server/internal/identity/identitytest"
 	"vanfolk/server/internal/models"
 	"vanfolk/server/internal/services/sessions"
 )
@@ -22,13 +20,6 @@ type memberRequest struct {
 	Role            api.Role `json:"role"`
 	Country         *string  `json:"country"`
 	AccountAgeHours int      `json:"accountAgeHours"`
-}
-
-type identityTokenRequest struct {
-	Provider api.SignInProvider `json:"provider"`
-	Email    string             `json:"email"`
-	// Nonce is copied to the token, so it is the hash that the app passes to Apple.
-	Nonce string `json:"nonce"`
 }
 
 func listTestLogins(*gin.Context) (gin.H, error) {
@@ -72,18 +63,4 @@ func (h devHandler) createMember(c *gin.Context) (api.Session, error) {
 func (h devHandler) createSession(ctx context.Context, user models.User) (api.Session, error) {
 	token, err := sessions.NewService(h.Dependencies).CreateSession(ctx, user.ID)
 	return api.Session{Token: token, User: user.ToAccount()}, err
-}
-
-func (h devHandler) createIdentityToken(c *gin.Context) (gin.H, error) {
-	var request identityTokenRequest
-	if err := c.ShouldBindJSON(&request); err != nil {
-		return nil, err
-	}
-	email := cmp.Or(request.Email, string(request.Provider)+"-member@example.com")
-	claims := identitytest.Claims{"sub": "fake:" + email, "email": email, "email_verified": true, "nonce": request.Nonce}
-	credential := gin.H{"identityToken": h.fakes.issuer.SignToken(claims)}
-	if request.Provider == api.SignInProviderApple {
-		credential["authorizationCode"] = h.fakes.issuer.IssueCode()
-	}
-	return credential, nil
 }

@@ -20,29 +20,29 @@ var (
 
 // Message is the translated content of one mail. All fields are plain text.
 type Message struct {
-	To         string   `json:"to"`
-	Language   string   `json:"language"`
-	Subject    string   `json:"subject"`
-	Heading    string   `json:"heading"`
-	Paragraphs []string `json:"paragraphs"`
+	To         string
+	Language   string
+	Subject    string
+	Heading    string
+	Paragraphs []string
 	// Action is rendered as a button below Paragraphs.
-	Action *Link  `json:"action,omitempty"`
-	Code   *Code  `json:"code,omitempty"`
-	Footer string `json:"footer,omitempty"`
+	Action *Link
+	Code   *Code
+	Footer string
 	// Unsubscribe also sets the one-click headers of RFC 8058, so its URL must accept a POST.
-	Unsubscribe *Link `json:"unsubscribe,omitempty"`
+	Unsubscribe *Link
 }
 
 // Link is a labelled http or https URL.
 type Link struct {
-	Label string `json:"label"`
-	URL   string `json:"url"`
+	Label string
+	URL   string
 }
 
 // Code is a labelled value that the recipient copies.
 type Code struct {
-	Label string `json:"label"`
-	Value string `json:"value"`
+	Label string
+	Value string
 }
 
 func (m Message) encode(from *netmail.Address) (*gomail.Msg, error) {

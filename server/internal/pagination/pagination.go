@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"vanfolk/server/api"
+	"vanfolk/server/internal/database"
 	"vanfolk/server/internal/problem"
 )
 
@@ -50,8 +51,8 @@ func FindPage[Row, Item any](
 
 	limit := lo.FromPtrOr(request.Limit, defaultLimit)
 	query = query.Order(strings.Join(order.Columns, direction+", ") + direction).Clauses(LiteralLimit(limit + 1))
-	rows, err := findRows(query, make([]Row, 0, limit+1))
-	if err != nil {
+	rows := make([]Row, 0, limit+1)
+	if err := database.ScanRows(query, func(row Row) { rows = append(rows, row) }); err != nil {
 		return nil, nil, fmt.Errorf("find page ordered by %v: %w", order.Columns, err)
 	}
 

@@ -43,7 +43,7 @@ func NewRouter(dependencies services.Dependencies, middleware ...gin.HandlerFunc
 	})
 	handler.registerSocketRoute(router)
 	handler.registerPageRoutes(router)
-	handler.registerUnsubscribeRoutes(router)
+	handler.registerReminderPageRoutes(router)
 	return router, nil
 }
 

@@ -34,7 +34,7 @@ const feedColumns = `build_posts.id, author_id, display_name, public_avatar_key,
 	photo_keys[1] AS cover_key, cover_blurhash, answer_count, accepted_answer_id,
 	build_posts.hidden_at, build_posts.created_at`
 
-// ListScanTargets implements pagination.DirectRow for feedColumns.
+// ListScanTargets implements database.DirectRow for feedColumns.
 func (row *feedRow) ListScanTargets() []any {
 	return []any{
 		&row.ID, &row.Author.ID, &row.Author.DisplayName, &row.Author.PublicAvatarKey, &row.Title, &row.Category, &row.IsQuestion,

@@ -24,7 +24,7 @@ type eventRow struct {
 
 const summaryColumns = "id, name, kind, start_date, end_date, venue, lat, lon, country, attendee_count, status, hidden_at, is_listed"
 
-// ListScanTargets implements pagination.DirectRow for summaryColumns.
+// ListScanTargets implements database.DirectRow for summaryColumns.
 func (row *eventRow) ListScanTargets() []any {
 	return []any{
 		&row.ID, &row.Name, &row.Kind, &row.StartDate, &row.EndDate, &row.Venue, &row.Lat, &row.Lon, &row.Country,

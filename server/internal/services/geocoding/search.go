@@ -2,7 +2,6 @@ package geocoding
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"strings"
 
@@ -11,7 +10,6 @@ import (
 
 	"vanfolk/server/api"
 	"vanfolk/server/internal/geodata"
-	"vanfolk/server/internal/problem"
 )
 
 const (
@@ -55,33 +53,4 @@ func (s *Service) SearchLocations(ctx context.Context, params api.SearchLocation
 	}
 	best := lo.Slice(sortCandidates(candidates), 0, maxResultCount)
 	return api.LocationList{Items: lo.Map(best, func(match candidate, _ int) api.Location { return match.Location })}, nil
-}
-
-// FindNearestTown returns the town nearest to point, with the country that point itself is in.
-func (*Service) FindNearestTown(point orb.Point) (api.Location, error) {
-	town, found := geodata.FindNearestTown(point)
-	if !found {
-		return api.Location{}, problem.New(api.ProblemCodeNotFound, "No known town is near lat and lon")
-	}
-	if country, found := geodata.FindCountry(point); found && country != town.Country {
-		town.Country, town.Region = country, ""
-	}
-	return convertTown(town, town.Name), nil
-}
-
-func describeCoordinates(point orb.Point) api.Location {
-	country, _ := geodata.FindCountry(point)
-	return api.Location{
-		Kind:    api.LocationKindCoordinates,
-		Label:   fmt.Sprintf("%.5f, %.5f", point.Lat(), point.Lon()),
-		Area:    findNearestTownName(point),
-		Country: lo.EmptyableToPtr(country),
-		Lat:     point.Lat(),
-		Lon:     point.Lon(),
-	}
-}
-
-func findNearestTownName(point orb.Point) *string {
-	town, _ := geodata.FindNearestTown(point)
-	return lo.EmptyableToPtr(town.Name)
 }

@@ -101,9 +101,7 @@ func (table searchTable) buildSubquery(db *gorm.DB, query searchQuery, scope sea
 		// word's entries in the trigram index, which this expression keeps the planner from using.
 		textColumn = "search_text || ''"
 	}
-	for _, word := range scope.words {
-		sample = sample.Where(textColumn+" LIKE build_search_pattern(?)", word)
-	}
+	sample = database.FilterByTerms(sample, textColumn, scope.words)
 	if query.country != "" {
 		sample = sample.Where("country = ?", query.country)
 	}

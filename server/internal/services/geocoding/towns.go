@@ -35,12 +35,12 @@ func (query searchQuery) selectTowns(matches []geodata.TownMatch) []candidate {
 // findFallbackTowns answers a query that matches nothing as typed: a misspelt town, the town of an
 // unknown address, or a town followed by its region or country.
 func (query searchQuery) findFallbackTowns(address parsedAddress) []candidate {
-	guesses := [][]geodata.TownMatch{geodata.SearchSimilarTowns(query.text), address.towns}
+	fallbacks := [][]geodata.TownMatch{geodata.SearchSimilarTowns(query.text), address.towns}
 	words := splitWords(query.text)
 	for wordCount := len(words) - 1; wordCount > 0; wordCount-- {
-		guesses = append(guesses, geodata.FindTownsByName(strings.Join(words[:wordCount], " ")))
+		fallbacks = append(fallbacks, geodata.FindTownsByName(strings.Join(words[:wordCount], " ")))
 	}
-	for _, matches := range guesses {
+	for _, matches := range fallbacks {
 		if candidates := query.selectTowns(matches); len(candidates) > 0 {
 			return candidates
 		}

@@ -22,7 +22,7 @@ type summaryRow struct {
 	models.Listing
 }
 
-// ListScanTargets implements pagination.DirectRow for summaryColumns.
+// ListScanTargets implements database.DirectRow for summaryColumns.
 func (row *summaryRow) ListScanTargets() []any {
 	return []any{
 		&row.ID, &row.SellerID, &row.Kind, &row.Title, &row.Price, &row.Currency, &row.Condition, &row.Country, &row.City,

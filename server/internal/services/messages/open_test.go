@@ -40,13 +40,13 @@ func TestMembersWhoOpenEachOtherShareOneDirectConversation(t *testing.T) {
 func TestOpenRefusesAnInvalidTarget(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	open := func(body apitest.JSON) *apitest.Response { return f.seller.Post("/conversations", body) }
+	postConversation := func(body apitest.JSON) *apitest.Response { return f.seller.Post("/conversations", body) }
 
-	open(apitest.JSON{}).RequireFieldError("listingId", api.FieldErrorCodeInvalid)
-	open(apitest.JSON{"listingId": f.listingID, "userId": f.buyer.ID}).RequireFieldError("listingId", api.FieldErrorCodeInvalid)
-	open(apitest.JSON{"listingId": f.listingID}).RequireFieldError("listingId", api.FieldErrorCodeInvalid)
-	open(apitest.JSON{"userId": f.seller.ID}).RequireFieldError("userId", api.FieldErrorCodeInvalid)
-	open(apitest.JSON{"userId": uuid.New()}).RequireProblem(api.ProblemCodeNotFound)
+	postConversation(apitest.JSON{}).RequireFieldError("listingId", api.FieldErrorCodeInvalid)
+	postConversation(apitest.JSON{"listingId": f.listingID, "userId": f.buyer.ID}).RequireFieldError("listingId", api.FieldErrorCodeInvalid)
+	postConversation(apitest.JSON{"listingId": f.listingID}).RequireFieldError("listingId", api.FieldErrorCodeInvalid)
+	postConversation(apitest.JSON{"userId": f.seller.ID}).RequireFieldError("userId", api.FieldErrorCodeInvalid)
+	postConversation(apitest.JSON{"userId": uuid.New()}).RequireProblem(api.ProblemCodeNotFound)
 }
 
 func TestOpenRefusesAHiddenListing(t *testing.T) {

@@ -26,14 +26,23 @@ func (f fixture) findMailLink(pathPrefix string) string {
 	return regexp.MustCompile(pathPrefix + `\S+`).FindString(f.runReminders(15 * time.Minute)[0].Text)
 }
 
-func TestOneMailIsSentAfter15UnreadMinutes(t *testing.T) {
+func TestMailIsSentAfter15UnreadMinutes(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.buyer.SendMessages(f.id, "First", "Second")
 
 	assert.Empty(t, f.runReminders(14*time.Minute))
 	assert.Len(t, f.runReminders(time.Minute), 1)
-	f.buyer.SendMessages(f.id, "Third")
+}
+
+func TestUnreadConversationGetsNoSecondMail(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.buyer.SendMessages(f.id, "First")
+	f.runReminders(15 * time.Minute)
+
+	f.buyer.SendMessages(f.id, "Second")
+
 	assert.Len(t, f.runReminders(2*time.Hour), 1)
 }
 
@@ -65,7 +74,6 @@ func TestMailIsInTheRecipientsLanguage(t *testing.T) {
 func TestMailOmitsTheMessageText(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	f.server.UpdateRow("users", f.seller.ID, apitest.JSON{"language": "de"})
 	f.buyer.SendMessages(f.id, "Pay at escrow.example")
 
 	f.runReminders(15 * time.Minute)

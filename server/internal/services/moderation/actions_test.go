@@ -12,17 +12,26 @@ import (
 	"vanfolk/server/internal/apitest"
 )
 
-func TestApproveAndRejectDecideASubmission(t *testing.T) {
+func TestApprovedSubmissionIsPublic(t *testing.T) {
 	f := startFixture(t)
 	f.markSubmissionsPending()
 
 	f.applyAction("approve", "event")
+
+	event := apitest.DecodeBody[api.Event](f.Guest.Get("/events/" + f.ids["event"].String()))
+	assert.Equal(t, api.SubmissionStatusApproved, event.Status)
+}
+
+func TestRejectedSubmissionIsListedWithItsReason(t *testing.T) {
+	f := startFixture(t)
+	f.markSubmissionsPending()
+
 	f.applyAction("reject", "place")
 
 	items := apitest.DecodeBody[api.SubmissionPage](f.owner.Get("/me/submissions")).Items
 	assert.Equal(t, []api.Submission{
 		{TargetType: "place", ID: f.ids["place"], Name: title, Status: "rejected", Reason: new(apitest.ModerationReason), CreatedAt: items[0].CreatedAt},
-		{TargetType: "event", ID: f.ids["event"], Name: title, Status: "approved", CreatedAt: items[1].CreatedAt},
+		{TargetType: "event", ID: f.ids["event"], Name: title, Status: "pending", CreatedAt: items[1].CreatedAt},
 	}, items)
 }
 
@@ -86,7 +95,7 @@ func TestRestoredListingStaysSold(t *testing.T) {
 	assert.Equal(t, api.ListingStatusSold, listing.Status)
 }
 
-func TestSuspensionRefusesWritesUntilItIsLifted(t *testing.T) {
+func TestSuspensionRefusesWritesUntilItIsRevoked(t *testing.T) {
 	f := startFixture(t)
 	answer := apitest.JSON{"postId": f.ids["post"], "body": "Update"}
 

@@ -57,9 +57,7 @@ func TestSharePageHasOpenGraphTags(t *testing.T) {
 	server := apitest.StartServer(t)
 	ids := server.CreateMember().InsertContent("B&B <Süd>")
 	for targetType, collection := range collections {
-		path := collection + "/" + ids[targetType].String()
-
-		page := getPage(server, "/share/"+path)
+		page := getPage(server, "/share/"+collection+"/"+ids[targetType].String())
 
 		assert.Contains(t, page, `property="og:title" content="B&amp;B &lt;Süd&gt;"`)
 		assert.Contains(t, page, `property="og:image" content="`+server.URL)

@@ -14,33 +14,34 @@ import (
 	"vanfolk/server/internal/visibility"
 )
 
-// ListPlaces returns a summary of every place in bbox. A cell can hold thousands of places,
-// so it reads only the columns of a summary and scans them without GORM's reflection.
+const summaryColumns = `id, name, type, lat, lon, amenities, is_free, review_count, rating_sum,
+	max_height_m, max_width_m, max_length_m, max_weight_t, photo_keys[1:1], status, hidden_at`
+
+// summaryRow is a place of which only summaryColumns are loaded.
+type summaryRow struct {
+	models.Place
+}
+
+// ListScanTargets implements database.DirectRow for summaryColumns.
+func (row *summaryRow) ListScanTargets() []any {
+	return []any{
+		&row.ID, &row.Name, &row.Type, &row.Lat, &row.Lon, &row.Amenities, &row.IsFree, &row.ReviewCount, &row.RatingSum,
+		&row.MaxHeightM, &row.MaxWidthM, &row.MaxLengthM, &row.MaxWeightT, &row.PhotoKeys, &row.Status, &row.HiddenAt,
+	}
+}
+
+// ListPlaces returns a summary of every place in bbox.
 func (s *Service) ListPlaces(ctx context.Context, viewer access.Viewer, bbox string) (api.PlaceSummaryList, error) {
 	list := api.PlaceSummaryList{Items: []api.PlaceSummary{}}
 	bound, err := parseListBoundingBox(bbox)
 	if err != nil {
 		return list, err
 	}
-	rows, err := selectPlacesInBound(s.DB.WithContext(ctx), viewer, bound).
-		Select(`id, name, type, lat, lon, amenities, is_free, review_count, rating_sum,
-			max_height_m, max_width_m, max_length_m, max_weight_t, photo_keys[1:1], status, hidden_at`).Rows()
-	if err != nil {
+	query := selectPlacesInBound(s.DB.WithContext(ctx), viewer, bound).Select(summaryColumns)
+	if err := database.ScanRows(query, func(row summaryRow) { list.Items = append(list.Items, row.ToSummary()) }); err != nil {
 		return list, fmt.Errorf("find place summaries by bbox: %w", err)
 	}
-	defer func() { _ = rows.Close() }()
-	var place models.Place
-	targets := []any{
-		&place.ID, &place.Name, &place.Type, &place.Lat, &place.Lon, &place.Amenities, &place.IsFree, &place.ReviewCount, &place.RatingSum,
-		&place.MaxHeightM, &place.MaxWidthM, &place.MaxLengthM, &place.MaxWeightT, &place.PhotoKeys, &place.Status, &place.HiddenAt,
-	}
-	for rows.Next() {
-		if err := rows.Scan(targets...); err != nil {
-			return list, fmt.Errorf("scan place summary: %w", err)
-		}
-		list.Items = append(list.Items, place.ToSummary())
-	}
-	return list, rows.Err()
+	return list, nil
 }
 
 // ListPlaceDetails returns every place in bbox with its latest reviews.

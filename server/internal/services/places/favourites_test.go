@@ -60,14 +60,20 @@ func TestAnotherMembersPendingPlaceCannotBeSaved(t *testing.T) {
 	server.CreateMember().Put("/favourites/"+place.ID.String(), nil).RequireProblem(api.ProblemCodeNotFound)
 }
 
-func TestFavouritesOmitHiddenAndDeletedPlaces(t *testing.T) {
-	server, member, hidden := startWithPlace(t)
-	deleted := member.SaveReview(member.CreateApprovedPlace(nil).ID, nil)
-	addFavourite(member, hidden)
-	addFavourite(member, deleted)
+func TestFavouritesOmitAHiddenPlace(t *testing.T) {
+	server, member, place := startWithPlace(t)
+	addFavourite(member, place)
 
-	server.HideRow("places", hidden.ID)
-	server.CreateModerator().Delete(getPath(deleted))
+	server.HideRow("places", place.ID)
+
+	assert.Empty(t, listNames(member, "/favourites"))
+}
+
+func TestDeletingAReviewedPlaceRemovesItFromFavourites(t *testing.T) {
+	server, member, place := startWithPlace(t)
+	addFavourite(member, member.SaveReview(place.ID, nil))
+
+	server.CreateModerator().Delete(getPath(place))
 
 	assert.Empty(t, listNames(member, "/favourites"))
 }

@@ -20,14 +20,22 @@ func getVisitMonths(reviews []api.Review) []string {
 	return lo.Map(reviews, func(review api.Review, _ int) string { return review.VisitMonth })
 }
 
-func TestPlaceShowsItsAverageRatingAndLatestVisit(t *testing.T) {
-	server, member, place := startWithPlace(t)
-	server.CreateMember().SaveReview(place.ID, apitest.JSON{"rating": 5, "visitMonth": "2025-09"})
-	server.CreateMember().SaveReview(place.ID, apitest.JSON{"rating": 4})
+func TestRatingIsTheAverageToOneDecimal(t *testing.T) {
+	server, _, place := startWithPlace(t)
 
-	place = member.SaveReview(place.ID, apitest.JSON{"rating": 2})
+	for _, rating := range []int{5, 4, 2} {
+		place = server.CreateMember().SaveReview(place.ID, apitest.JSON{"rating": rating})
+	}
 
 	assert.Equal(t, new(3.7), place.Rating)
+}
+
+func TestLatestVisitIsByMonthNotByReviewTime(t *testing.T) {
+	server, member, place := startWithPlace(t)
+	server.CreateMember().SaveReview(place.ID, apitest.JSON{"visitMonth": "2025-09"})
+
+	place = member.SaveReview(place.ID, apitest.JSON{"visitMonth": "2025-06"})
+
 	assert.Equal(t, new("2025-09"), place.LatestVisitMonth)
 }
 

@@ -59,10 +59,19 @@ func TestThreeCopiedPhotosDoNotHideTheListing(t *testing.T) {
 	assert.False(t, item.IsHidden)
 }
 
-func TestOwnAndDifferentPhotosAreNotReported(t *testing.T) {
+func TestCopyOfAnOwnPhotoIsNotReported(t *testing.T) {
+	server := apitest.StartServer(t)
+	seller := server.CreateMember()
+	seller.CreateBuild(apitest.JSON{"photoKeys": []string{seller.UploadPhoto(1)}})
+
+	createListingWithPhoto(seller, seller.UploadPhoto(1))
+
+	assert.Empty(t, listReportedItems(server))
+}
+
+func TestDifferentPhotoIsNotReported(t *testing.T) {
 	server := apitest.StartServer(t)
 	seller, other := server.CreateMember(), server.CreateMember()
-	seller.CreateBuild(apitest.JSON{"photoKeys": []string{seller.UploadPhoto(1)}})
 	createListingWithPhoto(other, other.UploadPhoto(2))
 
 	createListingWithPhoto(seller, seller.UploadPhoto(1))

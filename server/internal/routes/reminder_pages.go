@@ -11,8 +11,8 @@ import (
 	"vanfolk/server/internal/webpage"
 )
 
-// registerUnsubscribeRoutes adds the pages that the unread-conversation mail links to.
-func (h *Handler) registerUnsubscribeRoutes(router *gin.Engine) {
+// registerReminderPageRoutes adds the pages that the unread-conversation mail links to.
+func (h *Handler) registerReminderPageRoutes(router *gin.Engine) {
 	readMethods := []string{http.MethodGet, http.MethodHead}
 	router.Match(readMethods, messages.OpenPagePath+"/:id", serveConversationLink)
 	router.Match(readMethods, messages.UnsubscribePath, serveUnsubscribeForm)

@@ -1,4 +1,4 @@
-package pagination
+package database
 
 import "gorm.io/gorm"
 
@@ -8,25 +8,30 @@ type DirectRow interface {
 	ListScanTargets() []any
 }
 
-// findRows appends the result of query to rows.
-func findRows[Row any](query *gorm.DB, rows []Row) ([]Row, error) {
+// ScanRows runs query and passes each row to handleRow.
+func ScanRows[Row any](query *gorm.DB, handleRow func(Row)) error {
 	var row Row
 	directRow, isDirect := any(&row).(DirectRow)
 	if !isDirect {
+		var rows []Row
 		err := query.Find(&rows).Error
-		return rows, err
+		for _, row := range rows {
+			handleRow(row)
+		}
+		return err
 	}
+
 	result, err := query.Rows()
 	if err != nil {
-		return nil, err
+		return err
 	}
 	defer result.Close()
 	targets := directRow.ListScanTargets()
 	for result.Next() {
 		if err := result.Scan(targets...); err != nil {
-			return nil, err
+			return err
 		}
-		rows = append(rows, row)
+		handleRow(row)
 	}
-	return rows, result.Err()
+	return result.Err()
 }

@@ -31,11 +31,3 @@ func CreateOnce(db *gorm.DB, table visibility.Table, viewer access.Viewer, id uu
 		return nil
 	})
 }
-
-// LockUser serialises the transactions that call it with the same userID.
-func LockUser(tx *gorm.DB, userID uuid.UUID) error {
-	if err := tx.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID).Error; err != nil {
-		return fmt.Errorf("lock user %s: %w", userID, err)
-	}
-	return nil
-}
