@@ -91,7 +91,7 @@ func collectMatches(entries []nameEntry, queryKey string) []TownMatch {
 			match.Relevance += exactMatchBonus
 		}
 		if entry.nameIndex > 0 {
-			match.Name = town.ListNames()[entry.nameIndex]
+			match.Name = town.getAlternateName(int(entry.nameIndex) - 1)
 			match.Relevance -= alternateNamePenalty
 		}
 		if best, exists := matchesByTown[town]; !exists || compareMatches(match, best) > 0 {

@@ -41,6 +41,15 @@ func (town *Town) ListNames() []string {
 	return strings.Split(town.Name+"\t"+town.alternateNames, "\t")
 }
 
+// getAlternateName avoids the allocations of ListNames, because a short query matches thousands of names.
+func (town *Town) getAlternateName(index int) string {
+	name, remainingNames := "", town.alternateNames
+	for range index + 1 {
+		name, remainingNames, _ = strings.Cut(remainingNames, "\t")
+	}
+	return name
+}
+
 // LoadTowns returns every town, ordered by latitude. The caller must not modify the result.
 func LoadTowns() []Town {
 	return loadTowns()

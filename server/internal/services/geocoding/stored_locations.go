@@ -96,9 +96,9 @@ func (table searchTable) buildSubquery(db *gorm.DB, query searchQuery, scope sea
 	sample := table.selectRows(db).Clauses(pagination.LiteralLimit(sampleSize)).
 		Select("?::text AS kind, "+table.refIDSQL+" AS ref_id, name::text AS label, country, lat, lon", table.kind)
 	textColumn := "search_text"
-	if scope.bound != nil && table.kind == api.LocationKindPlace {
-		// A bound holds a few thousand places. Filtering them is faster than reading a common
-		// word's entries in the trigram index, which this expression keeps the planner from using.
+	if scope.bound != nil && table.kind != api.LocationKindAddress {
+		// A bound holds at most a few thousand places or events. Filtering them is faster than reading a
+		// common word's entries in the trigram index, which this expression keeps the planner from using.
 		textColumn = "search_text || ''"
 	}
 	sample = database.FilterByTerms(sample, textColumn, scope.words)

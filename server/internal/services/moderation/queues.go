@@ -48,7 +48,17 @@ const queueColumns = `moderation_targets.*, queued_at,
 const countsSQL = `SELECT
 	(SELECT count(*) FROM events WHERE status = 'pending') AS event_count,
 	(SELECT count(*) FROM places WHERE status = 'pending') AS place_count,
-	(SELECT count(DISTINCT (target_id, target_type)) FROM reports WHERE status = 'open') AS reported_item_count`
+	(SELECT count(*) FROM (SELECT DISTINCT target_id, target_type FROM reports WHERE status = 'open') AS items) AS reported_item_count`
+
+// oldestReportsSQL selects the oldest open report on each item. Unlike GROUP BY, it lets a page
+// stop reading the reports after its last item.
+const oldestReportsSQL = `SELECT target_id, target_type, created_at AS queued_at FROM reports
+	WHERE status = 'open' AND id = (
+		SELECT id FROM reports AS sibling
+		WHERE status = 'open' AND (target_id, target_type) = (reports.target_id, reports.target_type)
+		ORDER BY created_at, id LIMIT 1
+	)
+	ORDER BY queued_at, target_id`
 
 var queueOrder = pagination.Order[queueRow]{
 	Columns: []string{"queued_at", "target_id"},
@@ -66,10 +76,7 @@ func (s *Service) ListPendingItems(ctx context.Context, targetType api.TargetTyp
 // ListReportedItems returns one page of the items with open reports.
 func (s *Service) ListReportedItems(ctx context.Context, request pagination.Request) (api.ModerationQueue, error) {
 	db := s.DB.WithContext(ctx)
-	query := db.Joins(`JOIN (
-		SELECT target_id, target_type, min(created_at) AS queued_at FROM reports WHERE status = 'open'
-		GROUP BY target_id, target_type ORDER BY queued_at, target_id
-	) AS queue USING (target_id, target_type)`)
+	query := db.Joins("JOIN (" + oldestReportsSQL + ") AS queue USING (target_id, target_type)")
 	return findQueuePage(db, query, request)
 }
 
