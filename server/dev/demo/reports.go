@@ -54,6 +54,8 @@ func (d *dataset) mustFindTargetID(record reportRecord) uuid.UUID {
 		return d.answers.mustGetRow(record.Target).ID
 	case api.TargetTypePlace:
 		return d.places.mustGetRow(record.Target).ID
+	case api.TargetTypeUser:
+		return d.users.mustGetRow(record.Target).ID
 	default:
 		panic(fmt.Sprintf("demo report has the unsupported type %q", record.Type))
 	}
