@@ -1,8 +1,10 @@
-import { openConversation } from "@/lib/api/conversations";
+import { markConversationRead, openConversation } from "@/lib/api/conversations";
 
+import { API_URL } from "./support/addresses";
 import { expect, test } from "./support/fixtures";
 import { postListing, sendMessage, submitMessage } from "./support/market";
-import { createMember } from "./support/members";
+import { createMember, signInTestLogin } from "./support/members";
+import { waitForNetworkIdle } from "./support/requests";
 
 async function createConversation() {
   const buyer = await createMember({ displayName: "Bea" });
@@ -95,4 +97,18 @@ test("a report from a conversation shows its messages to a moderator", async ({ 
   const { data } = await api.GET("/moderation/reports");
   const item = data?.items.find(({ targetId }) => targetId === buyer.user.id);
   expect(item?.reports[0].messages).toMatchObject([{ body: "First question" }]);
+});
+
+test("reading on another device clears the header badge", async ({ openApp }) => {
+  const otherDevice = await signInTestLogin("new-member");
+  const sender = await createMember();
+  const { id } = await openConversation(sender.api, { userId: otherDevice.user.id });
+  await sendMessage(sender, id, "Welcome to Vanfolk");
+  const page = await openApp("new-member");
+  await page.getByRole("button", { name: "Messages, 1 unread" }).waitFor();
+  await waitForNetworkIdle(page, API_URL, 1000);
+
+  await markConversationRead(otherDevice.api, id, 1);
+
+  await expect(page.getByRole("button", { name: "Messages", exact: true })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { getAccount } from "@/lib/api/account";
-import { getBuild } from "@/lib/api/builds";
+import { createAnswer } from "@/lib/api/answers";
+import { deleteBuild, getBuild } from "@/lib/api/builds";
 
 import { postQuestion } from "./support/builds";
 import { searchEvents, submitMayEvent } from "./support/events";
@@ -114,4 +115,34 @@ test("a moderator lifts a suspension from the log", async ({ openApp }) => {
 
   await expect(page.getByRole("button", { name: /Suspension lifted.*Ulrike/ })).toBeVisible();
   expect(await getAccount(member.api)).toMatchObject({ status: "active" });
+});
+
+test("a moderator still sees a reported build that its author deleted", async ({ openApp }) => {
+  const author = await createMember({ displayName: "Xaver" });
+  const build = await createReportedBuild(author, "Deposit first, viewing later", 1);
+  await deleteBuild(author.api, build.id);
+  const page = await openApp("moderator", { path: "/profile" });
+
+  await openQueue(page, "Reports");
+
+  await expect(await findQueueCard(page, "Xaver")).toContainText(build.title);
+});
+
+test("an answer's log entry opens its build", async ({ openApp }) => {
+  const author = await createMember();
+  const build = await postQuestion(author, "Which diesel heater?");
+  const answer = await createAnswer(author.api, { postId: build.id, body: "Buy mine." });
+  await moderateItem({
+    action: "hide",
+    targetType: "answer",
+    targetId: answer.id,
+    reason: "Spam.",
+  });
+  const page = await openApp("moderator", { path: "/profile" });
+  await pressButton(page, "Moderation");
+  await pressButton(page, "Action log");
+
+  await pressButton(page, build.title);
+
+  await expect(page.getByRole("heading", { name: build.title })).toBeVisible();
 });

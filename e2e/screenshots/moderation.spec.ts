@@ -1,3 +1,4 @@
+import { deleteBuild } from "@/lib/api/builds";
 import { listModerationQueue } from "@/lib/api/moderation";
 
 import { submitEvent } from "../support/events";
@@ -23,12 +24,18 @@ test("moderation of submissions", async ({ openApp }) => {
 });
 
 test("moderation of reports", async ({ openApp }) => {
+  const author = await createMember({ displayName: "Victor" });
+  await deleteBuild(
+    author.api,
+    (await createReportedBuild(author, "Cheap lithium, deposit first", 1)).id,
+  );
   const moderator = await signInTestLogin("moderator");
   const queue = await listModerationQueue(moderator.api, "reports", undefined);
   const itemsByName = {
     "duplicate-photo": queue.items.find(({ reports }) => reports[0].photoMatch),
     "auto-hidden": queue.items.find(({ isHidden }) => isHidden),
-    member: queue.items.find(({ targetType }) => targetType === "user"),
+    dealer: queue.items.find(({ reports }) => reports[0].reason === "possible_dealer"),
+    "deleted-item": queue.items.find(({ reports }) => reports[0].deletedItem),
   };
 
   for (const [name, item] of Object.entries(itemsByName)) {

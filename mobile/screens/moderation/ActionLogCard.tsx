@@ -30,7 +30,6 @@ export function ActionLogCard({ entry }: { entry: Schemas["ModerationAction"] })
   const { targetType, targetId } = entry;
   const reversal = entry.action === "suspend" ? "unsuspend" : "restore";
   const moderatorName = entry.moderator?.displayName ?? t("common:deletedMember");
-  const hasScreen = entry.action !== "delete" && targetType !== "answer" && targetType !== "review";
 
   return (
     <ActivityCard
@@ -40,7 +39,7 @@ export function ActionLogCard({ entry }: { entry: Schemas["ModerationAction"] })
       reason={entry.reason}
       source={entry.isAutomatic ? t("log.automatic") : moderatorName}
       createdAt={entry.createdAt}
-      onPress={hasScreen ? () => openTarget(entry) : undefined}
+      onPress={entry.action === "delete" ? undefined : () => openTarget(entry)}
     >
       {entry.isReversible && (
         <Button

@@ -10,6 +10,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Schemas } from "@/lib/api/types";
 
+import { DeletedItem } from "./DeletedItem";
 import { PhotoComparison } from "./PhotoComparison";
 import { ReportedMessages } from "./ReportedMessages";
 
@@ -30,7 +31,7 @@ export function ReportList({ reports, authorName }: ReportListProps): ReactEleme
 
   return (
     <View style={styles.list}>
-      {visibleReports.map(({ id, reason, createdAt, note, messages, photoMatch }) => (
+      {visibleReports.map(({ id, reason, createdAt, note, deletedItem, messages, photoMatch }) => (
         <View key={id} style={styles.report}>
           <View style={styles.heading}>
             <Icon name="flag" size={14} color="warning" />
@@ -43,6 +44,7 @@ export function ReportList({ reports, authorName }: ReportListProps): ReactEleme
           </View>
           {reason === "possible_dealer" && <Text variant="label">{t("dealerExplanation")}</Text>}
           {note ? <Text variant="label">{note}</Text> : null}
+          {deletedItem && <DeletedItem item={deletedItem} />}
           {messages && <ReportedMessages messages={messages} authorName={authorName} />}
           {photoMatch && <PhotoComparison match={photoMatch} />}
         </View>
