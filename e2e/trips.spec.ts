@@ -4,7 +4,7 @@ import { getTrip } from "@/lib/api/trips";
 
 import { expect, test } from "./support/fixtures";
 import { createMember } from "./support/members";
-import { createApprovedPlace } from "./support/places";
+import { createApprovedPlace, waitForMap } from "./support/places";
 import { addStopBySearch, ALPINE_TOWNS, createTrip } from "./support/trips";
 
 test("acceptance 9: a trip with 3 stops exports 3 rtept elements in stop order", async ({
@@ -52,6 +52,7 @@ test("dragging a stop's handle reorders the saved trip", async ({ openApp }) => 
   const tripId = await createTrip(member, "Alps", ALPINE_TOWNS.slice(0, 3));
   const page = await openApp(member, { path: `/trips/${tripId}` });
   const handles = page.getByTestId("drag-handle");
+  await waitForMap(page);
   await handles.first().hover();
   const target = (await handles.nth(1).boundingBox())!;
 
@@ -59,6 +60,10 @@ test("dragging a stop's handle reorders the saved trip", async ({ openApp }) => 
   // During a drag the legs are hidden, which leaves the total.
   await expect(page.getByText(/km · /)).toHaveCount(1);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 10 });
+  // The second stop moves up once the list has processed the drag.
+  await expect
+    .poll(async () => (await handles.nth(1).boundingBox())?.y)
+    .toBeLessThan(target.y - target.height);
   await page.mouse.up();
 
   await expect
