@@ -21,7 +21,7 @@ test("own profile", async ({ openApp }) => {
   await pressButton(page, "Save");
   await captureScreen(page, "profile-editor-invalid", {
     text: "Enter tonnes",
-    scrollTarget: page.getByText("Your van’s size"),
+    scrollTarget: page.getByText("Your van's size"),
   });
 });
 
@@ -31,7 +31,7 @@ test("another member", async ({ openApp }) => {
 
   await pressButton(page, "More options");
   await pressButton(page, "Block");
-  await captureScreen(page, "member-block", { text: "They aren’t told." });
+  await captureScreen(page, "member-block", { text: "They aren't told." });
 
   await pressButton(page, "Block");
   await captureScreen(page, "member-blocked", { text: "You blocked this member" });
