@@ -38,6 +38,8 @@ type Config struct {
 	GoogleClientIDs []string `env:"GOOGLE_CLIENT_IDS"`
 	ValhallaURL     string   `env:"VALHALLA_URL"`
 	StreetTilesPath string   `env:"STREET_TILES_PATH"`
+	AppStoreURL     string   `env:"APP_STORE_URL"`
+	PlayStoreURL    string   `env:"PLAY_STORE_URL"`
 	// AppleKey is nil if its variables are not set.
 	AppleKey *identity.AppleKey `env:"-"`
 }
@@ -74,6 +76,8 @@ func (config *Config) validate() error {
 	errs := []error{
 		validateHTTPURL("PUBLIC_URL", config.PublicURL),
 		validateHTTPURL("VALHALLA_URL", config.ValhallaURL),
+		validateHTTPURL("APP_STORE_URL", config.AppStoreURL),
+		validateHTTPURL("PLAY_STORE_URL", config.PlayStoreURL),
 	}
 	if length := len(config.SessionSecret); length > 0 && length < minSessionSecretBytes {
 		errs = append(errs, fmt.Errorf("SESSION_SECRET has %d bytes, expected at least %d", length, minSessionSecretBytes))

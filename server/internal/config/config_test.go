@@ -39,6 +39,7 @@ func TestLoadNamesEveryMissingVariable(t *testing.T) {
 func TestLoadNamesAnInvalidVariable(t *testing.T) {
 	for variable, value := range map[string]string{
 		"SESSION_SECRET": strings.Repeat("s", 31), "PUBLIC_URL": "vanfolk.example", "CONTACT_EMAIL": "contact", "TRUSTED_PROXIES": "all",
+		"APP_STORE_URL": "javascript:alert(1)", "PLAY_STORE_URL": "app.vanfolk",
 	} {
 		_, err := loadConfig(t, variable, value)
 

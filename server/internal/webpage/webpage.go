@@ -32,6 +32,7 @@ type Page struct {
 	SubmitLabel string
 	Note        string
 	Code        string
+	StoreLinks  []Link
 	FooterLinks []Link
 	// Preview adds Open Graph tags.
 	Preview *Preview

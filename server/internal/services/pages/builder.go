@@ -76,6 +76,8 @@ func (b Builder) buildLegalPage(page webpage.Page) webpage.Page {
 
 func (b Builder) addAppLink(page webpage.Page, appPath string) webpage.Page {
 	page.Action = new(newLink(b.texts.OpenApp, "vanfolk://"+appPath))
+	storeLinks := []webpage.Link{newLink("App Store", b.Config.AppStoreURL), newLink("Google Play", b.Config.PlayStoreURL)}
+	page.StoreLinks = lo.Filter(storeLinks, func(link webpage.Link, _ int) bool { return link.URL != "" })
 	return b.addFooter(page)
 }
 

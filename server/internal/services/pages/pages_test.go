@@ -11,6 +11,7 @@ import (
 
 	"vanfolk/server/api"
 	"vanfolk/server/internal/apitest"
+	"vanfolk/server/internal/app"
 )
 
 var languages = []string{"en", "de", "fr", "nl"}
@@ -103,4 +104,13 @@ func TestMalformedSharePathIsNotFound(t *testing.T) {
 
 	server.Guest.Get("/share/builds/1").RequireStatus(http.StatusNotFound)
 	server.Guest.Get("/share/users/" + server.CreateMember().ID.String()).RequireStatus(http.StatusNotFound)
+}
+
+func TestPagesLinkOnlyToTheConfiguredStores(t *testing.T) {
+	server := apitest.StartServer(t, func(options *app.Options) { options.Config.AppStoreURL = "https://store.example/vanfolk" })
+
+	page := getPage(server, "/sign-in")
+
+	assert.Contains(t, page, `<a href="https://store.example/vanfolk">App Store</a>`)
+	assert.NotContains(t, page, "Google Play")
 }
