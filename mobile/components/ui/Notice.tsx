@@ -10,7 +10,7 @@ import { toneColors, type Tone } from "./tones";
 import { Touchable } from "./Touchable";
 import type { Action } from "./types";
 
-interface NoticeProps {
+export interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;
@@ -52,6 +52,11 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", gap: spacing.sm, padding: spacing.gap, borderRadius: radii.card },
   texts: { flex: 1, gap: 2 },
-  action: { minHeight: sizes.touchTarget, justifyContent: "center", marginVertical: -spacing.sm },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   actionLabel: { textDecorationLine: "underline" },
 });

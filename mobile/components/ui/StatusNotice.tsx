@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppealNotice } from "./AppealNotice";
 import { Notice } from "./Notice";
 import { statusAppearances, type ItemStatus } from "./statuses";
 
@@ -14,8 +15,9 @@ interface StatusNoticeProps {
 export function StatusNotice({ status, reason }: StatusNoticeProps): ReactElement | null {
   const { t } = useTranslation("common");
   if (status !== "pending" && status !== "rejected" && status !== "hidden") return null;
+  const Component = status === "hidden" ? AppealNotice : Notice;
   return (
-    <Notice
+    <Component
       {...statusAppearances[status]}
       title={t(`notices.${status}.title`)}
       message={reason ? t("notices.reason", { reason }) : t(`notices.${status}.message`)}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAccount } from "@/hooks/useAccount";
 
-import { Notice } from "./Notice";
+import { AppealNotice } from "./AppealNotice";
 
 /** Renders nothing unless the signed-in account is suspended. */
 export function SuspendedNotice(): ReactElement | null {
@@ -12,7 +12,7 @@ export function SuspendedNotice(): ReactElement | null {
   if (account?.status !== "suspended") return null;
   const reason = account.suspensionReason;
   return (
-    <Notice
+    <AppealNotice
       tone="danger"
       icon="ban-outline"
       title={t("notices.suspended.title")}

@@ -2,13 +2,10 @@ import { useSelector } from "@legendapp/state/react";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { ContactRow } from "@/components/account/ContactRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { SuspendedNotice } from "@/components/ui/SuspendedNotice";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/constants/theme";
 import { useAppStores } from "@/contexts/AppStoresContext";
 import { useAccount } from "@/hooks/useAccount";
 
@@ -41,23 +38,16 @@ export function MemberPrompts(): ReactElement {
         isOpen={openSheet === "signIn" && !isSignedIn}
         onClose={cancelAction}
       >
-        <View style={styles.content}>
-          <Text color="textSecondary">{t("prompt.message")}</Text>
-          <SignInChoices />
-        </View>
+        <Text color="textSecondary">{t("prompt.message")}</Text>
+        <SignInChoices />
       </Sheet>
       <Sheet
         title={t("prompt.suspendedTitle")}
         isOpen={openSheet === "suspension" && isSignedIn}
         onClose={cancelAction}
       >
-        <View style={styles.content}>
-          <SuspendedNotice />
-          <ContactRow />
-        </View>
+        <SuspendedNotice />
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: spacing.card } });

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { ActivityCard } from "@/components/ui/ActivityCard";
 import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
 import { IconTile, type IconTileProps } from "@/components/ui/IconTile";
-import { Notice } from "@/components/ui/Notice";
 import { Tag } from "@/components/ui/Tag";
-import { useComposeMail } from "@/hooks/useComposeMail";
+import { useContactAction } from "@/hooks/useContactAction";
 import { useOpenTarget } from "@/hooks/useOpenTarget";
 import type { Schemas } from "@/lib/api/types";
 
@@ -30,7 +30,7 @@ export function NotificationCard({
   const { t } = useTranslation(["notifications", "common"]);
   const queryClient = useQueryClient();
   const openTarget = useOpenTarget();
-  const composeMail = useComposeMail();
+  const appealAction = useContactAction(t("common:notices.appeal"));
   const { kind, targetType, targetId, parentId, actor, isAutomatic, contactEmail } = notification;
 
   function getHeading(): string {
@@ -58,13 +58,8 @@ export function NotificationCard({
       tag={!notification.isRead && <Tag label={t("new")} tone="accent" />}
       onPress={openNotification}
     >
-      {contactEmail ? (
-        <Notice
-          tone="neutral"
-          icon="mail-outline"
-          message={t("appeal")}
-          action={{ label: contactEmail, onPress: () => composeMail(contactEmail) }}
-        />
+      {contactEmail && appealAction ? (
+        <Button variant="secondary" size="small" {...appealAction} />
       ) : null}
     </ActivityCard>
   );

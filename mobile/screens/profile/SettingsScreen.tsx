@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ContactRow } from "@/components/account/ContactRow";
 import { DetailBody, DetailScrollView } from "@/components/ui/DetailScrollView";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -12,6 +11,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useAccount } from "@/hooks/useAccount";
+import { useContactAction } from "@/hooks/useContactAction";
 import { useOpenLegalPage } from "@/hooks/useOpenLegalPage";
 import { version } from "@/package.json";
 
@@ -22,6 +22,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation("settings");
   const navigation = useNavigation();
   const account = useAccount();
+  const contactAction = useContactAction(t("contact"));
   const openLegalPage = useOpenLegalPage();
 
   return (
@@ -48,7 +49,13 @@ export function SettingsScreen(): ReactElement {
                 title={t("credits.title")}
                 onPress={() => navigation.navigate("Credits")}
               />
-              <ContactRow />
+              {contactAction && (
+                <ListRow
+                  icon="mail-outline"
+                  title={contactAction.label}
+                  onPress={contactAction.onPress}
+                />
+              )}
             </RowGroup>
           </Section>
           <Text variant="metadata" color="textSecondary" style={styles.version}>
