@@ -1,13 +1,17 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { radii, spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import type { Action } from "./types";
+
+/** In a lower window, the icon would push the action out of view. */
+const MIN_HEIGHT_FOR_ICON = 660;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -18,11 +22,15 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const hasIcon = !useIsLargeText() && height >= MIN_HEIGHT_FOR_ICON;
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={36} color="accent" />
-      </View>
+      {hasIcon && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={36} color="accent" />
+        </View>
+      )}
       <Text role="heading" variant="section" style={styles.text}>
         {title}
       </Text>
@@ -43,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: 2 * spacing.gutter,
+    paddingVertical: spacing.section,
   },
   iconCircle: {
     width: 80,
@@ -55,5 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentTint,
   },
   text: { maxWidth: 320, textAlign: "center" },
-  action: { marginTop: spacing.gap },
+  action: { minWidth: 160, marginTop: spacing.gap },
 }));

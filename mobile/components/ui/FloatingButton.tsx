@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
 
 import { floatingShadow, radii, sizes, spacing } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -11,18 +10,13 @@ import type { Action } from "./types";
 
 interface FloatingButtonProps extends Action {
   icon: IconName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function FloatingButton({ icon, label, onPress, style }: FloatingButtonProps): ReactElement {
+export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
   const bottom = useBottomInset() + spacing.gutter;
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={[styles.button, { bottom }, style]}
-    >
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>
       <Icon name={icon} size={30} color="onFill" />
     </Touchable>
   );

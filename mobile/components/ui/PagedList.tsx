@@ -14,8 +14,10 @@ import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { getItemId } from "@/lib/query/pages";
 
+import { FloatingButton } from "./FloatingButton";
 import { PagedListFooter } from "./PagedListFooter";
 import { MissingDataState, NoResultsState } from "./QueryStates";
+import type { Action } from "./types";
 
 const SKELETON_ROW_COUNT = 4;
 const CELL_PADDING = spacing.gap / 2;
@@ -33,7 +35,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data" | "rend
   header?: ReactNode;
   /** Removes the gutter around `header`, for a gallery. */
   isHeaderFullBleed?: boolean;
-  hasFloatingButton?: boolean;
+  /** Shown as a floating button, unless the empty or no-results state offers its own action. */
+  addAction?: Action;
   listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
@@ -50,7 +53,7 @@ export function PagedList<Item>({
   onClearFilters,
   header,
   isHeaderFullBleed = false,
-  hasFloatingButton = false,
+  addAction,
   listRef,
   numColumns = 1,
   ...listProps
@@ -59,7 +62,9 @@ export function PagedList<Item>({
   const ref = listRef ?? defaultRef;
   useScrollToTop(ref);
   const refreshControl = useRefreshControl(query.refetch);
-  const buttonHeight = hasFloatingButton ? sizes.floatingButton + spacing.gap : 0;
+  const isEmpty = query.firstPage !== undefined && query.items.length === 0;
+  const floatingAction = isEmpty ? undefined : addAction;
+  const buttonHeight = floatingAction ? sizes.floatingButton + spacing.gap : 0;
   const paddingBottom = useBottomInset() + spacing.gutter + buttonHeight;
   const renderCell = useCallback<ListRenderItem<Item>>(
     (info) => <View style={styles.cell}>{renderItem(info)}</View>,
@@ -67,8 +72,8 @@ export function PagedList<Item>({
   );
 
   function renderState(): ReactNode {
-    if (query.firstPage)
-      return onClearFilters ? <NoResultsState onClear={onClearFilters} /> : empty;
+    if (isEmpty && onClearFilters) return <NoResultsState onClear={onClearFilters} />;
+    if (isEmpty) return <View style={[styles.state, styles.cell]}>{empty}</View>;
     const cells = Array.from({ length: SKELETON_ROW_COUNT * numColumns }, (_, index) => (
       <View key={index} style={[styles.cell, { width: `${100 / numColumns}%` }]}>
         {skeleton}
@@ -78,32 +83,35 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      ref={ref}
-      data={query.items}
-      renderItem={renderCell}
-      keyExtractor={getItemKey}
-      numColumns={numColumns}
-      refreshControl={refreshControl}
-      onEndReached={query.isFetchNextPageError ? undefined : query.fetchNextPage}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
-        header ? (
-          <View style={isHeaderFullBleed ? styles.fullBleed : styles.cell}>{header}</View>
-        ) : null
-      }
-      ListEmptyComponent={<View style={styles.state}>{renderState()}</View>}
-      ListFooterComponent={<PagedListFooter query={query} />}
-      contentContainerStyle={[
-        styles.content,
-        query.items.length === 0 && styles.state,
-        { paddingBottom },
-      ]}
-      {...listProps}
-    />
+    <>
+      <FlashList
+        ref={ref}
+        data={query.items}
+        renderItem={renderCell}
+        keyExtractor={getItemKey}
+        numColumns={numColumns}
+        refreshControl={refreshControl}
+        onEndReached={query.isFetchNextPageError ? undefined : query.fetchNextPage}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          header ? (
+            <View style={isHeaderFullBleed ? styles.fullBleed : styles.cell}>{header}</View>
+          ) : null
+        }
+        ListEmptyComponent={<View style={styles.state}>{renderState()}</View>}
+        ListFooterComponent={<PagedListFooter query={query} />}
+        contentContainerStyle={[
+          styles.content,
+          query.items.length === 0 && styles.state,
+          { paddingBottom },
+        ]}
+        {...listProps}
+      />
+      {floatingAction && <FloatingButton icon="add" {...floatingAction} />}
+    </>
   );
 }
 

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 
 import { BuildCard } from "@/components/builds/BuildCard";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { FloatingButton } from "@/components/ui/FloatingButton";
 import { HeaderRow } from "@/components/ui/HeaderRow";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
@@ -31,6 +30,7 @@ export function BuildsScreen(): ReactElement {
   const [filters, setFilters] = useState<BuildQuery>({});
   const query = useBuilds(filters);
   const openEditor = useMemberAction(() => navigation.navigate("BuildEditor"));
+  const addAction = { label: t("feed.post"), onPress: openEditor };
   const isFiltered = Boolean(filters.q ?? filters.category ?? filters.unanswered);
 
   function updateFilters(changes: BuildQuery): void {
@@ -54,7 +54,7 @@ export function BuildsScreen(): ReactElement {
       </TabHeader>
       <PagedList
         key={JSON.stringify(filters)}
-        hasFloatingButton
+        addAction={addAction}
         query={query}
         renderItem={renderBuild}
         header={<FeedControls filters={filters} onChange={updateFilters} />}
@@ -65,11 +65,10 @@ export function BuildsScreen(): ReactElement {
             icon="hammer-outline"
             title={t("feed.empty.title")}
             message={t("feed.empty.message")}
-            action={{ label: t("feed.empty.action"), onPress: openEditor }}
+            action={addAction}
           />
         }
       />
-      <FloatingButton icon="add" label={t("feed.post")} onPress={openEditor} />
     </Screen>
   );
 }

@@ -40,6 +40,7 @@ export function EventList({
   const isLoading = isOnline && query.isFetching && !query.firstPage;
   // A grid without bars would push the empty, error or offline state out of view.
   const hasGrid = month !== undefined && (query.items.length > 0 || day !== undefined || isLoading);
+  const addAction = { label: t("submit"), onPress: onSubmitEvent };
   const allDaysAction = { label: t("calendar.allDays"), onPress: () => setDay(undefined) };
 
   function renderEvent(event: Schemas["EventSummary"], index: number): ReactElement {
@@ -70,14 +71,14 @@ export function EventList({
       icon="calendar-clear-outline"
       title={t("empty.title")}
       message={t("empty.message")}
-      action={{ label: t("empty.action"), onPress: onSubmitEvent }}
+      action={addAction}
     />
   );
 
   return (
     <PagedList
       listRef={listRef}
-      hasFloatingButton
+      addAction={addAction}
       query={query}
       renderItem={({ item, index }) => renderEvent(item, index)}
       isHeaderFullBleed

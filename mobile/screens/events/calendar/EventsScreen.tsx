@@ -3,7 +3,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FilterButton } from "@/components/ui/FilterButton";
-import { FloatingButton } from "@/components/ui/FloatingButton";
 import { HeaderRow } from "@/components/ui/HeaderRow";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
@@ -47,7 +46,6 @@ export function EventsScreen(): ReactElement {
         isFiltered={activeFilterCount > 0 || Boolean(calendar.searchText)}
         onSubmitEvent={openEditor}
       />
-      <FloatingButton icon="add" label={t("submit")} onPress={openEditor} />
       <EventFilterSheet
         isOpen={isFilterSheetOpen}
         value={calendar.filters}

@@ -33,6 +33,7 @@ export function ListingGrid({
     queryKey: listingKeys.list(listingQuery),
     fetchPage: (cursor, signal) => listListings(api, { ...listingQuery, cursor }, signal),
   });
+  const addAction = { label: t("create"), onPress: onCreate };
   const isWide = useIsLargeText() || kind === "rental";
   const renderItem = useCallback(
     ({ item }: { item: Schemas["ListingSummary"] }) => (
@@ -43,7 +44,7 @@ export function ListingGrid({
 
   return (
     <PagedList
-      hasFloatingButton
+      addAction={addAction}
       query={query}
       numColumns={isWide ? 1 : 2}
       renderItem={renderItem}
@@ -53,7 +54,7 @@ export function ListingGrid({
           icon={KIND_ICONS[kind]}
           title={t(`empty.${kind}`)}
           message={t("empty.message")}
-          action={{ label: t("empty.action"), onPress: onCreate }}
+          action={addAction}
         />
       }
       onClearFilters={onClearFilters}

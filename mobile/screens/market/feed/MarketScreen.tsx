@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { FilterButton } from "@/components/ui/FilterButton";
-import { FloatingButton } from "@/components/ui/FloatingButton";
 import { HeaderRow } from "@/components/ui/HeaderRow";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
@@ -83,7 +82,6 @@ export function MarketScreen(): ReactElement {
         onCreate={openEditor}
         onClearFilters={searchText || activeFilters.length > 0 ? clearFilters : undefined}
       />
-      <FloatingButton icon="add" label={t("create")} onPress={openEditor} />
       <MarketFilterSheet
         isOpen={isSheetOpen}
         hasDates={kind === "rental"}

@@ -6,13 +6,11 @@ import { GuestState } from "@/components/account/GuestState";
 import { PendingChanges } from "@/components/sync/PendingChanges";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { FloatingButton } from "@/components/ui/FloatingButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAccount } from "@/hooks/useAccount";
 import { useIsSyncDelayed } from "@/hooks/useIsSyncDelayed";
-import { useMemberAction } from "@/hooks/useMemberAction";
 import { useSyncedList } from "@/hooks/useSyncedList";
 import type { Trip } from "@/lib/trips/trip";
 import type { ScreenProps } from "@/navigation/types";
@@ -32,7 +30,7 @@ export function TripsScreen({ navigation }: ScreenProps<"Trips">): ReactElement 
   const { importGpx, isImporting } = useGpxImport();
   if (!account) return <GuestTripsScreen />;
 
-  const openNewTrip = (): void => navigation.navigate("TripEditor", {});
+  const addAction = { label: t("list.add"), onPress: () => navigation.navigate("TripEditor", {}) };
   const importAction = { label: t("import.action"), isLoading: isImporting, onPress: importGpx };
 
   return (
@@ -42,7 +40,7 @@ export function TripsScreen({ navigation }: ScreenProps<"Trips">): ReactElement 
         actions={<Button isInBar variant="ghost" size="small" {...importAction} />}
       />
       <PagedList
-        hasFloatingButton
+        addAction={addAction}
         query={query}
         renderItem={renderTrip}
         header={isSyncDelayed && <PendingChanges />}
@@ -52,11 +50,10 @@ export function TripsScreen({ navigation }: ScreenProps<"Trips">): ReactElement 
             icon="mci:map-marker-path"
             title={t("list.empty.title")}
             message={t("list.empty.message")}
-            action={{ label: t("list.empty.action"), onPress: openNewTrip }}
+            action={addAction}
           />
         }
       />
-      <FloatingButton icon="add" label={t("newTrip")} onPress={openNewTrip} />
     </Screen>
   );
 }
