@@ -83,7 +83,7 @@ export function PlaceRow({
             )}
             {maxHeightM !== undefined && (
               <View style={styles.fact}>
-                <Icon name="mci:arrow-collapse-vertical" size={13} color="textSecondary" />
+                <Icon name="mci:arrow-expand-vertical" size={13} color="textSecondary" />
                 <Text variant="label" color="textSecondary">{`${formatNumber(maxHeightM)} m`}</Text>
               </View>
             )}

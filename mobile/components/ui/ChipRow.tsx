@@ -27,5 +27,5 @@ export function ChipRow({ children, isWrapped = false }: ChipRowProps): ReactEle
 const styles = StyleSheet.create({
   wrapped: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

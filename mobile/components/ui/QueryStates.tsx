@@ -39,7 +39,7 @@ export function ErrorState({
   );
 }
 
-function OfflineState(): ReactElement {
+export function OfflineState(): ReactElement {
   const { t } = useTranslation("common");
   return (
     <EmptyState

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { aspectRatios, spacing } from "@/constants/theme";
+import { aspectRatios, radii, spacing } from "@/constants/theme";
 
 import { Card } from "./Card";
 import { DetailBody } from "./DetailScrollView";
@@ -31,22 +31,41 @@ export function PhotoCardSkeleton({
   );
 }
 
-export function RowSkeleton(): ReactElement {
+interface RowSkeletonProps {
+  thumbnailSize?: number;
+  /** For a row that starts with an avatar. */
+  isRound?: boolean;
+}
+
+export function RowSkeleton({
+  thumbnailSize = 48,
+  isRound = false,
+}: RowSkeletonProps): ReactElement {
   return (
     <Card style={styles.row}>
-      <Skeleton width={48} height={48} />
+      <Skeleton
+        width={thumbnailSize}
+        height={thumbnailSize}
+        radius={isRound ? radii.round : radii.card}
+      />
       <LinesSkeleton />
     </Card>
   );
 }
 
-export function DetailSkeleton(): ReactElement {
+/** `mapHeight` replaces the gallery with a map. */
+export function DetailSkeleton({ mapHeight }: { mapHeight?: number }): ReactElement {
   return (
     <View>
-      <Skeleton aspectRatio={aspectRatios.gallery} radius={0} />
+      <Skeleton
+        height={mapHeight}
+        aspectRatio={mapHeight ? undefined : aspectRatios.gallery}
+        radius={0}
+      />
       <DetailBody>
         <Skeleton width="80%" height={26} />
-        <RowSkeleton />
+        <Skeleton width="45%" />
+        <Skeleton height={96} radius={radii.card} />
         <Skeleton />
         <Skeleton />
         <Skeleton width="60%" />

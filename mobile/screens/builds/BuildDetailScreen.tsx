@@ -51,7 +51,7 @@ export function BuildDetailScreen({ route }: ScreenProps<"BuildDetail">): ReactE
               isHeaderFullBleed
               header={<BuildPost build={build} detail={detail} />}
               renderItem={({ item }) => <AnswerCard answer={item} build={build} />}
-              skeleton={<RowSkeleton />}
+              skeleton={<RowSkeleton isRound thumbnailSize={40} />}
               empty={
                 isAnswerable && (
                   <Notice

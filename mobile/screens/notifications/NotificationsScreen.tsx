@@ -27,7 +27,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">
       <PagedList
         query={query}
         renderItem={renderNotification}
-        skeleton={<RowSkeleton />}
+        skeleton={<RowSkeleton isRound thumbnailSize={40} />}
         empty={
           <EmptyState
             icon="notifications-outline"

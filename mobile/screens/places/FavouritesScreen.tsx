@@ -1,16 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { PlaceRow } from "@/components/map/PlaceRow";
+import { PlaceCard } from "@/components/map/PlaceCard";
 import { PendingChanges } from "@/components/sync/PendingChanges";
-import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { RowSkeleton } from "@/components/ui/Skeletons";
-import { spacing } from "@/constants/theme";
 import { useIsSyncDelayed } from "@/hooks/useIsSyncDelayed";
 import { useSyncedList } from "@/hooks/useSyncedList";
 import type { ScreenProps } from "@/navigation/types";
@@ -30,17 +27,15 @@ export function FavouritesScreen({ navigation }: ScreenProps<"Favourites">): Rea
       <PagedList
         query={query}
         renderItem={({ item: place }) => (
-          <Card style={styles.card}>
-            <PlaceRow
-              place={place}
-              detail={formatArea(place)}
-              trailing={<FavouriteButton hasUndo place={place} />}
-              onPress={() => navigation.navigate("PlaceDetail", { id: place.id })}
-            />
-          </Card>
+          <PlaceCard
+            place={place}
+            detail={formatArea(place)}
+            trailing={<FavouriteButton hasUndo place={place} />}
+            onPress={() => navigation.navigate("PlaceDetail", { id: place.id })}
+          />
         )}
         header={isSyncDelayed && <PendingChanges />}
-        skeleton={<RowSkeleton />}
+        skeleton={<RowSkeleton thumbnailSize={64} />}
         empty={
           <EmptyState
             icon="heart-outline"
@@ -56,7 +51,3 @@ export function FavouritesScreen({ navigation }: ScreenProps<"Favourites">): Rea
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs, paddingLeft: spacing.gap, paddingRight: spacing.xs },
-});

@@ -30,7 +30,7 @@ export function BlockedMembersScreen(): ReactElement {
       <ScreenHeader title={t("blocked.title")} />
       <PagedList
         query={query}
-        skeleton={<RowSkeleton />}
+        skeleton={<RowSkeleton isRound thumbnailSize={40} />}
         empty={
           <EmptyState
             icon="ban-outline"

@@ -29,12 +29,12 @@ export function MissingTripScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t("title")} />
+      <ScreenHeader title={t("editor.title")} />
       <StateScrollView>
         {query.isSuccess ? (
           <RemovedState />
         ) : (
-          <MissingDataState query={query} skeleton={<DetailSkeleton />} />
+          <MissingDataState query={query} skeleton={<DetailSkeleton mapHeight={250} />} />
         )}
       </StateScrollView>
     </Screen>

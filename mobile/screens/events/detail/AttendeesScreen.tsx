@@ -34,7 +34,7 @@ export function AttendeesScreen({
             <AttendeeRow user={item} />
           </RowGroup>
         )}
-        skeleton={<RowSkeleton />}
+        skeleton={<RowSkeleton isRound thumbnailSize={40} />}
         empty={
           <EmptyState
             icon="people-outline"

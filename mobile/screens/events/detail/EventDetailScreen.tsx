@@ -8,7 +8,7 @@ import { DetailBody, DetailScrollView } from "@/components/ui/DetailScrollView";
 import { DetailView } from "@/components/ui/DetailView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { RowSkeleton } from "@/components/ui/Skeletons";
+import { DetailSkeleton, RowSkeleton } from "@/components/ui/Skeletons";
 import { MissingDataState } from "@/components/ui/QueryStates";
 import { StatusNotice } from "@/components/ui/StatusNotice";
 import { SubmissionBar } from "@/components/ui/SubmissionBar";
@@ -29,6 +29,8 @@ import { EventActions } from "./EventActions";
 import { EventFacts } from "./EventFacts";
 import { EventHeaderActions } from "./EventHeaderActions";
 
+const MAP_HEIGHT = 200;
+
 export function EventDetailScreen({ navigation, route }: ScreenProps<"EventDetail">): ReactElement {
   const { t } = useTranslation("events");
   const queryClient = useQueryClient();
@@ -44,7 +46,11 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<"EventDetai
         title={summary ? t(`kinds.${summary.kind}`) : t("detail.title")}
         actions={detail && !isRemoved && <EventHeaderActions event={detail} />}
       />
-      <DetailView query={query} fallbackData={summary}>
+      <DetailView
+        query={query}
+        fallbackData={summary}
+        skeleton={<DetailSkeleton mapHeight={MAP_HEIGHT} />}
+      >
         {(event) => (
           <>
             <DetailScrollView onRefresh={query.refetch}>
@@ -87,4 +93,4 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<"EventDetai
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 200, borderRadius: 0 } });
+const styles = StyleSheet.create({ map: { height: MAP_HEIGHT, borderRadius: 0 } });

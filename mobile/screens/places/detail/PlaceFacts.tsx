@@ -63,7 +63,7 @@ export function PlaceFacts({ place }: { place: PlaceSummary & Partial<Place> }):
       color: isFree ? "success" : "text",
     },
     {
-      icon: "mci:arrow-collapse-vertical",
+      icon: "mci:arrow-expand-vertical",
       label: t("facts.maxHeight"),
       value: formatLimit(maxHeightM, "m"),
     },

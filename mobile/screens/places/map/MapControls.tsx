@@ -43,7 +43,12 @@ export function MapControls({
           label={t("offline:title")}
           onPress={() => navigation.navigate("OfflineRegions")}
         />
-        <IconButton variant="floating" icon="add" label={t("editor.addTitle")} onPress={addPlace} />
+        <IconButton
+          variant="floating"
+          icon="mci:map-marker-plus-outline"
+          label={t("editor.addTitle")}
+          onPress={addPlace}
+        />
         <IconButton
           variant="filled"
           icon="locate"

@@ -146,6 +146,5 @@ const useStyles = createThemedStyles((colors) => ({
   list: {
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.section,
-    backgroundColor: colors.surface,
   },
 }));

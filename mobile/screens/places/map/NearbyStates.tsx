@@ -4,10 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { PlaceRowsSkeleton } from "@/components/map/PlaceRow";
 import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { countSheetFilters } from "@/lib/places/filters";
@@ -19,7 +18,7 @@ import type { NearbyPlaces } from "./useNearbyPlaces";
 export function NearbyNotice({ nearby }: { nearby: NearbyPlaces }): ReactElement | null {
   const { t } = useTranslation(["places", "common"]);
   const isOnline = useIsOnline();
-  if (!nearby.isIncomplete || !isOnline) return null;
+  if (!nearby.isIncomplete || !isOnline || nearby.items.length === 0) return null;
   return (
     <Notice
       tone="danger"
@@ -49,6 +48,7 @@ export function NearbyFooter({
   function getMessage(): string | undefined {
     const distance = formatRouteDistance(radiusM);
     if (favourites) return isEmpty ? t("nearby.noFavourites") : undefined;
+    if (isIncomplete && isOnline) return isEmpty ? t("common:states.error.title") : undefined;
     if (isIncomplete) return t(isEmpty ? "nearby.offlineEmpty" : "nearby.offline");
     if (isEmpty) return t(isFiltered ? "nearby.noMatches" : "nearby.empty", { distance });
     return extendRadius && t("nearby.end", { distance });
@@ -56,24 +56,32 @@ export function NearbyFooter({
 
   if (isLoading) return <PlaceRowsSkeleton />;
   const message = getMessage();
-  if (!message || (isIncomplete && isOnline)) return null;
+  if (!message) return null;
   return (
     <View style={styles.footer}>
-      <Text variant="label" color="textSecondary">
+      <Text
+        variant="label"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
-      <ChipRow isWrapped>
-        {extendRadius && (
-          <Chip icon="expand-outline" label={t("nearby.extend")} onPress={extendRadius} />
-        )}
+      <View>
         {isEmpty && isFiltered && (
-          <Chip icon="close" label={t("common:filters.clear")} onPress={clearFilters} />
+          <Chip isInBar label={t("common:filters.clear")} onPress={clearFilters} />
         )}
-      </ChipRow>
+        {isIncomplete && isOnline ? (
+          <Chip isInBar label={t("common:actions.retry")} onPress={nearby.retry} />
+        ) : (
+          extendRadius && <Chip isInBar label={t("nearby.extend")} onPress={extendRadius} />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.xs, paddingVertical: spacing.sm },
+  footer: { flexDirection: "row", gap: spacing.gap },
+  message: { flex: 1, paddingVertical: spacing.gap },
 });

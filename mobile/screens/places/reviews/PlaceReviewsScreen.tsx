@@ -32,7 +32,7 @@ export function PlaceReviewsScreen({ route }: ScreenProps<"PlaceReviews">): Reac
       <PagedList
         query={query}
         renderItem={({ item }) => <ReviewCard review={item} />}
-        skeleton={<RowSkeleton />}
+        skeleton={<RowSkeleton isRound thumbnailSize={40} />}
         empty={
           <EmptyState
             icon="star-outline"

@@ -60,27 +60,29 @@ export function CorridorFilters({ search, onChange }: CorridorSearchProps): Reac
 
   return (
     <View style={styles.band}>
-      <View style={styles.chips}>
-        <ChipRow>
+      <ChipRow>
+        <FilterButton
+          activeCount={countSheetFilters(filters)}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        <Chip
+          isInBar
+          icon="chevron-down"
+          label={t("corridor.radius", { radiusKm: search.radiusKm })}
+          onPress={chooseRadius}
+        />
+        {CHIP_TYPES.map((type) => (
           <Chip
             isInBar
-            icon="chevron-down"
-            label={t("corridor.radius", { radiusKm: search.radiusKm })}
-            onPress={chooseRadius}
+            key={type}
+            label={t(`places:types.${type}`)}
+            icon={placeTypeIcons[type]}
+            isSelected={filters.types.includes(type)}
+            onPress={() => setFilters({ ...filters, types: toggleItem(filters.types, type) })}
           />
-          {CHIP_TYPES.map((type) => (
-            <Chip
-              isInBar
-              key={type}
-              label={t(`places:types.${type}`)}
-              icon={placeTypeIcons[type]}
-              isSelected={filters.types.includes(type)}
-              onPress={() => setFilters({ ...filters, types: toggleItem(filters.types, type) })}
-            />
-          ))}
-        </ChipRow>
-      </View>
-      <FilterButton activeCount={countSheetFilters(filters)} onPress={() => setIsSheetOpen(true)} />
+        ))}
+      </ChipRow>
+
       <PlaceFilterSheet
         isOpen={isSheetOpen}
         filters={filters}
@@ -92,13 +94,5 @@ export function CorridorFilters({ search, onChange }: CorridorSearchProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  band: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-    paddingRight: spacing.gutter,
-    backgroundColor: colors.surface,
-  },
-  chips: { flex: 1 },
+  band: { paddingVertical: spacing.sm, backgroundColor: colors.surface },
 }));

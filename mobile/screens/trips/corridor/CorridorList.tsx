@@ -3,8 +3,10 @@ import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PlaceRowsSkeleton } from "@/components/map/PlaceRow";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
+import { OfflineState } from "@/components/ui/QueryStates";
+import { RowSkeleton } from "@/components/ui/Skeletons";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -39,15 +41,30 @@ export function CorridorList({
   const paddingBottom = useBottomInset() + spacing.gutter;
   const { items, isLoading, isIncomplete, retry } = corridor;
 
+  const retryAction = isOnline ? { label: t("common:actions.retry"), onPress: retry } : undefined;
+
+  function renderEmptyState(): ReactElement | null {
+    if (isLoading) return null;
+    if (!isIncomplete) return empty;
+    if (!isOnline) return <OfflineState />;
+    return (
+      <EmptyState
+        icon="warning-outline"
+        title={t("common:states.error.title")}
+        action={retryAction}
+      />
+    );
+  }
+
   const header = (
     <View style={styles.header}>
       {!trip.route && <Notice message={t("corridor.straightLine")} />}
-      {isIncomplete && (
+      {isIncomplete && items.length > 0 && (
         <Notice
           tone="warning"
           icon={isOnline ? "warning-outline" : "cloud-offline-outline"}
           message={t(isOnline ? "corridor.failed" : "corridor.incomplete")}
-          action={isOnline ? { label: t("common:actions.retry"), onPress: retry } : undefined}
+          action={retryAction}
         />
       )}
       {items.length > 0 && (
@@ -64,11 +81,13 @@ export function CorridorList({
       data={items}
       keyExtractor={({ place }) => place.id}
       renderItem={({ item }) => (
-        <CorridorRow
-          item={item}
-          isStop={trip.stops.some(({ refId }) => refId === item.place.id)}
-          onAdd={onAdd}
-        />
+        <View style={styles.cell}>
+          <CorridorRow
+            item={item}
+            isStop={trip.stops.some(({ refId }) => refId === item.place.id)}
+            onAdd={onAdd}
+          />
+        </View>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       viewabilityConfig={VIEWABILITY}
@@ -76,8 +95,8 @@ export function CorridorList({
         onFirstVisibleChange(viewableItems.at(0)?.item)
       }
       ListHeaderComponent={header}
-      ListEmptyComponent={isLoading || isIncomplete ? null : empty}
-      ListFooterComponent={isLoading ? <PlaceRowsSkeleton /> : null}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={isLoading ? <RowSkeleton thumbnailSize={64} /> : null}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
@@ -85,5 +104,6 @@ export function CorridorList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
-  header: { gap: spacing.gap, paddingTop: spacing.gap },
+  cell: { paddingBottom: spacing.gap },
+  header: { gap: spacing.gap, paddingVertical: spacing.gap },
 });

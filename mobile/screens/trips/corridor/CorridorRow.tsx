@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PlaceRow } from "@/components/map/PlaceRow";
+import { PlaceCard } from "@/components/map/PlaceCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { useFormat } from "@/hooks/useFormat";
 import type { CorridorPlace } from "@/lib/places/routeCorridor";
@@ -20,7 +20,7 @@ export function CorridorRow({ item, isStop, onAdd }: CorridorRowProps): ReactEle
   const { place } = item;
 
   return (
-    <PlaceRow
+    <PlaceCard
       place={place}
       detail={t("corridor.detail", {
         along: formatRouteDistance(item.distanceAlongRouteM),
@@ -28,8 +28,8 @@ export function CorridorRow({ item, isStop, onAdd }: CorridorRowProps): ReactEle
       })}
       trailing={
         <IconButton
-          variant={isStop ? "plain" : "filled"}
-          icon={isStop ? "checkmark" : "add"}
+          color="accent"
+          icon={isStop ? "checkmark" : "add-circle"}
           label={t(isStop ? "corridor.isStop" : "corridor.add", { name: place.name })}
           disabled={isStop}
           onPress={() => onAdd(item)}
