@@ -19,7 +19,7 @@ test("sign-in by mail", async ({ openApp }) => {
   await captureScreen(page, "auth-email");
 
   await pressButton(page, "Send link");
-  await captureScreen(page, "auth-code", { text: "Check your mail" });
+  await captureScreen(page, "auth-code", { text: "Check your email" });
 
   await enterText(page, "Sign-in code", "ABCDE-FGHJK");
   await pressButton(page, "Sign in");

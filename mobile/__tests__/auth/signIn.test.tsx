@@ -12,7 +12,7 @@ async function requestCode(email = EMAIL) {
   await pressButton("Continue with email");
   await enterText("Email address", email);
   await pressButton("Send link");
-  await screen.findByText("Check your mail");
+  await screen.findByText("Check your email");
 }
 
 async function submitCode(code: string) {

@@ -58,9 +58,12 @@ export function AuthForm({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  introduction: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.sm },
+  introduction: { alignItems: "center", gap: spacing.sm, paddingVertical: spacing.sm },
   iconCircle: {
-    padding: spacing.card,
+    width: 64,
+    height: 64,
+    alignItems: "center",
+    justifyContent: "center",
     borderRadius: radii.round,
     backgroundColor: colors.accentTint,
   },

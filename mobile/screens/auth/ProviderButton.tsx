@@ -8,8 +8,15 @@ import { Touchable } from "@/components/ui/Touchable";
 import { lightTheme, radii, sizes, spacing } from "@/constants/theme";
 import type { Schemas } from "@/lib/api/types";
 
+import { GoogleLogo } from "./GoogleLogo";
+
 // Apple's and Google's guidelines both allow a white button with an outline on any background.
 const { colors } = lightTheme;
+
+const LOGOS = {
+  apple: <Ionicons aria-hidden name="logo-apple" size={20} color={colors.text} />,
+  google: <GoogleLogo size={20} />,
+};
 
 interface ProviderButtonProps {
   provider: Schemas["SignInProvider"];
@@ -26,11 +33,7 @@ export function ProviderButton({
   const { t } = useTranslation("auth");
   return (
     <Touchable aria-busy={isLoading} style={styles.button} {...props}>
-      {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors.text} />
-      ) : (
-        <Ionicons aria-hidden name={`logo-${provider}`} size={20} color={colors.text} />
-      )}
+      {isLoading ? <ActivityIndicator aria-hidden color={colors.text} /> : LOGOS[provider]}
       <Text variant="bodyStrong" style={styles.label}>
         {t(`choices.${provider}`)}
       </Text>
@@ -45,7 +48,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.button,

@@ -14,12 +14,17 @@ import { useApi } from "@/hooks/useApi";
 import { useErrorToast, useToast } from "@/hooks/useOverlays";
 import { signInCodeSchema, signInEmailSchema } from "@/lib/account/schemas";
 import { verifySignInCode } from "@/lib/api/auth";
+import { hasErrorCode } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 import type { ScreenProps } from "@/navigation/types";
 
 import { AuthForm } from "./AuthForm";
 import { EMAIL_INPUT_PROPS } from "./emailInputProps";
 import { useCodeRequest } from "./useCodeRequest";
+
+function isInvalidCodeError(error: unknown): boolean {
+  return hasErrorCode(error, "invalid_sign_in_code");
+}
 
 export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">): ReactElement {
   const { t } = useTranslation("auth");
@@ -30,13 +35,17 @@ export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">): ReactEle
   const linkCode = route.params?.code;
   const pendingEmail = useSelector(() => session.state$.pendingEmail.get());
   const codeRequest = useCodeRequest();
-  const { control, handleSubmit, getValues, setValue, trigger } = useForm({
+  const { control, handleSubmit, getValues, setValue, setError, resetField, trigger } = useForm({
     resolver: zodResolver(signInCodeSchema),
     defaultValues: { email: pendingEmail ?? "", code: "" },
   });
   const { mutate: verifyCode, ...verification } = useMutation({
     mutationFn: (body: Schemas["SignInCodeVerification"]) => verifySignInCode(api, body),
     onSuccess: session.startSession,
+    onError: (error) => {
+      if (isInvalidCodeError(error))
+        setError("code", { message: "errors:problems.invalid_sign_in_code" });
+    },
   });
   const submitCode = handleSubmit((values) => verifyCode(values));
 
@@ -50,7 +59,7 @@ export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">): ReactEle
   async function resendCode(): Promise<void> {
     if (!(await trigger("email"))) return;
     verification.reset();
-    setValue("code", "");
+    resetField("code");
     codeRequest.mutate(signInEmailSchema.parse(getValues()).email, {
       onSuccess: () => showToast({ message: t("code.resent") }),
       onError: showErrorToast,
@@ -69,7 +78,7 @@ export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">): ReactEle
         submitLabel={t("signIn")}
         onSubmit={submitCode}
         isSubmitting={verification.isPending}
-        error={verification.error}
+        error={isInvalidCodeError(verification.error) ? null : verification.error}
         footer={
           <Button
             variant="ghost"
