@@ -62,7 +62,7 @@ test("a seller edits a listing's price", async ({ openApp }) => {
 
   await pressButton(page, "Edit");
   await enterText(page, "Price", "99,50");
-  await pressButton(page, "Save changes");
+  await pressButton(page, "Save");
 
   await expect(page.getByRole("button", { name: "Mark as sold" })).toBeVisible();
   await expect(page.getByText("€99.50")).toBeVisible();

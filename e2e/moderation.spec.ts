@@ -52,7 +52,7 @@ test("dismissing the reports restores a hidden build", async ({ openApp }) => {
   await openQueue(page, "Reports");
   const card = await findQueueCard(page, build.title);
 
-  await card.getByRole("button", { name: "Dismiss" }).click();
+  await card.getByRole("button", { name: "Restore" }).click();
 
   await expect(card).toBeHidden();
   expect(await getBuild(author.api, build.id)).toMatchObject({ status: "visible" });

@@ -60,7 +60,7 @@ test("event submission", async ({ openApp }) => {
     reason: "Please add the organiser's website.",
   });
   await page.reload();
-  await captureScreen(page, "event-rejected", { text: "Not approved" });
+  await captureScreen(page, "event-rejected", { text: "Rejected" });
 
   await pressButton(page, "Edit event");
   await captureScreen(page, "event-editor", { text: "Send for review" });

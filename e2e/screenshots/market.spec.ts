@@ -45,7 +45,7 @@ test("own listing and its editor", async ({ openApp }) => {
   await captureScreen(page, "listing-own", { text: /^Berths$/ });
 
   await pressButton(page, "Edit");
-  await captureScreen(page, "listing-editor", { text: "Save changes" });
+  await captureScreen(page, "listing-editor", { text: /^Save$/ });
   await captureScreen(page, "listing-editor-price", {
     scrollTarget: page.getByText("Price per day"),
   });

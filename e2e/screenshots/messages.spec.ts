@@ -41,7 +41,7 @@ test("safety note and refused message", async ({ openApp }) => {
   await setUserBlocked(sender.api, member.user.id, true);
   const page = await openApp(member, { path });
   await submitMessage(page, "I only pay after a viewing.");
-  await captureScreen(page, "conversation-refused", { text: "Retry" });
+  await captureScreen(page, "conversation-refused", { text: "Discard" });
 });
 
 test("conversation with a deleted member", async ({ openApp }) => {

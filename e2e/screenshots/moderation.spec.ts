@@ -42,7 +42,7 @@ test("moderation of reports", async ({ openApp }) => {
     const page = await openApp(moderator, { path: "/profile" });
     await stubApi(page, /^\/moderation\/reports/, { json: { ...queue, items: [item] } });
     await openQueue(page, "Reports");
-    await captureScreen(page, `moderation-${name}`, { text: "Dismiss" });
+    await captureScreen(page, `moderation-${name}`, { text: "Joined" });
   }
 });
 

@@ -70,7 +70,7 @@ test("place submission", async ({ openApp }) => {
     reason: "Wrong location.",
   });
   await page.reload();
-  await captureScreen(page, "place-rejected", { text: "Not approved" });
+  await captureScreen(page, "place-rejected", { text: "Rejected" });
 
   await moderateItem({
     action: "hide",

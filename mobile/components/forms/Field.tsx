@@ -28,7 +28,7 @@ export function Field({
   return (
     <View style={[styles.field, style]}>
       <View style={styles.header}>
-        <Text variant="labelStrong" color="textSecondary" style={styles.label}>
+        <Text variant="labelStrong" color={error ? "danger" : "textSecondary"} style={styles.label}>
           {label}
         </Text>
         {accessory}

@@ -46,7 +46,6 @@ export function TripDownloadRow({ tripId, name, geometry }: TripDownloadRowProps
           ? t("trip.hint", { distance: formatRouteDistance(TRIP_REGION_RADIUS_M) })
           : t("needsConnection")
       }
-      trailing={null}
       onPress={isOnline ? () => downloadRegion(definition) : undefined}
     />
   );

@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: spacing.xs,
   },
-  caption: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  caption: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
   captionText: { flexShrink: 1 },
 });

@@ -30,7 +30,9 @@ export function ActionTiles({
     <View style={styles.row}>
       {actions.map(({ label, icon, onPress }) => (
         <Card key={label} label={label} onPress={onPress} style={styles.tile}>
-          <Icon name={icon} size={22} color="accent" />
+          <View style={styles.icon}>
+            <Icon name={icon} size={22} color="accent" />
+          </View>
           <Text variant="metadataStrong" style={styles.label}>
             {label}
           </Text>
@@ -49,5 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.gap,
   },
+  // The two icon fonts have different line heights.
+  icon: { height: 24, justifyContent: "center" },
   label: { maxWidth: "100%", textAlign: "center" },
 });

@@ -46,7 +46,7 @@ export function Button({
   const styles = useStyles();
   const color = contentColors[variant];
   // Large text needs the whole width, and a wrapped label would leave the icon at the edge.
-  const visibleIcon = useIsLargeText() && !isInBar ? undefined : icon;
+  const visibleIcon = useIsLargeText() && size === "regular" && !isInBar ? undefined : icon;
   return (
     <Touchable
       aria-label={label}

@@ -72,7 +72,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
-  content: { flex: 1, minHeight: sizes.control, paddingVertical: spacing.sm },
+  content: { flex: 1, minHeight: sizes.control, paddingVertical: 10 },
   texts: { flex: 1 },
   value: { maxWidth: "50%", textAlign: "right" },
 });

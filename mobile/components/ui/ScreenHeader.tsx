@@ -64,10 +64,10 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   bar: {
-    height: sizes.header,
+    minHeight: sizes.header,
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: spacing.sm,
   },
-  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  titles: { flex: 1, padding: spacing.xs },
 });

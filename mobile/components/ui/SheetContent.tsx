@@ -5,9 +5,10 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 
 import { sizes, spacing } from "@/constants/theme";
 import { useKeyboardInset } from "@/hooks/useKeyboardInset";
+import { createThemedStyles } from "@/hooks/useTheme";
 
+import { ClampedText } from "./ClampedText";
 import { IconButton } from "./IconButton";
-import { Text } from "./Text";
 
 export interface SheetContentProps {
   title: string;
@@ -30,6 +31,7 @@ export function SheetContent({
   children,
 }: SheetContentProps): ReactElement {
   const { t } = useTranslation("common");
+  const styles = useStyles();
   const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - sizes.header;
   // The sheet takes the height of its content, so this padding lifts it above the keyboard.
   const paddingBottom = useKeyboardInset() + spacing.gap;
@@ -43,9 +45,9 @@ export function SheetContent({
       style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
+        <ClampedText role="heading" variant="section" numberOfLines={2} style={styles.title}>
           {title}
-        </Text>
+        </ClampedText>
         <IconButton
           icon="close"
           color="textSecondary"
@@ -69,7 +71,7 @@ export function SheetContent({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: "row",
     alignItems: "center",
@@ -77,13 +79,15 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   title: { flex: 1 },
-  body: { gap: spacing.card, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  body: { gap: spacing.card, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   fixedBody: { flexGrow: 1, flexShrink: 1 },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",
     gap: spacing.gap,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.card,
+    paddingTop: spacing.gap,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
   },
-});
+}));

@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.gap,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   texts: { flex: 1 },
   track: {

@@ -16,7 +16,11 @@ export function ListingHeadline({ listing }: { listing: Schemas["ListingSummary"
         {listing.title}
       </Text>
       <View style={styles.priceRow}>
-        <ListingPrice listing={listing} variant="title" color="accent" />
+        <ListingPrice
+          listing={listing}
+          variant="title"
+          color={listing.status === "active" ? "accent" : "textSecondary"}
+        />
         <View>
           <StatusTag status={listing.status} />
         </View>

@@ -14,6 +14,7 @@ export function SellerCard({ seller }: { seller: Schemas["User"] }): ReactElemen
   const { t } = useTranslation("market");
   const navigation = useNavigation();
   const { formatTimestampMonth } = useFormat();
+  const { buildCount, acceptedAnswerCount } = seller;
   return (
     <Card style={styles.card}>
       <MemberRow
@@ -21,19 +22,25 @@ export function SellerCard({ seller }: { seller: Schemas["User"] }): ReactElemen
         subtitle={t("detail.memberSince", { month: formatTimestampMonth(seller.createdAt) })}
         onPress={() => navigation.navigate("MemberProfile", { id: seller.id })}
       />
-      <View style={styles.tags}>
-        <Tag icon="hammer-outline" label={t("detail.buildCount", { count: seller.buildCount })} />
-        <Tag
-          icon="checkmark-circle-outline"
-          tone={seller.acceptedAnswerCount > 0 ? "success" : "neutral"}
-          label={t("detail.acceptedAnswerCount", { count: seller.acceptedAnswerCount })}
-        />
-      </View>
+      {buildCount + acceptedAnswerCount > 0 && (
+        <View style={styles.tags}>
+          {buildCount > 0 && (
+            <Tag icon="hammer-outline" label={t("detail.buildCount", { count: buildCount })} />
+          )}
+          {acceptedAnswerCount > 0 && (
+            <Tag
+              icon="checkmark-circle-outline"
+              tone="success"
+              label={t("detail.acceptedAnswerCount", { count: acceptedAnswerCount })}
+            />
+          )}
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.sm },
-  tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  card: { gap: spacing.xs, paddingVertical: spacing.sm },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, paddingBottom: spacing.sm },
 });

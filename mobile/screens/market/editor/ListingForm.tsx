@@ -32,7 +32,7 @@ interface ListingFormProps {
 }
 
 export function ListingForm({ id, defaultValues }: ListingFormProps): ReactElement {
-  const { t } = useTranslation("market");
+  const { t } = useTranslation(["market", "common"]);
   const api = useApi();
   // The limits expire, so they are never read from a cache.
   const { data: accountLimits } = useQuery({
@@ -53,7 +53,7 @@ export function ListingForm({ id, defaultValues }: ListingFormProps): ReactEleme
   return (
     <FormScreen
       title={id ? t("editor.editTitle") : t("editor.newTitle")}
-      submitLabel={id ? t("editor.save") : t("editor.publish")}
+      submitLabel={id ? t("common:actions.save") : t("editor.publish")}
       {...submission}
     >
       {session.isRestored && <DraftNotice onDiscard={session.discardDraft} />}

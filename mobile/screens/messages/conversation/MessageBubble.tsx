@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
+import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
@@ -56,10 +57,7 @@ export const MessageBubble = memo(function MessageBubble({
       {problem && <SendFailure clientId={id} problem={problem} />}
       {!isOwn && hasPaymentRisk(text) && (
         <View style={styles.safetyNote}>
-          <Icon name="shield-outline" size={16} color="warning" />
-          <Text variant="metadata" color="textSecondary" style={styles.body}>
-            {t("safetyNote")}
-          </Text>
+          <Notice tone="warning" icon="shield-outline" message={t("safetyNote")} />
         </View>
       )}
     </View>
@@ -82,5 +80,5 @@ const useStyles = createThemedStyles((colors) => ({
   receivedTail: { borderBottomLeftRadius: TAIL_RADIUS },
   body: { flexShrink: 1 },
   status: { alignSelf: "flex-end", flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  safetyNote: { maxWidth: "80%", flexDirection: "row", gap: 6, padding: 6 },
+  safetyNote: { alignSelf: "stretch", paddingTop: spacing.sm },
 }));

@@ -21,6 +21,7 @@ export function SendFailure({ clientId, problem }: SendFailureProps): ReactEleme
   const { outbox } = useChatClient();
   const getErrorText = useErrorText();
   const confirm = useConfirm();
+  const isRetryable = problem.code !== "member_blocked" && problem.code !== "member_deleted";
   const discardLabel = t("common:actions.discard");
 
   async function confirmDiscard(): Promise<void> {
@@ -40,12 +41,14 @@ export function SendFailure({ clientId, problem }: SendFailureProps): ReactEleme
           label={discardLabel}
           onPress={() => void confirmDiscard()}
         />
-        <Button
-          variant="ghost"
-          size="small"
-          label={t("common:actions.retry")}
-          onPress={() => outbox.retryMessage(clientId)}
-        />
+        {isRetryable && (
+          <Button
+            variant="ghost"
+            size="small"
+            label={t("common:actions.retry")}
+            onPress={() => outbox.retryMessage(clientId)}
+          />
+        )}
       </View>
     </>
   );
@@ -53,5 +56,5 @@ export function SendFailure({ clientId, problem }: SendFailureProps): ReactEleme
 
 const styles = StyleSheet.create({
   reason: { maxWidth: "80%", paddingTop: spacing.xs, textAlign: "right" },
-  actions: { flexDirection: "row" },
+  actions: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
 });

@@ -15,7 +15,7 @@ import { formatPosition } from "@/lib/geo/position";
 import { targetIcons } from "../targetIcons";
 import { PhotoStrip } from "./PhotoStrip";
 
-const EXCERPT_LINE_COUNT = 4;
+const EXCERPT_LINE_COUNT = 8;
 
 export function ItemContent({ item }: { item: Schemas["ModerationItem"] }): ReactElement {
   const { t } = useTranslation(["moderation", "places"]);

@@ -30,7 +30,9 @@ export function QueueCard({ item }: { item: Schemas["ModerationItem"] }): ReactE
               isExpanded
               size="small"
               variant={variant}
-              label={t(`actions.${action}`, { context: item.isHidden ? "hidden" : undefined })}
+              label={t(`actions.${action}`, {
+                context: item.isHidden && item.targetType !== "user" ? "hidden" : undefined,
+              })}
               isLoading={pendingAction === action}
               disabled={isDisabled}
               onPress={() => startAction(action)}

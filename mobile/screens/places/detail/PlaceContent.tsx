@@ -44,7 +44,7 @@ export function PlaceContent({
       {hasGallery ? (
         <Gallery photoKeys={photoKeys} blurhash={details?.coverBlurhash} />
       ) : (
-        <StaticMap position={place} name={place.name} icon={place.type} style={styles.hero} />
+        <StaticMap position={place} name={place.name} icon={place.type} style={styles.map} />
       )}
       <DetailBody>
         <StatusNotice
@@ -85,7 +85,7 @@ function PlaceHeading({ place }: { place: PlaceSummary }): ReactElement {
       </Text>
       {area ? <Text color="textSecondary">{area}</Text> : null}
       {rating !== undefined && (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.rating]}>
           <Text variant="bodyStrong">{formatNumber(rating, RATING_FORMAT)}</Text>
           <RatingStars rating={rating} />
           <Text variant="label" color="textSecondary" style={styles.label}>
@@ -117,9 +117,10 @@ function PlaceAmenities({ place: { amenities } }: { place: PlaceSummary }): Reac
 }
 
 const styles = StyleSheet.create({
-  hero: { height: 220, borderRadius: 0 },
+  map: { height: 220, borderRadius: 0 },
   heading: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: 6 },
+  rating: { flexWrap: "wrap" },
   label: { flexShrink: 1 },
   amenities: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.gap },
   amenity: { minWidth: "50%", gap: spacing.sm, paddingRight: spacing.xs },

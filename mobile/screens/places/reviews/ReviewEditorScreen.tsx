@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { DraftNotice } from "@/components/forms/DraftNotice";
 import { EditorLoader } from "@/components/forms/EditorLoader";
@@ -8,6 +9,7 @@ import { Field } from "@/components/forms/Field";
 import { FormCard } from "@/components/forms/FormCard";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useInputStyles } from "@/components/forms/TextInput";
 import { IconButton } from "@/components/ui/IconButton";
 import { MonthSwitcher } from "@/components/ui/MonthSwitcher";
 import { RatingInput } from "@/components/ui/RatingInput";
@@ -35,6 +37,7 @@ export function ReviewEditorScreen({ route }: ScreenProps<"ReviewEditor">): Reac
 
 function ReviewForm({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation(["places", "common"]);
+  const inputStyles = useInputStyles();
   const { control, submission, draft, confirmDeletion } = useReviewForm(place);
   return (
     <FormScreen
@@ -63,11 +66,13 @@ function ReviewForm({ place }: { place: Place }): ReactElement {
           name="visitMonth"
           render={({ field }) => (
             <Field label={t("reviews.visitMonth")}>
-              <MonthSwitcher
-                month={field.value}
-                maxMonth={toCalendarMonth(getToday())}
-                onChange={field.onChange}
-              />
+              <View style={[inputStyles.frame, styles.month]}>
+                <MonthSwitcher
+                  month={field.value}
+                  maxMonth={toCalendarMonth(getToday())}
+                  onChange={field.onChange}
+                />
+              </View>
             </Field>
           )}
         />
@@ -83,3 +88,5 @@ function ReviewForm({ place }: { place: Place }): ReactElement {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ month: { justifyContent: "center", padding: 0 } });

@@ -120,7 +120,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.round,
     backgroundColor: colors.accentFill,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.xs },
   handle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

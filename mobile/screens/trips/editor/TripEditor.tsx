@@ -90,6 +90,7 @@ export function TripEditor({
       <ActionBar>
         <Button
           isExpanded
+          isInBar
           icon={isRoutable ? undefined : "add"}
           variant={isRoutable ? "secondary" : "primary"}
           label={t("stop.add")}
@@ -98,6 +99,7 @@ export function TripEditor({
         {isRoutable && (
           <Button
             isExpanded
+            isInBar
             label={t("openIn.title")}
             onPress={() => setSheet({ type: "openIn" })}
           />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppMap } from "@/components/map/AppMap";
 import { IconButton } from "@/components/ui/IconButton";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { MapMarker, MapViewHandle } from "@/lib/geo/mapView";
 import type { Position } from "@/lib/geo/position";
 import { buildStopMarkers, buildTripLines, fitTripCamera } from "@/lib/trips/mapFeatures";
@@ -29,6 +30,7 @@ export function TripMap({
   onStopPress,
 }: TripMapProps): ReactElement {
   const { t } = useTranslation("trips");
+  const isLargeText = useIsLargeText();
   const mapRef = useRef<MapViewHandle>(null);
   const [initialCamera] = useState(() => fitTripCamera(stops, route));
   const [mapHeight, setMapHeight] = useState(0);
@@ -58,7 +60,8 @@ export function TripMap({
 
   return (
     <View
-      style={styles.container}
+      // The stop list has a flex of 3.
+      style={{ flex: isLargeText ? 1 : 2 }}
       onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
     >
       <AppMap
@@ -90,6 +93,5 @@ export function TripMap({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 2 },
   expandButton: { position: "absolute", top: spacing.gap, right: spacing.gap },
 });

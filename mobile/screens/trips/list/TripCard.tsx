@@ -38,7 +38,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
             {trip.name}
           </ClampedText>
           <ClampedText variant="label" color="textSecondary" numberOfLines={1}>
-            {trip.stops.map(({ label }) => label).join("  ›  ")}
+            {formatStops(trip.stops)}
           </ClampedText>
           <View style={styles.facts}>
             <TripFact icon="location-outline" text={t("stopCount", { count: trip.stops.length })} />
@@ -56,6 +56,12 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
       </View>
     </View>
   );
+}
+
+/** Omits the middle of a long trip, so that its destination stays visible. */
+function formatStops(stops: Trip["stops"]): string {
+  const labels = stops.map(({ label }) => label);
+  return (labels.length > 3 ? [labels[0], "…", labels.at(-1)] : labels).join(" › ");
 }
 
 export function TripCardSkeleton(): ReactElement {
