@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import { appState, copyText, createId, getDeviceLocales } from "@/adapters/device";
 import { createApp } from "@/App";
 
+import { lockClippedViews } from "./browser/clippedViews";
 import { createFileServices } from "./browser/files";
 import { emulateFontScale } from "./browser/fontScale";
 import { createIdentityService } from "./browser/identity";
@@ -17,6 +18,7 @@ const MAX_PHONE_WIDTH_PX = 520;
 
 async function startApp(apiUrl: string): Promise<void> {
   emulateFontScale();
+  lockClippedViews();
   registerRootComponent(
     createApp({
       ...(await createFileServices()),

@@ -29,6 +29,10 @@
         outline: none;
         min-width: 0;
       }
+      /* On a phone, a multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       .phone-frame {
         width: 390px;
         height: min(844px, 100vh - 48px);

@@ -6,7 +6,7 @@ import { listBuilds } from "@/lib/api/builds";
 
 import { API_URL } from "../support/addresses";
 import { BLANK_PATH, expect, test } from "../support/fixtures";
-import { pressButton } from "../support/interactions";
+import { pressButton, pressTab } from "../support/interactions";
 import { signInTestLogin } from "../support/members";
 import { waitForNetworkIdle } from "../support/requests";
 import { disableRequestTimeout, disconnectApi, SERVER_ERROR, stubApi } from "../support/stubApi";
@@ -85,8 +85,9 @@ test("the next page of a list", async ({ openApp }) => {
 });
 
 test("a render error", async ({ page }) => {
+  await page.goto("/settings");
+  await pressTab(page, "System");
   await stubApi(page, /^\/builds/, { json: { ...EMPTY_PAGE, items: [{}] } });
-  await page.goto("/");
-  await pressButton(page, "Look around first");
+  await page.goto("/builds");
   await captureScreen(page, "crash", { text: "Something broke" });
 });

@@ -32,6 +32,8 @@ func buildOptions(baseURL string, database devDatabase, fakes fakeServices) app.
 		AppleClientIDs:  provider.ClientIDs,
 		AppleKey:        new(identitytest.GetAppleKey()),
 		GoogleClientIDs: provider.ClientIDs,
+		AppStoreURL:     "https://apps.example/vanfolk",
+		PlayStoreURL:    "https://play.example/vanfolk",
 		ValhallaURL:     strings.TrimRight(os.Getenv("VALHALLA_URL"), "/"),
 		StreetTilesPath: os.Getenv("STREET_TILES_PATH"),
 	}, slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})))

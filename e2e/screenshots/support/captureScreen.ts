@@ -27,10 +27,15 @@ export async function captureScreen(
   // Unlike its locator, the element can still be found after a change of language.
   const scrollElement = await scrollTarget?.elementHandle();
 
+  // A change of language retries a failed request, which shows a skeleton until it fails again.
+  const loadingIndicators = page.getByRole("progressbar");
+  const maxIndicatorCount = await loadingIndicators.count();
+
   for (const variant of DISPLAY_VARIANTS) {
     const fileName = `${name}.${variant.name}.png`;
     await applyDisplayVariant(page, variant);
     await waitUntilDrawn(page);
+    await expect(loadingIndicators.nth(maxIndicatorCount)).toBeHidden();
     if (scrollElement) {
       await scrollElement.evaluate((element) => {
         element.style.scrollMarginTop = "24px";
@@ -38,7 +43,7 @@ export async function captureScreen(
       });
       await waitUntilDrawn(page);
     }
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}` });
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}`, animations: "disabled" });
 
     const defects = await findLayoutDefects(page);
     if (variant.name === variant.colorScheme) {
