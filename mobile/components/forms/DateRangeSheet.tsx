@@ -8,7 +8,6 @@ import { MonthGrid } from "@/components/ui/MonthGrid";
 import { MonthSwitcher } from "@/components/ui/MonthSwitcher";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import {
   getToday,

@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { RowSkeleton } from "@/components/ui/Skeletons";
 import { spacing } from "@/constants/theme";
 
-import { PlaceRow, type PlaceRowProps } from "./PlaceRow";
+import { PlaceRow, THUMBNAIL_SIZE, type PlaceRowProps } from "./PlaceRow";
 
 export function PlaceCard(props: PlaceRowProps): ReactElement {
   return (
@@ -12,6 +13,10 @@ export function PlaceCard(props: PlaceRowProps): ReactElement {
       <PlaceRow {...props} />
     </Card>
   );
+}
+
+export function PlaceCardSkeleton(): ReactElement {
+  return <RowSkeleton thumbnailSize={THUMBNAIL_SIZE} />;
 }
 
 const styles = StyleSheet.create({

@@ -17,12 +17,12 @@ import { type PlaceSummary, RATING_FORMAT } from "@/lib/places/types";
 
 import { amenityIcons, placeTypeIcons } from "./placeIcons";
 
-const THUMBNAIL_SIZE = 64;
+export const THUMBNAIL_SIZE = 64;
 const SKELETON_ROW_COUNT = 3;
 /** 20% opacity, appended to a hexadecimal colour. */
 const TINT_ALPHA = "33";
 
-interface PlaceRowProps {
+export interface PlaceRowProps {
   place: PlaceSummary;
   /** Shown beside the name. */
   distanceM?: number;

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PlaceCard } from "@/components/map/PlaceCard";
+import { PlaceCard, PlaceCardSkeleton } from "@/components/map/PlaceCard";
 import { PendingChanges } from "@/components/sync/PendingChanges";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { RowSkeleton } from "@/components/ui/Skeletons";
 import { useIsSyncDelayed } from "@/hooks/useIsSyncDelayed";
 import { useSyncedList } from "@/hooks/useSyncedList";
 import type { ScreenProps } from "@/navigation/types";
@@ -35,7 +34,7 @@ export function FavouritesScreen({ navigation }: ScreenProps<"Favourites">): Rea
           />
         )}
         header={isSyncDelayed && <PendingChanges />}
-        skeleton={<RowSkeleton thumbnailSize={64} />}
+        skeleton={<PlaceCardSkeleton />}
         empty={
           <EmptyState
             icon="heart-outline"

@@ -39,7 +39,6 @@ export function MessageComposer(props: MessageComposerProps): ReactElement {
 /** Holds the text itself, so that a keystroke does not render the thread, and stores it as a draft. */
 function MessageField({ conversation, onSend }: MessageComposerProps): ReactElement {
   const { t } = useTranslation("messages");
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const { storage } = useAccountScope();
   const draftKey = `draft:message:${conversation.id}`;

@@ -3,10 +3,10 @@ import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PlaceCardSkeleton } from "@/components/map/PlaceCard";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { OfflineState } from "@/components/ui/QueryStates";
-import { RowSkeleton } from "@/components/ui/Skeletons";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -96,7 +96,7 @@ export function CorridorList({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={isLoading ? <RowSkeleton thumbnailSize={64} /> : null}
+      ListFooterComponent={isLoading ? <PlaceCardSkeleton /> : null}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
