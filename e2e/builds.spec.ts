@@ -135,3 +135,12 @@ test("a member deletes an answer", async ({ openApp }) => {
 
   await expect(page.getByText("No answers yet")).toBeVisible();
 });
+
+test("a suspended member can open the reason in place of answering", async ({ openApp }) => {
+  const { id } = await postQuestion(await createMember(), "Which roof fan?");
+  const page = await openApp("suspended-member", { path: `/builds/${id}` });
+
+  await pressButton(page, "See why");
+
+  await expect(page.getByText("Reason: Repeated advertising")).toBeVisible();
+});

@@ -68,6 +68,16 @@ test("shows why a message to a member who blocked the sender is refused", async 
   expect(await screen.findByText(/You can't contact this member/)).toBeOnTheScreen();
 });
 
+test("offers no Retry for a message that a block refused", async () => {
+  const { server } = await openConversation();
+  server.chat.refusals.push(new StubProblem(403, { code: "member_blocked" }));
+
+  submitMessage("Is it available?");
+  await screen.findByText("Discard");
+
+  expect(screen.queryByText("Retry")).toBeNull();
+});
+
 test("sends a refused message again on Retry", async () => {
   const { server } = await openConversation();
   server.chat.refusals.push(new StubProblem(500));

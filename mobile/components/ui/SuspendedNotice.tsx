@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAppStores } from "@/contexts/AppStoresContext";
 import { useAccount } from "@/hooks/useAccount";
 
 import { AppealNotice } from "./AppealNotice";
+import { Notice } from "./Notice";
 
 /** Renders nothing unless the signed-in account is suspended. */
 export function SuspendedNotice(): ReactElement | null {
@@ -17,6 +19,21 @@ export function SuspendedNotice(): ReactElement | null {
       icon="ban-outline"
       title={t("notices.suspended.title")}
       message={reason ? t("notices.reason", { reason }) : t("notices.suspended.message")}
+    />
+  );
+}
+
+/** Replaces a docked composer, where a long reason would cover the content. */
+export function CompactSuspendedNotice(): ReactElement {
+  const { t } = useTranslation("common");
+  const { memberPrompt$ } = useAppStores();
+  const showReason = (): void => void memberPrompt$.openSheet.set("suspension");
+  return (
+    <Notice
+      tone="danger"
+      icon="ban-outline"
+      title={t("notices.suspended.title")}
+      action={{ label: t("notices.suspended.showReason"), onPress: showReason }}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionBar } from "@/components/ui/ActionBar";
 import { Button } from "@/components/ui/Button";
-import { SuspendedNotice } from "@/components/ui/SuspendedNotice";
+import { CompactSuspendedNotice } from "@/components/ui/SuspendedNotice";
 import { useAccount } from "@/hooks/useAccount";
 import { useMemberAction } from "@/hooks/useMemberAction";
 
@@ -14,7 +14,7 @@ interface AnswerBarProps {
   onSent: () => void;
 }
 
-/** The composer for a member, the sign-in button for a guest, or the reason of a suspension. */
+/** The composer for a member, the sign-in button for a guest, or the notice of a suspension. */
 export function AnswerBar({ postId, onSent }: AnswerBarProps): ReactElement {
   const { t } = useTranslation("builds");
   const account = useAccount();
@@ -33,6 +33,6 @@ export function AnswerBar({ postId, onSent }: AnswerBarProps): ReactElement {
       </ActionBar>
     );
   }
-  if (account.status === "suspended") return <ActionBar notice={<SuspendedNotice />} />;
+  if (account.status === "suspended") return <ActionBar notice={<CompactSuspendedNotice />} />;
   return <AnswerComposer postId={postId} isFocusRequested={isFocusRequested} onSent={onSent} />;
 }

@@ -15,7 +15,7 @@ export function useRouteText(): (measures: RouteMeasures) => string {
 
   return ({ distanceM, durationS, isEstimate }) => {
     const stepS = isEstimate ? ESTIMATE_STEP_S : 1;
-    const duration = formatDuration(Math.ceil(durationS / stepS) * stepS);
+    const duration = formatDuration(Math.ceil(durationS / stepS) * stepS).replaceAll(" ", "\u00a0");
     const value = `${formatRouteDistance(distanceM)} · ${duration}`;
     return isEstimate ? t("route.about", { value }) : value;
   };

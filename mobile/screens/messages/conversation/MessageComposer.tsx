@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { CharacterCounter } from "@/components/forms/CharacterCounter";
 import { ComposerInput } from "@/components/forms/ComposerInput";
 import { Notice } from "@/components/ui/Notice";
-import { SuspendedNotice } from "@/components/ui/SuspendedNotice";
+import { CompactSuspendedNotice } from "@/components/ui/SuspendedNotice";
 import { spacing } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import { useAccountScope } from "@/hooks/useAccountScope";
@@ -30,7 +30,7 @@ export function MessageComposer(props: MessageComposerProps): ReactElement {
 
   function renderContent(): ReactElement {
     if (!props.conversation.otherMember) return <Notice message={t("composer.memberDeleted")} />;
-    return isSuspended ? <SuspendedNotice /> : <MessageField {...props} />;
+    return isSuspended ? <CompactSuspendedNotice /> : <MessageField {...props} />;
   }
 
   return <View style={styles.bar}>{renderContent()}</View>;
