@@ -14,6 +14,13 @@
         overflow: clip;
         background: #14181f;
       }
+      @media (prefers-color-scheme: light) {
+        html,
+        body,
+        #root {
+          background: #f5f6f9;
+        }
+      }
       body {
         text-size-adjust: calc(var(--font-scale, 1) * 100%);
       }

@@ -56,7 +56,7 @@ test("an own question", async ({ openApp }) => {
     photoKeys: await uploadDemoPhotos(author),
   });
   const page = await openApp(author, { path: `/builds/${id}` });
-  await captureScreen(page, "build-no-answers", { text: "No answers yet" });
+  await captureScreen(page, "build-no-answers", { scrollTarget: page.getByText("No answers yet") });
 
   await enterText(page, "Your answer", "The manual says 15 A.");
   await pressButton(page, "Send answer");

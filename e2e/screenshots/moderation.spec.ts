@@ -68,6 +68,7 @@ test("report", async ({ openApp }) => {
 
 test("notifications", async ({ openApp }) => {
   const page = await openApp("member");
+  await stubApi(page, /^\/notifications\/read/, "pending");
   await pressButton(page, "Notifications");
   await captureScreen(page, "notifications", { text: "answered your post" });
 });
@@ -83,6 +84,7 @@ test("notifications of moderation decisions", async ({ openApp }) => {
   });
   await createReportedBuild(member, "Folding table for the sliding door", 3);
   const page = await openApp(member);
+  await stubApi(page, /^\/notifications\/read/, "pending");
   await pressButton(page, "Notifications");
   await captureScreen(page, "notifications-moderated", { text: "Your build was hidden" });
 });

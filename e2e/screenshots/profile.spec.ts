@@ -21,7 +21,7 @@ test("own profile", async ({ openApp }) => {
   await pressButton(page, "Save");
   await captureScreen(page, "profile-editor-invalid", {
     text: "Enter tonnes",
-    scrollTarget: page.getByText("Your van's size"),
+    scrollTarget: page.getByText("Weight (t)"),
   });
 });
 

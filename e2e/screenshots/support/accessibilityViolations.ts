@@ -13,7 +13,9 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
     // A phone scrolls by touch and by screen-reader gestures, not by keyboard focus.
     .disableRules(["scrollable-region-focusable"])
     .analyze();
-  return violations.flatMap(({ help, nodes }) =>
-    nodes.map(({ html }) => `${help}: ${html.replaceAll(/ class="[^"]*"/g, "")}`),
+  return violations.flatMap(({ nodes }) =>
+    nodes.map(
+      ({ html, failureSummary }) => `${failureSummary}: ${html.replaceAll(/ class="[^"]*"/g, "")}`,
+    ),
   );
 }

@@ -53,7 +53,11 @@ export function PlaceRow({
         </View>
         <View style={styles.texts}>
           <View style={!isLargeText && styles.heading}>
-            <ClampedText variant="bodyStrong" numberOfLines={1} style={!isLargeText && styles.name}>
+            <ClampedText
+              variant="bodyStrong"
+              numberOfLines={distanceM === undefined ? 2 : 1}
+              style={!isLargeText && styles.name}
+            >
               {name}
             </ClampedText>
             {distanceM !== undefined && (

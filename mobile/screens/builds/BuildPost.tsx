@@ -40,5 +40,5 @@ export function BuildPost({ build, detail }: BuildPostProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: spacing.gutter, paddingBottom: spacing.sm },
+  content: { gap: spacing.gap, padding: spacing.gutter, paddingBottom: spacing.sm },
 });

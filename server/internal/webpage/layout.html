@@ -32,8 +32,8 @@
       .button { display: block; width: 100%; margin-top: 20px; padding: 14px; border: 0; border-radius: 12px; background: #8250df; color: #fff; font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
       .note { margin-top: 16px; font-size: 14px; text-align: center; }
       .code { padding: 14px; border-radius: 8px; background: #14181f; color: #f8f8f8; font: 700 24px ui-monospace, monospace; letter-spacing: 3px; text-align: center; user-select: all; }
-      .stores { display: flex; gap: 12px; margin-top: 16px; }
-      .stores a { flex: 1; padding: 10px; border: 1.5px solid; border-radius: 12px; color: #a370f7; font-weight: 600; text-align: center; text-decoration: none; }
+      .stores { display: flex; flex-wrap: wrap; gap: 12px; margin-top: 16px; }
+      .stores a { flex: 1; white-space: nowrap; padding: 10px; border: 1.5px solid; border-radius: 12px; color: #a370f7; font-weight: 600; text-align: center; text-decoration: none; }
       nav { display: flex; flex-wrap: wrap; justify-content: center; margin-top: 12px; }
       nav a { padding: 12px 8px; color: #aeb8ca; font-size: 14px; }
     </style>

@@ -48,7 +48,7 @@ export function AttendanceBar({ event }: { event: Schemas["EventSummary"] }): Re
         icon={ownAttendance ? "checkmark-circle" : "hand-right-outline"}
         variant={ownAttendance ? "secondary" : "primary"}
         isLoading={isPending}
-        disabled={!isOnline}
+        disabled={!isOnline && !ownAttendance}
         onPress={ownAttendance ? () => showOptions(ownAttendance) : attendEvent}
       />
     </ActionBar>

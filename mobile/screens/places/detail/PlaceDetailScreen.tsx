@@ -63,7 +63,6 @@ function PlaceActionBar({ place: { id, name, lat, lon } }: { place: PlaceSummary
       <Button
         isExpanded
         variant="secondary"
-        icon="add"
         label={t("detail.addToTrip")}
         onPress={() => addToTrip({ ...target, refType: "place", refId: id })}
       />

@@ -36,7 +36,7 @@ export function CorridorList({
   onAdd,
   onFirstVisibleChange,
 }: CorridorListProps): ReactElement {
-  const { t } = useTranslation(["trips", "common"]);
+  const { t } = useTranslation(["trips", "common", "errors"]);
   const isOnline = useIsOnline();
   const paddingBottom = useBottomInset() + spacing.gutter;
   const { items, isLoading, isIncomplete, retry } = corridor;
@@ -51,6 +51,7 @@ export function CorridorList({
       <EmptyState
         icon="warning-outline"
         title={t("common:states.error.title")}
+        message={t("errors:unknown")}
         action={retryAction}
       />
     );

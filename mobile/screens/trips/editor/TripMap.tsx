@@ -61,7 +61,7 @@ export function TripMap({
   return (
     <View
       // The stop list has a flex of 3.
-      style={{ flex: isLargeText ? 1 : 2 }}
+      style={{ flex: isLargeText ? 1 : 2, minHeight: 180 }}
       onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
     >
       <AppMap
