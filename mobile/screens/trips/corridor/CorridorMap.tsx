@@ -4,11 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppMap } from "@/components/map/AppMap";
 import { groupNearbyPoints } from "@/lib/geo/clustering";
-import type { MapMarker } from "@/lib/geo/mapView";
-import { summarizePlaces } from "@/lib/places/cells";
 import { buildPlacePin } from "@/lib/places/markers";
 import type { CorridorPlace } from "@/lib/places/routeCorridor";
-import type { PlaceSummary } from "@/lib/places/types";
 import { buildStopMarkers, buildTripLines, fitTripCamera } from "@/lib/trips/mapFeatures";
 import type { Trip } from "@/lib/trips/trip";
 
@@ -22,21 +19,10 @@ interface CorridorMapProps {
   onSelect: (item: CorridorPlace) => void;
 }
 
-/** The selected place has a pin of its own. The other places share a marker with the first one's id. */
-function buildGroupMarkers(places: PlaceSummary[], selectedId: string | undefined): MapMarker[] {
-  const selectedPins = places
-    .filter(({ id }) => id === selectedId)
-    .map((place) => ({ ...buildPlacePin(place), isSelected: true }));
-  const otherPlaces = places.filter(({ id }) => id !== selectedId);
-  if (otherPlaces.length < 2) return [...otherPlaces.map(buildPlacePin), ...selectedPins];
-  const { lat, lon } = summarizePlaces(otherPlaces);
-  return [
-    { kind: "cluster", id: otherPlaces[0].id, lat, lon, count: otherPlaces.length },
-    ...selectedPins,
-  ];
-}
-
-/** An index to the list: a tap on a marker scrolls to its first place. */
+/**
+ * An index to the list: each pin is the first place of its section of the route. Cluster counts
+ * would be mistaken for stop numbers.
+ */
 export function CorridorMap({
   trip: { stops, route },
   items,
@@ -58,8 +44,11 @@ export function CorridorMap({
     [items, zoom],
   );
   const markers = useMemo(() => {
-    const groupMarkers = groups.flatMap((places) => buildGroupMarkers(places, selectedId));
-    return [...groupMarkers, ...buildStopMarkers(stops)];
+    const pins = groups.map((places) => {
+      const selectedPlace = places.find(({ id }) => id === selectedId);
+      return { ...buildPlacePin(selectedPlace ?? places[0]), isSelected: Boolean(selectedPlace) };
+    });
+    return [...pins, ...buildStopMarkers(stops)];
   }, [groups, selectedId, stops]);
 
   function handleMarkerPress(markerId: string): void {
