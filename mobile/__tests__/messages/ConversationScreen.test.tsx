@@ -5,6 +5,7 @@ import type { Schemas } from "@/lib/api/types";
 import { hasPaymentRisk } from "@/lib/chat/paymentRisk";
 import type { AppServices } from "@/lib/services";
 import type { ScreenProps } from "@/navigation/types";
+import { MemberPrompts } from "@/screens/auth/MemberPrompts";
 import { ConversationScreen } from "@/screens/messages/conversation/ConversationScreen";
 
 import { createDevice } from "../support/createDevice";
@@ -18,7 +19,13 @@ jest.mock("@/lib/chat/paymentRisk", () => ({
 
 async function renderConversation(id: string, device: AppServices) {
   const props = { route: { params: { id } } } as ScreenProps<"Conversation">;
-  await renderScreen(<ConversationScreen {...props} />, device);
+  await renderScreen(
+    <>
+      <ConversationScreen {...props} />
+      <MemberPrompts />
+    </>,
+    device,
+  );
   const layout = { x: 0, y: 0, width: 390, height: 600 };
   fireEvent(await screen.findByTestId("GC_WRAPPER"), "layout", { nativeEvent: { layout } });
   await screen.findByText("Hello");
@@ -162,11 +169,19 @@ describe("after an offline restart", () => {
   });
 });
 
-test("shows a suspended member the reason in place of the field", async () => {
+test("shows a suspended member a notice in place of the field", async () => {
+  await openConversation({ status: "suspended" });
+
+  expect(screen.getByText("Your account is suspended")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Write a message")).toBeNull();
+});
+
+test("opens the suspension reason from the notice", async () => {
   await openConversation({ status: "suspended", suspensionReason: "Spam" });
 
-  expect(screen.getByText("Reason: Spam")).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Write a message")).toBeNull();
+  fireEvent.press(screen.getByText("See why"));
+
+  expect(await screen.findByText("Reason: Spam")).toBeOnTheScreen();
 });
 
 test("anonymises a deleted member's conversation", async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/theme";
@@ -14,19 +14,11 @@ interface FieldProps {
   /** A message of `lib/validation`, or a translation key with its namespace. Replaces `hint`. */
   error?: string;
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Field({
-  label,
-  accessory,
-  hint,
-  error,
-  children,
-  style,
-}: FieldProps): ReactElement {
+export function Field({ label, accessory, hint, error, children }: FieldProps): ReactElement {
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <View style={styles.header}>
         <Text variant="labelStrong" color={error ? "danger" : "textSecondary"} style={styles.label}>
           {label}

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import type { StyleProp, ViewStyle } from "react-native";
 
 import { CharacterCounter } from "./CharacterCounter";
 import { Field } from "./Field";
@@ -13,7 +12,6 @@ export interface TextFieldProps<Values extends FieldValues, Output>
     Omit<TextInputProps, "value" | "onChangeText" | "style"> {
   /** Shows a counter of code points. Longer text is an error and is never cut, so a paste loses nothing. */
   maxLength?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -22,7 +20,6 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   hint,
   maxLength,
-  style,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const {
@@ -31,13 +28,7 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const counter = maxLength ? <CharacterCounter text={value} maxLength={maxLength} /> : null;
   return (
-    <Field
-      label={label}
-      accessory={counter}
-      hint={hint}
-      error={fieldState.error?.message}
-      style={style}
-    >
+    <Field label={label} accessory={counter} hint={hint} error={fieldState.error?.message}>
       <TextInput
         ref={ref}
         aria-label={label}
