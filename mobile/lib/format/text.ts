@@ -4,8 +4,11 @@ const FOLDED_CHARACTERS: Record<string, string> = {
   ł: "l", ø: "o", ß: "ss", æ: "ae", œ: "oe", đ: "d", ð: "d", þ: "th", ħ: "h", ı: "i", "’": "'",
 };
 
-/** Unlike `String.trim`, the server also trims U+0085 and U+200B. */
-const SURROUNDING_WHITESPACE = /^[\s\u0085\u200b]+|[\s\u0085\u200b]+$/g;
+/**
+ * Unlike `String.trim`, the server also trims U+0085 and U+200B. Without the lookbehind, a run of
+ * whitespace inside the text takes quadratic time.
+ */
+const SURROUNDING_WHITESPACE = /^[\s\u0085\u200b]+|(?<![\s\u0085\u200b])[\s\u0085\u200b]+$/g;
 
 /** Trims and NFC-normalises text, as the server does before it validates. */
 export function normalizeText(text: string): string {
