@@ -53,6 +53,10 @@ export function RowSkeleton({
   );
 }
 
+export function AvatarRowSkeleton(): ReactElement {
+  return <RowSkeleton isRound thumbnailSize={40} />;
+}
+
 /** `mapHeight` replaces the gallery with a map. */
 export function DetailSkeleton({ mapHeight }: { mapHeight?: number }): ReactElement {
   return (

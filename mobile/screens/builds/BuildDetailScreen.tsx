@@ -9,7 +9,7 @@ import { Notice } from "@/components/ui/Notice";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { RowSkeleton } from "@/components/ui/Skeletons";
+import { AvatarRowSkeleton } from "@/components/ui/Skeletons";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
@@ -51,7 +51,7 @@ export function BuildDetailScreen({ route }: ScreenProps<"BuildDetail">): ReactE
               isHeaderFullBleed
               header={<BuildPost build={build} detail={detail} />}
               renderItem={({ item }) => <AnswerCard answer={item} build={build} />}
-              skeleton={<RowSkeleton isRound thumbnailSize={40} />}
+              skeleton={<AvatarRowSkeleton />}
               empty={
                 isAnswerable && (
                   <Notice

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { RowSkeleton } from "@/components/ui/Skeletons";
+import { AvatarRowSkeleton } from "@/components/ui/Skeletons";
 import type { Schemas } from "@/lib/api/types";
 import type { ScreenProps } from "@/navigation/types";
 
@@ -27,7 +27,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">
       <PagedList
         query={query}
         renderItem={renderNotification}
-        skeleton={<RowSkeleton isRound thumbnailSize={40} />}
+        skeleton={<AvatarRowSkeleton />}
         empty={
           <EmptyState
             icon="notifications-outline"

@@ -9,7 +9,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { RowSkeleton } from "@/components/ui/Skeletons";
+import { AvatarRowSkeleton } from "@/components/ui/Skeletons";
 import { useApi } from "@/hooks/useApi";
 import { useBlocking } from "@/hooks/useBlocking";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
@@ -30,7 +30,7 @@ export function BlockedMembersScreen(): ReactElement {
       <ScreenHeader title={t("blocked.title")} />
       <PagedList
         query={query}
-        skeleton={<RowSkeleton isRound thumbnailSize={40} />}
+        skeleton={<AvatarRowSkeleton />}
         empty={
           <EmptyState
             icon="ban-outline"

@@ -6,7 +6,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { RowSkeleton } from "@/components/ui/Skeletons";
+import { AvatarRowSkeleton } from "@/components/ui/Skeletons";
 import { useApi } from "@/hooks/useApi";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { eventKeys, listAttendees } from "@/lib/api/events";
@@ -34,7 +34,7 @@ export function AttendeesScreen({
             <AttendeeRow user={item} />
           </RowGroup>
         )}
-        skeleton={<RowSkeleton isRound thumbnailSize={40} />}
+        skeleton={<AvatarRowSkeleton />}
         empty={
           <EmptyState
             icon="people-outline"

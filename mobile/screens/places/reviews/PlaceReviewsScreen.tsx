@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { RowSkeleton } from "@/components/ui/Skeletons";
+import { AvatarRowSkeleton } from "@/components/ui/Skeletons";
 import { useApi } from "@/hooks/useApi";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { listReviews } from "@/lib/api/places";
@@ -32,7 +32,7 @@ export function PlaceReviewsScreen({ route }: ScreenProps<"PlaceReviews">): Reac
       <PagedList
         query={query}
         renderItem={({ item }) => <ReviewCard review={item} />}
-        skeleton={<RowSkeleton isRound thumbnailSize={40} />}
+        skeleton={<AvatarRowSkeleton />}
         empty={
           <EmptyState
             icon="star-outline"
